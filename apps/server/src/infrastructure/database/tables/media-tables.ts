@@ -1,0 +1,30 @@
+import type { Generated } from 'kysely';
+
+export type MediaFileRole =
+  | 'segment'
+  | 'playback'
+  | 'poster'
+  | 'person_photo'
+  | 'attachment_original'
+  | 'attachment_display'
+  | 'attachment_thumbnail'
+  | 'export';
+
+export interface MediaTables {
+  mediaFiles: {
+    id: Generated<string>;
+    familyId: string;
+    role: MediaFileRole;
+    recordingId: string | null;
+    segmentIndex: number | null;
+    personId: string | null;
+    attachmentId: string | null;
+    exportId: string | null;
+    uploadedBy: string | null;
+    contentType: string;
+    sizeBytes: number;
+    sha256: string;
+    createdAt: Generated<Date>;
+    completedAt: Date | null;
+  };
+}

@@ -1,0 +1,97 @@
+import type {
+  Location,
+  MediaType,
+  NameSpan,
+  PersonSuggestion,
+  Sentence,
+  StoryFailureCode,
+  StoryPersonRole,
+  StoryStatus,
+  ValueSource,
+} from '@oftentold/contracts';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+
+/** Written as JSON text, because node-postgres would send an array as a PostgreSQL array. */
+type JsonArray<Item> = ColumnType<Item[], string | undefined, string>;
+
+export interface StoryTables {
+  recordings: {
+    id: string;
+    familyId: string;
+    chargedUserId: string | null;
+    mediaType: MediaType;
+    declaredDurationSec: number;
+    measuredDurationMs: number | null;
+    waveform: Buffer | null;
+    isAwaitingQuota: Generated<boolean>;
+    createdAt: Generated<Date>;
+  };
+  stories: {
+    id: Generated<string>;
+    familyId: string;
+    recordingId: string;
+    startMs: Generated<number>;
+    endMs: number | null;
+    durationSec: number;
+    tellerPersonId: string;
+    recordedByUserId: string;
+    promptId: string | null;
+    promptText: string | null;
+    status: StoryStatus;
+    progressPercent: Generated<number>;
+    failureCode: StoryFailureCode | null;
+    isRefiling: Generated<boolean>;
+    title: Generated<string>;
+    titleSource: Generated<ValueSource>;
+    revisionId: string | null;
+    transcript: Generated<string>;
+    yearStart: number | null;
+    yearEnd: number | null;
+    isDateApproximate: Generated<boolean>;
+    dateEvidence: string | null;
+    dateSource: Generated<ValueSource>;
+    chapterDecade: GeneratedAlways<number | null>;
+    nameSpans: JsonArray<NameSpan>;
+    personSuggestions: JsonArray<PersonSuggestion>;
+    dismissedSuggestionNames: Generated<string[]>;
+    splitSentenceIndexes: Generated<number[]>;
+    version: Generated<number>;
+    createdAt: Generated<Date>;
+    deletedAt: Date | null;
+  };
+  transcriptRevisions: {
+    id: Generated<string>;
+    storyId: string;
+    source: ValueSource;
+    engine: string | null;
+    isRoughDraft: Generated<boolean>;
+    sentences: JsonArray<Sentence>;
+    createdBy: string | null;
+    createdAt: Generated<Date>;
+  };
+  places: Location & { id: Generated<string>; familyId: string };
+  personPlaces: {
+    id: Generated<string>;
+    personId: string;
+    placeId: string;
+    yearFrom: number | null;
+    yearTo: number | null;
+    sourceStoryId: string | null;
+  };
+  storyPlaces: {
+    id: Generated<string>;
+    storyId: string;
+    placeId: string;
+    sortIndex: Generated<number>;
+    source: ValueSource;
+    isRemoved: Generated<boolean>;
+  };
+  storyPersons: {
+    id: Generated<string>;
+    storyId: string;
+    personId: string;
+    role: StoryPersonRole;
+    source: ValueSource;
+    isRemoved: Generated<boolean>;
+  };
+}

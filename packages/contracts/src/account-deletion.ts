@@ -1,0 +1,3 @@
+export const accountDeletionErrors = {} as const;
+
+export const accountDeletionRoutes = {};

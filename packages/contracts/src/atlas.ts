@@ -1,0 +1,3 @@
+export const atlasErrors = {} as const;
+
+export const atlasRoutes = {};

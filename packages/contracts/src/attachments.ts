@@ -1,0 +1,3 @@
+export const attachmentErrors = {} as const;
+
+export const attachmentRoutes = {};

@@ -1,0 +1,3 @@
+export const exportErrors = {} as const;
+
+export const exportRoutes = {};

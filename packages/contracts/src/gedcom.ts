@@ -1,0 +1,3 @@
+export const gedcomErrors = {} as const;
+
+export const gedcomRoutes = {};

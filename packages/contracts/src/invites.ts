@@ -1,0 +1,3 @@
+export const inviteErrors = {} as const;
+
+export const inviteRoutes = {};

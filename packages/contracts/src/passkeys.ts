@@ -1,0 +1,3 @@
+export const passkeyErrors = {} as const;
+
+export const passkeyRoutes = {};

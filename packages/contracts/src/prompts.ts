@@ -1,0 +1,3 @@
+export const promptErrors = {} as const;
+
+export const promptRoutes = {};

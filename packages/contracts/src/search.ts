@@ -1,0 +1,3 @@
+export const searchErrors = {} as const;
+
+export const searchRoutes = {};
