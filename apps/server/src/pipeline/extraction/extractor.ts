@@ -1,0 +1,13 @@
+import type { Filing, FilingInput } from '../filing';
+import type { PlaceMention } from '../geocoding/geocoder';
+
+export interface Extraction extends Omit<Filing, 'places'> {
+  placeMentions: PlaceMention[];
+  /** ISO 3166 codes that the teller's vocabulary suggests, once for each cue. */
+  countryHints: string[];
+}
+
+/** Reads the date, people, place names and title from a transcript. Rejects when it cannot. */
+export interface Extractor {
+  extract(input: FilingInput): Promise<Extraction>;
+}

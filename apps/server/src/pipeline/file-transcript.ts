@@ -1,0 +1,38 @@
+import type { Extractor } from './extraction/extractor';
+import type { FiledDate, FiledPlace, Filing, FilingInput, KnownPlace } from './filing';
+import type { Geocoder } from './geocoding/geocoder';
+
+export interface FilingStages {
+  extractor: Extractor;
+  geocoder: Geocoder;
+}
+
+export async function fileTranscript(
+  { extractor, geocoder }: FilingStages,
+  input: FilingInput,
+): Promise<Filing> {
+  const { placeMentions, countryHints, ...extraction } = await extractor.extract(input);
+  const { knownPlaces } = input;
+  const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
+  const date = extraction.date ?? inferDateFromResidence(places[0], knownPlaces);
+  return { ...extraction, date, places };
+}
+
+/** An undated story inherits the teller's only known range of residence at its main place. */
+function inferDateFromResidence(
+  mainPlace: FiledPlace | undefined,
+  knownPlaces: KnownPlace[],
+): FiledDate | null {
+  if (!mainPlace) return null;
+  const knownPlace = knownPlaces.find(
+    ({ gazetteerId, name }) => gazetteerId === mainPlace.gazetteerId && name === mainPlace.name,
+  );
+  const [residence, ...otherResidences] = knownPlace?.residences ?? [];
+  if (!residence || residence.yearFrom === null || otherResidences.length > 0) return null;
+  return {
+    yearStart: residence.yearFrom,
+    yearEnd: residence.yearTo ?? residence.yearFrom,
+    isApproximate: true,
+    evidence: mainPlace.name,
+  };
+}

@@ -1,0 +1,28 @@
+import type { Location } from '@oftentold/contracts';
+import type { FiledPlace, YearRange } from '../filing';
+
+/** Words that may name a place. Mentions that overlap are alternative readings of the words. */
+export interface PlaceMention {
+  name: string;
+  /** Token range, end exclusive. A mention that starts at `endIndex` may be the stated region. */
+  startIndex: number;
+  endIndex: number;
+  /** A less populous location matches only when its region is stated or the family knows it. */
+  minPopulation: number;
+  /** Evidence that the story happens there. Zero for a place that is named in passing. */
+  settingScore: number;
+  /** The words name a place even if the gazetteer has no entry for them. */
+  isCertain: boolean;
+  residence: YearRange | null;
+}
+
+export interface GeocodingQuery {
+  mentions: PlaceMention[];
+  knownPlaces: Location[];
+  countryHints: string[];
+}
+
+/** Resolves mentions to the places where a story happens, most important first. */
+export interface Geocoder {
+  geocode(query: GeocodingQuery): Promise<FiledPlace[]>;
+}
