@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { emptyResponseSchema, idSchema, timestampSchema } from './common';
 import { defineRoute } from './route';
 
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+
+/** The `details` of `sign_in_locked`. */
+export const signInLockSchema = z.object({ lockedUntil: timestampSchema });
 
 export const userSchema = z.object({
   id: idSchema,
@@ -23,6 +30,7 @@ export const authErrors = {
   code_invalid: 400,
   code_expired: 400,
   sign_in_locked: 429,
+  mail_delivery_failed: 503,
 } as const;
 
 export const authRoutes = {
@@ -39,7 +47,7 @@ export const authRoutes = {
     path: '/auth/code/verify',
     access: 'public',
     summary: 'Exchange a sign-in code for a session',
-    body: z.object({ email: emailSchema, code: z.string().regex(/^\d{6}$/) }),
+    body: z.object({ email: emailSchema, code: signInCodeSchema }),
     response: sessionSchema,
   }),
   signOut: defineRoute({
