@@ -1,0 +1,38 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from './services-context';
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Permission {
+  getStatus(): Promise<PermissionStatus>;
+  /** Shows the system dialog when the system still allows it. */
+  request(): Promise<PermissionStatus>;
+}
+
+export interface PermissionState {
+  status: PermissionStatus;
+  /** Resolves to true when the permission is granted. */
+  request(): Promise<boolean>;
+  openSettings(): Promise<void>;
+}
+
+/** Reads the status again when the app returns to the foreground, as it does after Settings. */
+export function usePermission(permission: Permission): PermissionState {
+  const { appState, openSettings } = useServices();
+  const [status, setStatus] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    void permission.getStatus().then(setStatus);
+    return appState.subscribe((isForeground) => {
+      if (isForeground) void permission.getStatus().then(setStatus);
+    });
+  }, [appState, permission]);
+
+  const request = useCallback(async () => {
+    const requestedStatus = await permission.request();
+    setStatus(requestedStatus);
+    return requestedStatus === 'granted';
+  }, [permission]);
+
+  return { status, request, openSettings };
+}

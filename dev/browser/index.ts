@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import { registerApp } from '@oftentold/mobile/src/application/register-app';
+import { parseApiBaseUrl } from '@oftentold/mobile/src/infrastructure/api/api-base-url';
+import { createBrowserServices } from './services/browser-services';
+import { TextScaleWrapper } from './text-scale-wrapper';
+
+// The browser tests share one build between servers, so they set the address in localStorage.
+const apiBaseUrl = parseApiBaseUrl(
+  localStorage.getItem('apiBaseUrl') ?? process.env.EXPO_PUBLIC_API_URL,
+);
+
+registerApp(createBrowserServices(apiBaseUrl), TextScaleWrapper);
