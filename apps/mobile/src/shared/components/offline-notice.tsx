@@ -1,0 +1,27 @@
+import { onlineManager } from '@tanstack/react-query';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { commonText } from '../i18n';
+import { Banner } from './banner';
+
+function subscribeToOnlineState(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}
+
+interface OfflineNoticeProps {
+  message?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing while the device is online. */
+export function OfflineNotice({
+  message = commonText('offlineNotice'),
+  style,
+}: OfflineNoticeProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  return isOnline ? null : <Banner tone="neutral" icon="offline" message={message} style={style} />;
+}

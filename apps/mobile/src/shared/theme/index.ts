@@ -1,0 +1,3 @@
+export * from './fonts';
+export * from './text-scale';
+export * from './theme';

@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './dimensions';
+export * from './identity-colors';
+export * from './typography';
