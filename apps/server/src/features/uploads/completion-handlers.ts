@@ -1,0 +1,11 @@
+import type { Database } from '../../infrastructure/database/database';
+import { startProcessingIfComplete } from '../recordings/recording-service';
+import type { UploadedFile } from './upload-repository';
+
+/** Runs in the transaction that marks `file` as completed. */
+export async function handleCompletedFile(
+  transaction: Database,
+  file: UploadedFile,
+): Promise<void> {
+  if (file.recordingId) await startProcessingIfComplete(transaction, file.recordingId);
+}
