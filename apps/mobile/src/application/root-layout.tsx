@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -31,10 +30,8 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <FeedbackProvider>
-        <BottomSheetModalProvider>
-          <AppStack />
-          <SignedInScope />
-        </BottomSheetModalProvider>
+        <AppStack />
+        <SignedInScope />
       </FeedbackProvider>
     </ThemeProvider>
   );

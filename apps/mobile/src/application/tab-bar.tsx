@@ -9,8 +9,8 @@ import { t } from './application-text';
 const TAB_ICONS = {
   index: 'tree',
   record: 'microphone',
-  prompts: 'prompt',
-  me: 'account',
+  prompts: 'prompts',
+  me: 'me',
 } as const satisfies Record<string, IconName>;
 
 type TabName = keyof typeof TAB_ICONS;

@@ -1,0 +1,11 @@
+import type { PermissionStatus } from '../../src/infrastructure/platform/permission';
+
+/** Set `status` to 'denied' to simulate a refusal. */
+export function createFakePermission(status: PermissionStatus = 'granted') {
+  const permission = {
+    status,
+    getStatus: async () => permission.status,
+    request: async () => permission.status,
+  };
+  return permission;
+}
