@@ -1,7 +1,7 @@
 import { createTranslator } from './create-translator';
 
 const ERROR_MESSAGES = {
-  network_error: 'We can’t reach Oftentold. Check your connection and try again.',
+  unreachable: 'We can’t reach Oftentold. Check your connection and try again.',
   invalid_request: 'Something here isn’t quite right. Check it and try again.',
   unauthenticated: 'Please sign in again.',
   not_permitted: 'You can’t do this yourself. Ask the family’s owner.',

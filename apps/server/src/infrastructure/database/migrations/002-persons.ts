@@ -16,7 +16,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       linked_user_id uuid,
       created_by uuid references users on delete set null,
       version integer not null default 1,
-      created_at timestamptz not null default now(),
+      created_at timestamptz not null default clock_timestamp(),
       unique (family_id, id),
       unique (family_id, linked_user_id),
       foreign key (family_id, linked_user_id) references memberships (family_id, user_id)
@@ -38,5 +38,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on relations (family_id, to_person_id);
     create unique index relations_unique_pair
       on relations (least(from_person_id, to_person_id), greatest(from_person_id, to_person_id), kind);
+
+    create table person_claims (
+      family_id uuid not null,
+      user_id uuid not null,
+      person_id uuid not null,
+      primary key (family_id, user_id),
+      foreign key (family_id, user_id) references memberships (family_id, user_id) on delete cascade,
+      foreign key (family_id, person_id) references persons (family_id, id) on delete cascade
+    );
+    create index on person_claims (family_id, person_id);
   `.execute(database);
 }

@@ -26,4 +26,5 @@ export interface PersonTables {
     kind: RelationKind;
     isFormer: Generated<boolean>;
   };
+  personClaims: { familyId: string; userId: string; personId: string };
 }

@@ -1,0 +1,23 @@
+import type { Person } from '@oftentold/contracts';
+import type { ReactElement } from 'react';
+import { ListRow, type ListRowProps } from '../../shared/components';
+import { PersonAvatar } from './person-avatar';
+import { describePerson, formatLifeYears, formatStoryCount } from './person-labels';
+
+interface PersonRowProps extends Partial<ListRowProps> {
+  person: Person;
+}
+
+export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement {
+  const details = [formatLifeYears(person), formatStoryCount(person.storyCount)];
+  return (
+    <ListRow
+      title={person.displayName}
+      titleVariant="cardTitle"
+      subtitle={details.filter(Boolean).join(' · ')}
+      accessibilityLabel={describePerson(person)}
+      leading={<PersonAvatar person={person} size={48} />}
+      {...rowProps}
+    />
+  );
+}

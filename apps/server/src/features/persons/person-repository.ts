@@ -1,0 +1,152 @@
+import { ApiError, type Person, type PersonFields } from '@oftentold/contracts';
+import { type Insertable, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database, Tables } from '../../infrastructure/database/database';
+import type { SignableMedia } from '../media/media-urls';
+
+export type PersonRow = Omit<Person, 'photo'> & { photo: SignableMedia | null };
+
+export interface PersonKey {
+  familyId: string;
+  personId: string;
+}
+
+/**
+ * Serializes changes to one family's persons and relations until the transaction ends. Without it,
+ * two relations that are each valid could together form an ancestry cycle.
+ */
+export async function lockTree(transaction: Database, familyId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`tree:${familyId.toLowerCase()}`}, 0))`.execute(
+    transaction,
+  );
+}
+
+/** Returns all persons of the family in creation order, or only `personId`. */
+export function listPersonRows(
+  database: Database,
+  familyId: string,
+  personId?: string,
+): Promise<PersonRow[]> {
+  const query = database
+    .selectFrom('persons')
+    .select([
+      'id',
+      'displayName',
+      'aliases',
+      'birthYear',
+      'deathYear',
+      'gender',
+      'isDeceased',
+      'soundsLike',
+      'language',
+      'linkedUserId',
+      'version',
+    ])
+    .select(({ selectFrom }) => [
+      selectFrom('stories')
+        .select(({ fn }) => fn.countAll<number>().as('storyCount'))
+        .whereRef('stories.tellerPersonId', '=', 'persons.id')
+        .where('stories.deletedAt', 'is', null)
+        .$asScalar()
+        .$notNull()
+        .as('storyCount'),
+      jsonObjectFrom(
+        selectFrom('mediaFiles')
+          .select(['mediaFiles.id', 'contentType', 'sizeBytes'])
+          .whereRef('mediaFiles.personId', '=', 'persons.id'),
+      ).as('photo'),
+    ])
+    .where('familyId', '=', familyId)
+    .orderBy('createdAt')
+    .orderBy('id');
+  return (personId ? query.where('id', '=', personId) : query).execute();
+}
+
+export async function requirePersonRow(
+  database: Database,
+  { familyId, personId }: PersonKey,
+): Promise<PersonRow> {
+  const [person] = await listPersonRows(database, familyId, personId);
+  if (!person) throw new ApiError('not_found', `personId ${personId} is not in this family`);
+  return person;
+}
+
+/** Also locks the row, against writers that change a person without taking `lockTree`. */
+export async function requireLockedPersonRow(
+  transaction: Database,
+  key: PersonKey,
+): Promise<PersonRow> {
+  await transaction
+    .selectFrom('persons')
+    .select('id')
+    .where('familyId', '=', key.familyId)
+    .where('id', '=', key.personId)
+    .forNoKeyUpdate()
+    .execute();
+  return requirePersonRow(transaction, key);
+}
+
+export function listBirthYears(
+  database: Database,
+  familyId: string,
+): Promise<Pick<Person, 'id' | 'birthYear'>[]> {
+  return database
+    .selectFrom('persons')
+    .select(['id', 'birthYear'])
+    .where('familyId', '=', familyId)
+    .execute();
+}
+
+export async function countPersons(database: Database, familyId: string): Promise<number> {
+  const { personCount } = await database
+    .selectFrom('persons')
+    .select(({ fn }) => fn.countAll<number>().as('personCount'))
+    .where('familyId', '=', familyId)
+    .executeTakeFirstOrThrow();
+  return personCount;
+}
+
+/** Includes deleted stories, because they can be restored. */
+export async function hasToldStories(database: Database, personId: string): Promise<boolean> {
+  const story = await database
+    .selectFrom('stories')
+    .select('id')
+    .where('tellerPersonId', '=', personId)
+    .limit(1)
+    .executeTakeFirst();
+  return story !== undefined;
+}
+
+/** Returns false when `person.id` exists already. */
+export async function insertPerson(
+  database: Database,
+  person: Insertable<Tables['persons']>,
+): Promise<boolean> {
+  const insertedRow = await database
+    .insertInto('persons')
+    .values(person)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+export async function updatePersonFields(
+  database: Database,
+  personId: string,
+  fields: PersonFields,
+): Promise<void> {
+  await database
+    .updateTable('persons')
+    .set((builder) => ({ ...fields, version: builder('version', '+', 1) }))
+    .where('id', '=', personId)
+    .execute();
+}
+
+export async function deletePersonPhoto(database: Database, personId: string): Promise<void> {
+  await database.deleteFrom('mediaFiles').where('personId', '=', personId).execute();
+}
+
+export async function deletePersonRow(database: Database, personId: string): Promise<void> {
+  await database.deleteFrom('persons').where('id', '=', personId).execute();
+}
