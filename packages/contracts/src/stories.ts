@@ -200,6 +200,14 @@ export const storyRoutes = {
     params: storyParamsSchema,
     response: storyMediaSchema,
   }),
+  createStoryClip: defineRoute({
+    method: 'POST',
+    path: '/families/:familyId/stories/:storyId/clip',
+    access: 'member',
+    summary: "Get one file that holds the story's range of its recording and nothing else",
+    params: storyParamsSchema,
+    response: signedMediaSchema,
+  }),
   listLinkedStories: defineRoute({
     method: 'GET',
     path: '/families/:familyId/stories/:storyId/links',

@@ -61,7 +61,7 @@ export function createPool(
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
+    plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],
   });
 }
 

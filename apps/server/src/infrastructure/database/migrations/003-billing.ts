@@ -39,6 +39,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       purchaser_user_id uuid not null references users on delete cascade,
       seat_index integer not null check (seat_index >= 0),
       duration_sec integer not null check (duration_sec >= 0),
+      media_type text not null default 'audio' check (media_type in ('audio', 'video')),
       charged_at timestamptz not null
     );
     create index on usage_entries (purchaser_user_id, seat_index, charged_at);

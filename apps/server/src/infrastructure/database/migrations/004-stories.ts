@@ -17,6 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       unique (family_id, id)
     );
     create index on recordings (charged_user_id);
+    create index on recordings (id) where is_awaiting_quota;
 
     create table stories (
       id uuid primary key default gen_random_uuid(),

@@ -15,6 +15,7 @@ import * as pipeline from './013-pipeline';
 import * as exports from './014-exports';
 import * as gedcom from './015-gedcom';
 import * as uploads from './016-uploads';
+import * as workerHeartbeats from './017-worker-heartbeats';
 
 /** Applied in order of name. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '014-exports': exports,
   '015-gedcom': gedcom,
   '016-uploads': uploads,
+  '017-worker-heartbeats': workerHeartbeats,
 };

@@ -1,4 +1,4 @@
-import type { PlanId } from '@oftentold/contracts';
+import type { MediaType, PlanId } from '@oftentold/contracts';
 import type { Generated } from 'kysely';
 
 export interface BillingTables {
@@ -17,6 +17,7 @@ export interface BillingTables {
     purchaserUserId: string;
     seatIndex: number;
     durationSec: number;
+    mediaType: MediaType;
     chargedAt: Date;
   };
 }

@@ -4,6 +4,7 @@ export type MediaFileRole =
   | 'segment'
   | 'playback'
   | 'poster'
+  | 'clip'
   | 'person_photo'
   | 'attachment_original'
   | 'attachment_display'
@@ -17,6 +18,7 @@ export interface MediaTables {
     role: MediaFileRole;
     recordingId: string | null;
     segmentIndex: number | null;
+    storyId: string | null;
     personId: string | null;
     attachmentId: string | null;
     exportId: string | null;

@@ -5,6 +5,7 @@ import type {
   PersonSuggestion,
   Sentence,
   StoryFailureCode,
+  StoryLinkReason,
   StoryPersonRole,
   StoryStatus,
   ValueSource,
@@ -93,5 +94,27 @@ export interface StoryTables {
     role: StoryPersonRole;
     source: ValueSource;
     isRemoved: Generated<boolean>;
+  };
+  /** A view. */
+  sharedStoryTags: {
+    familyId: string;
+    storyAId: string;
+    storyBId: string;
+    tellerAId: string;
+    tellerBId: string;
+    isSameMoment: boolean | null;
+  };
+  /** A view. */
+  storyLinks: {
+    id: string;
+    familyId: string;
+    storyAId: string;
+    storyBId: string;
+    tellerBId: string;
+    reason: StoryLinkReason;
+    score: number;
+    isSameMoment: boolean;
+    sharedPlaceId: string | null;
+    sharedPersonId: string | null;
   };
 }

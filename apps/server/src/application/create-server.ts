@@ -1,0 +1,68 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { ApiError, MAX_JSON_BODY_BYTES } from '@oftentold/contracts';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sendErrorResponse } from '../infrastructure/http/error-handler';
+import { type ApiDependencies, registerRoutes } from './register-routes';
+
+/** A socket that transfers nothing for this long is closed. */
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
+/** Logs the route pattern and never the URL, which can hold a search text, a code or a signature. */
+function registerRequestLog(app: FastifyInstance): void {
+  app.addHook('onResponse', async (request, reply) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, durationMs },
+      'Request',
+    );
+  });
+}
+
+async function registerOpenApiDocument(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Oftentold API', version: '1.0.0' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}
+
+/** The caller can register further plugins and routes before it calls `listen`. */
+export async function createServer(dependencies: ApiDependencies): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = fastify({
+    loggerInstance,
+    disableRequestLogging: true,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    trustProxy: (_address, hopIndex) => hopIndex < dependencies.settings.trustedProxyCount,
+    frameworkErrors: sendErrorResponse,
+  });
+  app.decorate('dependencies', dependencies);
+  app.decorateRequest('actor', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendErrorResponse);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    void reply.header('cache-control', 'no-store');
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'same-site' } });
+  await registerOpenApiDocument(app);
+  registerRequestLog(app);
+  registerRoutes(app, dependencies);
+  return app;
+}

@@ -1,0 +1,26 @@
+import { idSchema } from '@oftentold/contracts';
+import { z } from 'zod';
+import { defineJob } from '../../infrastructure/queue/jobs';
+
+const storyPayloadSchema = z.object({ storyId: idSchema });
+
+/** Enqueued in the transaction that sets `status` to `processing`. */
+export const processStoryJob = defineJob({
+  name: 'processStory',
+  payloadSchema: storyPayloadSchema,
+  isLongRunning: true,
+  getJobKey: ({ storyId }) => storyId,
+});
+
+/** Runs extraction and geocoding only. Enqueued in the transaction that sets `isRefiling`. */
+export const refileStoryJob = defineJob({
+  name: 'refileStory',
+  payloadSchema: storyPayloadSchema,
+  getJobKey: ({ storyId }) => storyId,
+});
+
+export const purgeDeletedStoriesJob = defineJob({
+  name: 'purgeDeletedStories',
+  payloadSchema: z.object({}),
+  schedule: '10 3 * * *',
+});

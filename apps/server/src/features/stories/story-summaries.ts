@@ -1,0 +1,53 @@
+import type { StorySummary } from '@oftentold/contracts';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../../infrastructure/database/database';
+
+const EXCERPT_LENGTH = 160;
+
+export type StorySummaryRow = Omit<StorySummary, 'createdAt'> & { createdAt: Date };
+
+/** Shortens `text` to `EXCERPT_LENGTH` at a word boundary. */
+export function createExcerpt(text: string): string {
+  if (text.length <= EXCERPT_LENGTH) return text;
+  const lastSpaceIndex = text.lastIndexOf(' ', EXCERPT_LENGTH);
+  return `${text.slice(0, lastSpaceIndex > 0 ? lastSpaceIndex : EXCERPT_LENGTH)}…`;
+}
+
+/** Includes deleted stories. Pass each row to `convertToStorySummary`. */
+export function selectStorySummaries(
+  database: Database,
+  familyId: string,
+): SelectQueryBuilder<Tables, 'stories' | 'recordings', StorySummaryRow> {
+  return database
+    .selectFrom('stories')
+    .innerJoin('recordings', 'recordings.id', 'stories.recordingId')
+    .where('stories.familyId', '=', familyId)
+    .select([
+      'stories.id',
+      'stories.tellerPersonId',
+      'recordings.mediaType',
+      'stories.durationSec',
+      'stories.title',
+      sql<string>`substr(stories.transcript, 1, ${EXCERPT_LENGTH + 1})`.as('excerpt'),
+      'stories.status',
+      'stories.progressPercent',
+      'recordings.isAwaitingQuota',
+      'stories.yearStart',
+      'stories.yearEnd',
+      'stories.isDateApproximate',
+      'stories.chapterDecade',
+      'stories.createdAt',
+      sql<StorySummary['places']>`(
+        select coalesce(json_agg(json_build_object('id', places.id, 'name', places.name) order by sort_index), '[]')
+        from story_places join places on places.id = place_id
+        where story_id = stories.id and not is_removed
+      )`.as('places'),
+      sql<string[]>`to_json(array(
+        select person_id from story_persons where story_id = stories.id and not is_removed
+      ))`.as('personIds'),
+    ]);
+}
+
+export function convertToStorySummary(row: StorySummaryRow): StorySummary {
+  return { ...row, excerpt: createExcerpt(row.excerpt), createdAt: row.createdAt.toISOString() };
+}

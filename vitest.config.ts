@@ -1,0 +1,37 @@
+import { defineConfig } from 'vitest/config';
+
+// Files named *.speech.test.ts need a speech engine; *.faults.test.ts kill processes and cut connections.
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'default',
+          include: [
+            '{apps/server,packages,dev/server,bench,scripts}/**/*.test.ts',
+            'apps/mobile/test/contract/**/*.test.ts',
+          ],
+          exclude: ['**/node_modules/**', '**/*.{speech,faults}.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 300_000,
+        },
+      },
+      {
+        test: {
+          name: 'speech',
+          include: ['{apps,dev}/**/*.speech.test.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
+      {
+        test: {
+          name: 'faults',
+          include: ['apps/**/*.faults.test.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
+    ],
+  },
+});
