@@ -1,0 +1,143 @@
+import { parseOrdinal } from '../text/number-words';
+import {
+  createEndPattern,
+  createPhrasePattern,
+  createStartPattern,
+  matchAnyWord,
+} from '../text/patterns';
+import {
+  findMatches,
+  getWordsAfter,
+  getWordsBefore,
+  type PhraseMatch,
+  type Transcript,
+} from '../text/transcript';
+import { UNIT } from '../text/vocabulary';
+import type { DateCandidate, DateContext } from './date-candidate';
+import { DECADE_PART, getDecadePartOffsets } from './decade-rule';
+
+const HEDGES = `(?:${matchAnyWord(`
+  about around round bout only just nearly almost barely maybe probably perhaps like not quite yet
+  still then already all of over past going goin on turning turned aged oh say some roughly but
+  scarcely hardly approximately between more than no close to nigh now`)} ){0,4}`;
+const YOUNGSTER = matchAnyWord(
+  'boy girl lad lass kid child youth youngster man woman bride teenager',
+);
+const AGE =
+  '(?<age>\\d\\d?)(?: (?:or|to|and))?(?: (?<secondAge>\\d\\d?))?(?: years? (?:old|of age))?';
+const I_WAS = `(?:i (?:\\w+ly |only |just |then )?(?:was|wuz|wasnt|were|turned|reached|became|got to be|had (?:just |only )?turned)|
+  (?:i (?:must|would|might|couldnt|cant|could not)(?: only)? have|i (?:mustve|wouldve)|id(?: only)? have) been|
+  i would be|id be|id (?:just )?turned|we were (?:both|all))`;
+
+const FIRST_PERSON_AGE_PATTERN = createPhrasePattern(
+  `(?:when )?${I_WAS} ${HEDGES}(?:an? (?:\\w+ ){0,2}${YOUNGSTER} (?:of )?${HEDGES}|an? (?=\\d+ year old))?${AGE}`,
+);
+const SUBJECTLESS_AGE_PATTERN = createPhrasePattern(`
+  (?:(?:at|by|from) (?:the )?(?:\\w+ )?age (?:of )?|aged |(?:as )?an? (?:\\w+ )?${YOUNGSTER} of |
+  (?:when|being) (?=${HEDGES}\\d+ years)|at (?=\\d+ years (?:old|of age))|as an? (?=\\d+ year old)|
+  (?<=(?:^|\\. |and |so |but ))at (?=(?:1[3-9]|[2-9]\\d) i ))${HEDGES}${AGE}`);
+const OTHER_SUBJECT_PATTERN = createEndPattern(`
+  (?:he|she|they|who|him|died|(?:my|his|her|their) (?:father|mother|dad|mum|mom|brother|sister|son|daughter))
+  (?: (?!i |me |we )[^ .]+){0,6}`);
+const OTHER_SUBJECT_AFTER_PATTERN = createStartPattern('he|she|they|who');
+const FIRST_PERSON_AFTER_PATTERN = createStartPattern('i');
+const NOT_AN_AGE_PATTERN = createStartPattern(`
+  ${UNIT}|of (?:the|them|those|these|\\d+|a|many|several|only)|in line|
+  years? (?:older|younger|in|at|with|on|there|behind|ahead|away|into|a)|and a half (?:hours|miles|months)`);
+
+const ORDINAL = '(?<ordinal>(?:\\d0 )?(?:first|second|third|\\w+th|\\d+(?:st|nd|rd)))';
+const BIRTHDAY_PATTERN = createPhrasePattern(`my ${ORDINAL} birthday`);
+const GRADE_PATTERN = createPhrasePattern(
+  `(?:when )?i was (?:only |about )?in (?:about )?(?:the )?(?:${ORDINAL} (?:grade|class)|(?:grade|year) (?<grade>\\d\\d?))`,
+);
+const AGE_DECADE_PATTERN = createPhrasePattern(
+  `(?:when )?i was (?:\\w+ )?in my (?:${DECADE_PART} )?(?:(?<decade>\\d0)s|teens)`,
+);
+const FIRST_GRADE_AGE = 6;
+
+/** Phrases that fix the teller's age: pattern, youngest age, oldest age, weight. */
+const LIFE_STAGES: [RegExp, number, number, number][] = [
+  [createPhrasePattern('i was born(?:ed)?(?! again| with| to be| that way| an? )'), 0, 0, 0.9],
+  [
+    createPhrasePattern(
+      '(?:when )?i was (?:only |just |about )*(?:a few|\\d+) (?:days|weeks|months) old',
+    ),
+    0,
+    1,
+    0.9,
+  ],
+  [createPhrasePattern('when i was (?:only |just |still )?a (?:tiny |little )?baby'), 0, 1, 0.6],
+  [
+    createPhrasePattern(
+      'when i (?:first )?(?:started|began) (?:to |at )?(?:school|kindergarten)|my first day (?:at|of) school',
+    ),
+    5,
+    6,
+    0.6,
+  ],
+  [
+    createPhrasePattern(
+      'my (?:senior|last|final) year (?:of|in|at) high school|when i graduated (?:from )?high school',
+    ),
+    17,
+    18,
+    0.6,
+  ],
+];
+
+/** "when I was twelve", "at the age of six", "my tenth birthday", "I was in third grade". */
+export function findAges(transcript: Transcript, { birthYear }: DateContext): DateCandidate[] {
+  if (birthYear === null) return [];
+  const candidates: DateCandidate[] = [];
+  const addCandidate = (
+    match: PhraseMatch,
+    fromAge: number,
+    toAge: number,
+    weight: number,
+  ): void => {
+    const { startIndex, endIndex } = match;
+    // In an interviewer's question, "I" is the interviewer.
+    if (transcript.tokens[startIndex]?.sentenceKind !== 'statement') return;
+    const years = { yearStart: birthYear + fromAge, yearEnd: birthYear + toAge };
+    candidates.push({ startIndex, endIndex, ...years, isApproximate: toAge > 0, weight });
+  };
+
+  for (const match of findStatedAges(transcript)) {
+    const age = Number(match.groups.age);
+    const secondAge = Number(match.groups.secondAge ?? age);
+    addCandidate(match, age, secondAge > age && secondAge - age <= 5 ? secondAge : age, 0.9);
+  }
+  for (const match of findMatches(transcript, BIRTHDAY_PATTERN)) {
+    const age = parseOrdinal(match.groups.ordinal ?? '');
+    if (age !== null) addCandidate(match, age, age, 0.9);
+  }
+  for (const match of findMatches(transcript, GRADE_PATTERN)) {
+    const grade = parseOrdinal(match.groups.ordinal ?? '') ?? Number(match.groups.grade);
+    if (grade <= 12) addCandidate(match, FIRST_GRADE_AGE + grade - 1, FIRST_GRADE_AGE + grade, 0.6);
+  }
+  for (const match of findMatches(transcript, AGE_DECADE_PATTERN)) {
+    const [startOffset, endOffset] = getDecadePartOffsets(match.groups.part);
+    const decade = Number(match.groups.decade ?? 10);
+    addCandidate(match, Math.max(decade + startOffset, 13), decade + endOffset, 0.6);
+  }
+  for (const [pattern, fromAge, toAge, weight] of LIFE_STAGES) {
+    for (const match of findMatches(transcript, pattern))
+      addCandidate(match, fromAge, toAge, weight);
+  }
+  return candidates;
+}
+
+function findStatedAges(transcript: Transcript): PhraseMatch[] {
+  const subjectlessAges = findMatches(transcript, SUBJECTLESS_AGE_PATTERN).filter((match) => {
+    const after = getWordsAfter(transcript, match.endIndex);
+    if (FIRST_PERSON_AFTER_PATTERN.test(after)) return true;
+    const before = getWordsBefore(transcript, match.startIndex);
+    if (OTHER_SUBJECT_PATTERN.test(before) || OTHER_SUBJECT_AFTER_PATTERN.test(after)) return false;
+    return /\b(?:i|me)\b[^.]*$/.test(before);
+  });
+  return [...findMatches(transcript, FIRST_PERSON_AGE_PATTERN), ...subjectlessAges].filter(
+    (match) =>
+      transcript.tokens[match.endIndex - 1]?.hasPauseAfter === true ||
+      !NOT_AN_AGE_PATTERN.test(getWordsAfter(transcript, match.endIndex)),
+  );
+}

@@ -1,0 +1,104 @@
+import { createEndPattern, createStartPattern, skipWords } from '../text/patterns';
+import type { SentenceKind } from '../text/token';
+import { getWords, getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
+import { type DateCandidate, type DateContext, MAX_AGE } from './date-candidate';
+
+const SENTENCE_FACTORS: Record<SentenceKind, number> = {
+  statement: 1,
+  confirmed_question: 0.8,
+  question: 0.3,
+  denied_question: 0,
+};
+
+/** Words before a date that show it is named in passing, with the factor for its weight. */
+const PASSING_LEADS: [RegExp, number][] = [
+  [
+    createEndPattern(
+      `(?:built|founded|established|invented|published|written|dates|dated|dating)(?: ${skipWords(1)}back)?`,
+    ),
+    0.4,
+  ],
+  [createEndPattern('like|unlike|than|compared (?:to|with)|not|wasnt'), 0.35],
+  [
+    createEndPattern(
+      `(?:too young|too old|wasnt born|wasnt alive|(?:read|heard|learned|stories|book|film|movie) about)(?: ${skipWords(3)}[^ .]+)?`,
+    ),
+    0.3,
+  ],
+  [
+    createEndPattern(
+      `(?:later|eventually|finally|since then|now|today|nowadays)(?: ${skipWords(3)}[^ .]+)?`,
+    ),
+    0.7,
+  ],
+  [
+    createEndPattern(`(?:who|which) ${skipWords(4)}[^ .]+|had been(?: ${skipWords(2)}[^ .]+)?`),
+    0.7,
+  ],
+  [
+    createEndPattern(
+      '(?<!i )(?:was|were) born(?: [^ .]+){0,3}|(?:died|passed away|dead)(?: [^ .]+){0,2}',
+    ),
+    0.75,
+  ],
+];
+const BOUNDARY_PATTERN = /(?:^| )(?:since|until|till|til)(?: |$)/;
+const BOUNDARY_FACTOR = 0.65;
+const BEFORE_BIRTH_FACTOR = 0.6;
+
+const CORRECTION_PATTERN = createStartPattern(`
+  (?:\\. )?(?:i think |oh |or |well |\\. )*
+  (?:no|sorry|i mean|i meant|actually|rather|wait|make that|i tell a lie|excuse me|hang on)`);
+const MAX_CORRECTION_DISTANCE = 10;
+
+/** Drops impossible dates and lowers the weight of those that the context weakens. */
+export function weighCandidates(
+  transcript: Transcript,
+  candidates: DateCandidate[],
+  context: DateContext,
+): DateCandidate[] {
+  const latestYear = Math.min(context.latestYear, (context.birthYear ?? Infinity) + MAX_AGE);
+  return candidates
+    .filter((candidate) => candidate.yearStart <= latestYear)
+    .toSorted((first, second) => first.startIndex - second.startIndex)
+    .map((candidate, index, sorted) => ({
+      ...candidate,
+      yearEnd: Math.min(candidate.yearEnd, latestYear),
+      weight: isCorrected(transcript, candidate, sorted[index + 1])
+        ? 0
+        : candidate.weight * calculateContextFactor(transcript, candidate, context),
+    }))
+    .filter((candidate) => candidate.weight > 0);
+}
+
+function calculateContextFactor(
+  transcript: Transcript,
+  candidate: DateCandidate,
+  { birthYear }: DateContext,
+): number {
+  const { startIndex } = candidate;
+  const before = getWordsBefore(transcript, startIndex);
+  const leadFactors = PASSING_LEADS.filter(([pattern]) => pattern.test(before)).map(
+    ([, factor]) => factor,
+  );
+  const lead = getWords(transcript, { startIndex: startIndex - 1, endIndex: startIndex + 1 });
+  const isBeforeBirth = birthYear !== null && candidate.yearEnd < birthYear;
+  return (
+    SENTENCE_FACTORS[transcript.tokens[startIndex]?.sentenceKind ?? 'statement'] *
+    Math.min(1, ...leadFactors, BOUNDARY_PATTERN.test(lead) ? BOUNDARY_FACTOR : 1) *
+    (isBeforeBirth ? BEFORE_BIRTH_FACTOR : 1)
+  );
+}
+
+/** "In 1958, no, 1962": the teller replaces `candidate` with the date that follows it. */
+function isCorrected(
+  transcript: Transcript,
+  candidate: DateCandidate,
+  nextCandidate: DateCandidate | undefined,
+): boolean {
+  return (
+    nextCandidate !== undefined &&
+    nextCandidate.startIndex - candidate.endIndex <= MAX_CORRECTION_DISTANCE &&
+    CORRECTION_PATTERN.test(getWordsAfter(transcript, candidate.endIndex))
+  );
+}

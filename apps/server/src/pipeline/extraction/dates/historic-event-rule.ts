@@ -1,0 +1,132 @@
+import {
+  createEndPattern,
+  createPhrasePattern,
+  createStartPattern,
+  skipWords,
+} from '../text/patterns';
+import type { TokenRange } from '../text/token';
+import {
+  countWords,
+  findMatches,
+  getWordsAfter,
+  getWordsBefore,
+  type Transcript,
+} from '../text/transcript';
+import type { DateCandidate, DateContext } from './date-candidate';
+import {
+  AMERICAN_CIVIL_WAR,
+  FIRST_WORLD_WAR,
+  type HistoricEvent,
+  OTHER_EVENTS,
+  SECOND_WORLD_WAR,
+  WARS,
+} from './historic-events';
+
+interface EventMention extends TokenRange {
+  event: HistoricEvent;
+}
+
+const EVENT_PATTERNS = [...WARS, ...OTHER_EVENTS].map((event) => ({
+  event,
+  pattern: createPhrasePattern(event[0]),
+}));
+const UNNAMED_WAR_PATTERN = createPhrasePattern(`
+  (?<=(?:the|de) )(?:world |last )?war(?: years| days)?
+  (?! (?:of|on|in|between|memorial|office|department|effort|i|ii|1|2)(?![^ ]))|
+  (?<=(?:the|de) )(?:world )?war(?= (?:i|in) (?!korea|viet))|war ?time|(?<=(?:when|after|before) )war`);
+
+const ARTICLE = '(?: the| de| that)?';
+const END_LEAD_PATTERN = createEndPattern(
+  `(?:the )?(?:end|close|last (?:year|days|months)) of${ARTICLE}`,
+);
+const START_LEAD_PATTERN = createEndPattern(`(?:the )?(?:start|beginning|outbreak) of${ARTICLE}`);
+const AFTER_LEAD_PATTERN = createEndPattern(
+  `(?:(?<count>\\d+) years? |just |right |soon |shortly )?(?:after|atter|following)${ARTICLE}`,
+);
+const BEFORE_LEAD_PATTERN = createEndPattern(
+  `(?:(?<count>\\d+) years? |just |right |shortly )?(?:before|befo|fore|prior to)${ARTICLE}`,
+);
+const DURING_LEAD_PATTERN = createEndPattern(`
+  (?:during|durin|in|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
+  (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember)${ARTICLE}|
+  (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${skipWords(2)}(?!of )[^ .]+)??`);
+const START_PATTERN = createStartPattern(
+  '(?:had )?(?:broke out|started|began|came(?: along| on)?|come(?: along| on)?|hit|struck|was declared|set in)',
+);
+const END_PATTERN = createStartPattern('(?:had )?(?:ended|finished|closed|was over|was ended)');
+const ONGOING_PATTERN = createStartPattern('was (?:still )?(?:on|going on|raging)');
+
+const ANCHORED_WEIGHT = 0.75;
+const ADJACENT_WEIGHT = 0.6;
+const UNANCHORED_WEIGHT = 0.25;
+
+/** "during the war", "the day Kennedy was shot", "two years after the Depression". */
+export function findHistoricEvents(transcript: Transcript, context: DateContext): DateCandidate[] {
+  const namedMentions = EVENT_PATTERNS.flatMap(({ event, pattern }) =>
+    findMatches(transcript, pattern).map(({ startIndex, endIndex }) => ({
+      startIndex,
+      endIndex,
+      event,
+    })),
+  ).filter(({ event }) => event !== AMERICAN_CIVIL_WAR || (context.birthYear ?? 2000) < 1925);
+  const event = chooseUnnamedWar(namedMentions, context.birthYear);
+  const unnamedMentions = findMatches(transcript, UNNAMED_WAR_PATTERN).map(
+    ({ startIndex, endIndex }) => ({ startIndex, endIndex, event }),
+  );
+  return [...namedMentions, ...unnamedMentions].map((mention) => dateMention(transcript, mention));
+}
+
+/** "The war" is one that the teller names and lived through, or else that of their generation. */
+function chooseUnnamedWar(mentions: EventMention[], birthYear: number | null): HistoricEvent {
+  const namedWar = mentions.find(
+    ({ event }) => WARS.includes(event) && event[1] >= (birthYear ?? SECOND_WORLD_WAR[1]),
+  );
+  if (namedWar) return namedWar.event;
+  if (birthYear === null || birthYear >= 1905) return SECOND_WORLD_WAR;
+  return birthYear <= AMERICAN_CIVIL_WAR[2] ? AMERICAN_CIVIL_WAR : FIRST_WORLD_WAR;
+}
+
+function dateMention(transcript: Transcript, mention: EventMention): DateCandidate {
+  const [, firstYear, lastYear] = mention.event;
+  const before = getWordsBefore(transcript, mention.startIndex);
+  const after = getWordsAfter(transcript, mention.endIndex);
+  const startVerb = START_PATTERN.exec(after);
+  const endVerb = END_PATTERN.exec(after);
+  const verb = startVerb ?? endVerb ?? ONGOING_PATTERN.exec(after);
+  const createCandidate = (
+    lead: RegExpExecArray | null,
+    [yearStart, yearEnd]: [number, number],
+    weight: number,
+  ): DateCandidate => ({
+    startIndex: mention.startIndex - countWords(lead?.[0]),
+    endIndex: mention.endIndex + countWords(verb?.[0]),
+    yearStart,
+    yearEnd,
+    isApproximate: true,
+    weight,
+  });
+
+  const beforeLead = BEFORE_LEAD_PATTERN.exec(before);
+  if (beforeLead) {
+    const year = (endVerb ? lastYear : firstYear) - Number(beforeLead.groups?.count ?? 1);
+    return createCandidate(beforeLead, [year, year], ADJACENT_WEIGHT);
+  }
+  const afterLead = AFTER_LEAD_PATTERN.exec(before);
+  if (afterLead) {
+    const year = (startVerb ? firstYear : lastYear) + Number(afterLead.groups?.count ?? 0);
+    return createCandidate(afterLead, [year, year + 1], ADJACENT_WEIGHT);
+  }
+  const duringLead = DURING_LEAD_PATTERN.exec(before);
+  const startLead = START_LEAD_PATTERN.exec(before);
+  if (startLead ?? startVerb) {
+    return createCandidate(startLead ?? duringLead, [firstYear, firstYear], ANCHORED_WEIGHT);
+  }
+  const endLead = END_LEAD_PATTERN.exec(before);
+  if (endLead ?? endVerb) {
+    return createCandidate(endLead ?? duringLead, [lastYear, lastYear], ANCHORED_WEIGHT);
+  }
+  // An event that begins in a decade's last year belongs to the chapter that holds most of it.
+  const mainYear = firstYear % 10 === 9 && lastYear - firstYear > 2 ? firstYear + 1 : firstYear;
+  const weight = (duringLead ?? verb) ? ANCHORED_WEIGHT : UNANCHORED_WEIGHT;
+  return createCandidate(duringLead, [mainYear, lastYear], weight);
+}

@@ -1,0 +1,48 @@
+import { getDecade } from '@oftentold/contracts';
+import type { FiledDate } from '../../filing';
+import { getOriginalText, type Transcript } from '../text/transcript';
+import type { DateCandidate } from './date-candidate';
+
+/** Weaker evidence leaves the story undated, since a wrong chapter is worse than none. */
+const MIN_WEIGHT = 0.45;
+/** A story is dated by its beginning, so each later date counts for less than the one before. */
+const ORDER_DECAY = 0.6;
+const MIN_ORDER_FACTOR = 0.2;
+const SUPPORT_FACTOR = 0.5;
+const MAX_RESTATEMENT_DISTANCE = 25;
+
+/** The date at which the story begins. `candidates` are in order of position. */
+export function chooseStoryDate(
+  transcript: Transcript,
+  candidates: DateCandidate[],
+): FiledDate | null {
+  const usable = candidates.filter((candidate) => candidate.weight >= MIN_WEIGHT);
+  const scoreByDecade = new Map<number, number>();
+  for (const [index, candidate] of usable.entries()) {
+    const decade = getDecade(candidate.yearStart);
+    const score = candidate.weight * Math.max(ORDER_DECAY ** index, MIN_ORDER_FACTOR);
+    const previousScore = scoreByDecade.get(decade);
+    scoreByDecade.set(decade, previousScore ? previousScore + score * SUPPORT_FACTOR : score);
+  }
+  const bestScore = Math.max(...scoreByDecade.values());
+  const first = usable.find(
+    ({ yearStart }) => scoreByDecade.get(getDecade(yearStart)) === bestScore,
+  );
+  if (!first) return null;
+
+  const chosen = usable.find((candidate) => isMorePrecise(candidate, first)) ?? first;
+  const { yearStart, yearEnd, isApproximate } = chosen;
+  return { yearStart, yearEnd, isApproximate, evidence: getOriginalText(transcript, chosen) };
+}
+
+/** "During the war, in 1943" and "I was five, so it was 1950" state one date twice. */
+function isMorePrecise(candidate: DateCandidate, inferred: DateCandidate): boolean {
+  const isNearby = Math.abs(candidate.startIndex - inferred.startIndex) <= MAX_RESTATEMENT_DISTANCE;
+  const tolerance = isNearby ? 1 : 0;
+  return (
+    inferred.weight < 1 &&
+    candidate.weight > inferred.weight &&
+    candidate.yearStart >= inferred.yearStart - tolerance &&
+    candidate.yearEnd <= inferred.yearEnd + tolerance
+  );
+}

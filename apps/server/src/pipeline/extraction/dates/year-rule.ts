@@ -1,0 +1,137 @@
+import { createEndPattern, createPhrasePattern, createStartPattern } from '../text/patterns';
+import type { TokenRange } from '../text/token';
+import {
+  countWords,
+  findMatches,
+  getWord,
+  getWordsAfter,
+  getWordsBefore,
+  type PhraseMatch,
+  type Transcript,
+} from '../text/transcript';
+import { FUNCTION_WORDS, MONTH, SEASON, UNIT } from '../text/vocabulary';
+import { expandTwoDigitYear } from './century';
+import type { DateCandidate, DateContext } from './date-candidate';
+
+const FULL_YEAR = '(?:1[789]|20)\\d\\d';
+const HEDGE = '(?:about|around|round|maybe|probably|roughly|approximately|like|say|circa)';
+const DAY = '(?:the )?(?:[1-3]?\\d(?:st|nd|rd|th)?|(?:[23]0 )?(?:first|second|third|[a-z]+th))';
+
+const YEAR_PATTERN = createPhrasePattern(`(?<year>${FULL_YEAR}|\\d\\d|(?:oh|o) \\d)`);
+const RANGE_END_PATTERN = createStartPattern(
+  `(?<link>to|till|til|until|through|and|or) (?:${HEDGE} )?(?:${MONTH} (?:of )?)?(?<year>${FULL_YEAR}|\\d\\d)(?! (?:${UNIT}|years?)(?![^ ]))`,
+);
+const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|class) of|early|late|mid|year)(?: of)?`;
+const LEAD_PATTERN = createEndPattern(`
+  (?:(?:back )?(?:in|on|from|between|during|by|since|until|till|til|before|after) )?
+  (?:${HEDGE} )?(?:${CALENDAR_LEAD})|
+  (?:back )?(?:in|from|between|during|by|since|until|till|til|before|after)(?: ${HEDGE})?|${HEDGE}`);
+const TWO_DIGIT_LEAD_PATTERN = createEndPattern(`
+  (?:in|since|until|till|til)(?: ${HEDGE})?|${CALENDAR_LEAD}|
+  (?:that|this) (?:was|wouldve been|would have been|would be|must have been)(?: ${HEDGE})?`);
+const TWO_DIGIT_RANGE_LEAD_PATTERN = createEndPattern('from|between|\\.');
+const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
+
+const LABEL_LEAD_PATTERN = createEndPattern(`
+  \\$|number|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
+  at|cost|costs|paid|pay|earned|worth|owed|population of|population was|altitude of`);
+const QUANTITY_PATTERN = createStartPattern(
+  `${UNIT}|years?|of (?:us|them|those|these)|a (?:week|month|year|day)`,
+);
+const STREET_PATTERN = createStartPattern(`
+  (?:(?!the |a |on |in |to |we |i )[a-z0-9]+ ){1,3}
+  (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|terrace|crescent)`);
+const MODEL_LEAD_PATTERN = createEndPattern('an?|old|new|my|his|her|our|their');
+const PAST_VERB_PATTERN = /^(?:\w+ed|went|came|got|took|left|began)$/;
+
+const MAX_RANGE_YEARS = 60;
+const MAX_DAY_OF_MONTH = 31;
+
+/** "1962", "nineteen oh eight", "the summer of '62", "from 1956 to '59". */
+export function findYears(transcript: Transcript, context: DateContext): DateCandidate[] {
+  const candidates: DateCandidate[] = [];
+  const matches = findMatches(transcript, YEAR_PATTERN).filter((match) =>
+    isYear(transcript, match),
+  );
+  const fullYear = matches.map(parseYear).find((year) => year >= 100) ?? null;
+  for (const match of matches) {
+    if (match.startIndex < (candidates.at(-1)?.endIndex ?? 0)) continue;
+    const spokenYear = parseYear(match);
+    const year = spokenYear < 100 ? expandTwoDigitYear(spokenYear, context, fullYear) : spokenYear;
+    candidates.push(createCandidate(transcript, match, year));
+  }
+  return candidates;
+}
+
+function parseYear(match: PhraseMatch): number {
+  return Number(match.groups.year?.replace(/\D/g, ''));
+}
+
+function isYear(transcript: Transcript, match: PhraseMatch): boolean {
+  const before = getWordsBefore(transcript, match.startIndex);
+  const after = getWordsAfter(transcript, match.endIndex);
+  const token = transcript.tokens[match.endIndex - 1];
+  if (/^['’‘]/.test(token?.text ?? '')) return true;
+  if (LABEL_LEAD_PATTERN.test(before)) return false;
+
+  const isFullYear = parseYear(match) >= 100;
+  if (isFullYear && before.endsWith(' in') && parseYear(match) % 100 !== 0) return true;
+  if (!token?.hasPauseAfter && (QUANTITY_PATTERN.test(after) || STREET_PATTERN.test(after))) {
+    return false;
+  }
+  if (!isFullYear) return isTwoDigitYear(transcript, match);
+  return parseYear(match) % 100 !== 0 || LEAD_PATTERN.test(before);
+}
+
+/** Without an apostrophe, two digits are a year only after a word that introduces a date. */
+function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
+  const before = getWordsBefore(transcript, match.startIndex);
+  const isSmall = /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
+  if (isSmall) return before.endsWith(' of') && TWO_DIGIT_LEAD_PATTERN.test(before);
+
+  const rangeEnd = RANGE_END_PATTERN.exec(getWordsAfter(transcript, match.endIndex));
+  if (rangeEnd && TWO_DIGIT_RANGE_LEAD_PATTERN.test(before)) return parseYear(match) % 5 !== 0;
+  const nextWord = getWord(transcript, match.endIndex);
+  const endsPhrase =
+    transcript.tokens[match.endIndex - 1]?.hasPauseAfter === true ||
+    FUNCTION_WORDS.has(nextWord) ||
+    PAST_VERB_PATTERN.test(nextWord) ||
+    !nextWord.endsWith('s');
+  return endsPhrase && TWO_DIGIT_LEAD_PATTERN.test(before);
+}
+
+function createCandidate(transcript: Transcript, match: TokenRange, year: number): DateCandidate {
+  const before = getWordsBefore(transcript, match.startIndex);
+  const lead = LEAD_PATTERN.exec(before)?.[0] ?? '';
+  const candidate = {
+    startIndex: match.startIndex - countWords(lead),
+    endIndex: match.endIndex,
+    yearStart: year,
+    yearEnd: year,
+    isApproximate: HEDGE_PATTERN.test(lead),
+    // "A 1957 Chevy" dates the car.
+    weight: MODEL_LEAD_PATTERN.test(before) ? 0.3 : 1,
+  };
+  return extendRange(transcript, candidate);
+}
+
+function extendRange(transcript: Transcript, candidate: DateCandidate): DateCandidate {
+  const rangeEnd = RANGE_END_PATTERN.exec(getWordsAfter(transcript, candidate.endIndex));
+  if (!rangeEnd) return candidate;
+  const isAlternative = rangeEnd.groups?.link === 'or';
+  const spokenYear = Number(rangeEnd.groups?.year);
+  const earliestYear = candidate.yearStart - (isAlternative ? 10 : 0);
+  const otherYear =
+    spokenYear >= 100
+      ? spokenYear
+      : earliestYear + ((spokenYear - (earliestYear % 100) + 100) % 100);
+  if (otherYear < earliestYear || otherYear - candidate.yearStart > MAX_RANGE_YEARS)
+    return candidate;
+  return {
+    ...candidate,
+    endIndex: candidate.endIndex + countWords(rangeEnd[0]),
+    yearStart: Math.min(candidate.yearStart, otherYear),
+    yearEnd: Math.max(candidate.yearStart, otherYear),
+    isApproximate: candidate.isApproximate || isAlternative,
+  };
+}

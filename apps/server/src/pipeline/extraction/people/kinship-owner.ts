@@ -1,0 +1,89 @@
+import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
+import {
+  countWords,
+  getWordsAfter,
+  getWordsBefore,
+  type PhraseMatch,
+  type Transcript,
+} from '../text/transcript';
+import { KINSHIP_WORD, type KinshipTerm } from './kinship-terms';
+
+/** Whose relative a kinship word names, and where the phrase starts. */
+export interface KinshipOwner {
+  /** `previous`: the person named just before, as in "Tom's wife". */
+  kind: 'teller' | 'previous';
+  startIndex: number;
+  modifiers: string;
+}
+
+const MODIFIERS = `(?<modifiers>(?: ${matchAnyWord(`
+  own dear dearest darling beloved poor late old older oldest elder eldest young younger youngest
+  big little baby kid twin only first second third other middle next favourite favorite good sweet
+  lovely wonderful future then former new real widowed maternal paternal married unmarried blessed
+  sick aged elderly very present current`)}){0,3})`;
+const TELLER_PATTERN = createEndPattern(`(?:my|our|mah)${MODIFIERS}`);
+const DIALECT_TELLER_PATTERN = createEndPattern('(?:\\.|and|but|so|with|when) me');
+const INTERVIEWER_PATTERN = createEndPattern(`your${MODIFIERS}`);
+const HAVING_PATTERN = createEndPattern(
+  `(?<=(?:i|we|ive|weve) (?:only |also )?(?:had|have|got|have got) )(?:an?|1)${MODIFIERS}`,
+);
+const POSSESSOR_PATTERN = createEndPattern(`'s${MODIFIERS}`);
+const COORDINATION_PATTERN = createEndPattern(
+  `(?<owner>my|our|his|her|their|your|'s|a|the|no) (?:\\w+ )?${KINSHIP_WORD}s? (?:and|or|nor)`,
+);
+const COMMON_NOUN_LEAD_PATTERN = createEndPattern(`
+  (?:his|her|their|your|its|whose|an?|the|no|any|every|another|as|\\d+)${MODIFIERS}|
+  (?:an?|their|whose|your) (?!(?:day|night|time|year|week|while|lot|bit) )[^ .]+(?<!ed| and| but| when| that| so)|
+  host|foster|god|step|grand|den|house|single|holy|heavenly|reverend|founding|expectant|surrogate|adoptive`);
+const COMMON_NOUN_TAIL_PATTERN = createStartPattern(
+  "tongue|country|nature|earth|superior|teresa|christmas|time|figure|sam|ship|of (?:the|a|\\d+|pearl|all)|'s day|and child",
+);
+
+export function findKinshipOwner(
+  transcript: Transcript,
+  match: PhraseMatch,
+  term: KinshipTerm,
+): KinshipOwner | null {
+  const before = getWordsBefore(transcript, match.startIndex);
+  const isStatement = transcript.tokens[match.startIndex]?.sentenceKind === 'statement';
+  const createOwner = (kind: KinshipOwner['kind'], lead: RegExpExecArray | null): KinshipOwner => ({
+    kind,
+    startIndex: match.startIndex - countWords(lead?.[0]),
+    modifiers: lead?.groups?.modifiers ?? '',
+  });
+
+  const possessor = POSSESSOR_PATTERN.exec(before);
+  if (possessor) return createOwner('previous', possessor);
+  // In a question "your mother" is the teller's, and "my mother" is the interviewer's.
+  const determiner = isStatement
+    ? (TELLER_PATTERN.exec(before) ?? HAVING_PATTERN.exec(before))
+    : INTERVIEWER_PATTERN.exec(before);
+  if (determiner) return createOwner('teller', determiner);
+  if (!isStatement) return null;
+
+  const coordinatedOwner = COORDINATION_PATTERN.exec(before)?.groups?.owner;
+  if (coordinatedOwner)
+    return ['my', 'our'].includes(coordinatedOwner) ? createOwner('teller', null) : null;
+  const isImplied =
+    DIALECT_TELLER_PATTERN.test(before) ||
+    /(?:^| )the (?:wife|missus)$|(?:^| )both parents$/.test(`${before} ${match.groups.term}`) ||
+    (term.isFormOfAddress && isUsedAsName(transcript, match));
+  return isImplied ? createOwner('teller', null) : null;
+}
+
+/** "Mother said", but not "a mother", "his mother" or "Father Brown". */
+function isUsedAsName(transcript: Transcript, match: PhraseMatch): boolean {
+  const { tokens } = transcript;
+  const next = tokens[match.endIndex];
+  const isJoinedToNext = !tokens[match.endIndex - 1]?.hasPauseAfter;
+  if (isJoinedToNext && COMMON_NOUN_TAIL_PATTERN.test(getWordsAfter(transcript, match.endIndex)))
+    return false;
+  const isClergy =
+    /^(?:father|mother)$/.test(match.groups.term ?? '') && next?.isCapitalized && next.word !== 'i';
+  if (isJoinedToNext && isClergy) return false;
+  if (tokens[match.startIndex - 1]?.hasPauseAfter)
+    return (
+      !/^(?:ma|pa)$/.test(match.groups.term ?? '') || !tokens[match.startIndex - 1]?.isCapitalized
+    );
+  return !COMMON_NOUN_LEAD_PATTERN.test(getWordsBefore(transcript, match.startIndex));
+}

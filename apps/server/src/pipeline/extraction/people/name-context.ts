@@ -1,0 +1,86 @@
+import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
+import type { TokenRange } from '../text/token';
+import { getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
+import { CALENDAR_WORDS, FACILITY_NOUN } from '../text/vocabulary';
+import { AMBIGUOUS_NAMES } from './given-names';
+import { KINSHIP_WORD } from './kinship-terms';
+
+/** What the surrounding words say about a name: that it is a person's, that it is not, or nothing. */
+export type NameContext = 'person' | 'other' | 'neutral';
+
+export const HONORIFIC = matchAnyWord('mr mrs ms miss mister dr doctor');
+export const PERSON_VERB = matchAnyWord(`
+  said says told asked replied shouted laughed cried smiled thought knew wanted loved liked hated
+  came went took gave got drove ran walked sat stood brought bought made looked turned worked lived
+  died married wrote called phoned rang helped taught decided stayed met saw played tried kept`);
+
+const INTRODUCTION_PATTERN = createEndPattern(
+  `${KINSHIP_WORD}|${HONORIFIC}|friend|neighbou?r|name (?:was|is)|(?:named|called) (?:him|her)`,
+);
+const PERSON_LEAD_PATTERN = createEndPattern(
+  'with|me and|told|tell|asked|ask|met|married|marry|kissed|phoned|rang|(?:said|talked|spoke|wrote) to|little|young|dear|poor',
+);
+const PERSON_TAIL_PATTERN = createStartPattern(
+  `(?:always |never |just |then )?${PERSON_VERB}|and (?:i|me|her|his)|was born|used to|who|my ${KINSHIP_WORD}`,
+);
+const MODAL_TAIL_PATTERN = createStartPattern(
+  "'s|was|wasnt|had|hadnt|didnt|would|wouldnt|could|couldnt",
+);
+const NOT_A_PERSON_LEAD_PATTERN = createEndPattern(`
+  the|an?|st|saint|san|santa|lake|mount|mt|fort|port|cape|hurricane|cyclone|storm|typhoon|
+  king|queen|prince|princess|president|governor|senator|general|pope|lord|uss|hms`);
+const NOT_A_PERSON_TAIL_PATTERN = createStartPattern(
+  `${FACILITY_NOUN}|county|city|springs|beach|island|state|park`,
+);
+const PLACE_OR_MONTH_LEAD_PATTERN = createEndPattern(`
+  in|at|near|around|across|through|throughout|outside|from|of|into|until|till|since|by|
+  last|next|that|this|every|early|late|mid|north|south|east|west|new|northern|southern|
+  (?:move[ds]?|moving|went|go|goes|going|gone|came|come|coming|got|get|back|down|up|over|out|off|
+  way|trip|drove|flew|sailed|returned|sent|transferred|posted|been|road|train|bus) to`);
+const SUBJECT_PATTERN = createEndPattern(
+  'i|you|we|he|she|they|it|who|that|to|my|his|her|our|their|your',
+);
+
+export function classifyNameContext(transcript: Transcript, range: TokenRange): NameContext {
+  const { tokens } = transcript;
+  const before = getWordsBefore(transcript, range.startIndex);
+  const after = getWordsAfter(transcript, range.endIndex);
+  const first = tokens[range.startIndex];
+  const isJoinedToPrevious = !tokens[range.startIndex - 1]?.hasPauseAfter;
+  const isJoinedToNext = !tokens[range.endIndex - 1]?.hasPauseAfter;
+  const isAmbiguous =
+    range.endIndex - range.startIndex === 1 && AMBIGUOUS_NAMES.has(first?.word ?? '');
+
+  if (INTRODUCTION_PATTERN.test(before)) return 'person';
+  if (isJoinedToPrevious && NOT_A_PERSON_LEAD_PATTERN.test(before)) return 'other';
+  if (isJoinedToNext && NOT_A_PERSON_TAIL_PATTERN.test(after)) return 'other';
+  if (isJoinedToPrevious && / (?:in|near)$/.test(before) && !after.startsWith("'s")) return 'other';
+  if (isAmbiguous && isJoinedToPrevious && PLACE_OR_MONTH_LEAD_PATTERN.test(before)) {
+    return after.startsWith("'s") ? 'person' : 'other';
+  }
+  if (isAmbiguous && isRegionAfterTown(transcript, range.startIndex)) return 'other';
+  if (CALENDAR_WORDS.has(first?.word ?? '') && /^(?:\d|the \S+(?:st|nd|rd|th)\b|of \d)/.test(after))
+    return 'other';
+  // "I will", "to mark", "my rose": a verb or a noun that is spelled like a name.
+  if (
+    !first?.isCapitalized &&
+    isJoinedToPrevious &&
+    SUBJECT_PATTERN.test(before) &&
+    !PERSON_LEAD_PATTERN.test(before)
+  ) {
+    return 'neutral';
+  }
+  if (PERSON_LEAD_PATTERN.test(before) || PERSON_TAIL_PATTERN.test(after)) return 'person';
+  return !isAmbiguous && MODAL_TAIL_PATTERN.test(after) ? 'person' : 'neutral';
+}
+
+const TOWN_LEAD_PATTERN = createEndPattern(
+  '(?:in|at|near|from|to|of) (?!(?:the|my|our|a|and|see|visit|meet) )(?:[^ .]+ )?(?!(?:and|when|where|but|so|then|with|because)$)[a-z]+',
+);
+
+/** "In Athens, Georgia". */
+function isRegionAfterTown(transcript: Transcript, index: number): boolean {
+  const previous = transcript.tokens[index - 1];
+  if (previous?.isCased && !previous.isCapitalized) return false;
+  return TOWN_LEAD_PATTERN.test(getWordsBefore(transcript, index));
+}

@@ -1,0 +1,36 @@
+import { createPhrasePattern } from '../text/patterns';
+import type { Transcript } from '../text/transcript';
+
+/** Words of one variety of English, which tell Birmingham, England from Birmingham, Alabama. */
+const DIALECT_WORDS: [string[], string][] = [
+  [
+    ['US'],
+    `mom|momma|mommy|grade school|junior high|sophomore|freshman|gasoline|railroad|drugstore|
+    drug store|sidewalk|vacation|thanksgiving|county seat|courthouse|sheriff|plantation|cotton|
+    sharecropp\\w+|tobacco|mules?|folks|aint|gotten|yankees?|nickel|dime|congress|peace corps|nasa|
+    baseball|neighbors?|neighborhood|color(?:ed)?|dollars?|cents|\\$|college|preacher|supper`,
+  ],
+  [
+    ['GB', 'AU', 'NZ', 'IE'],
+    `mum|mummy|petrol|fortnight|shillings?|sixpence|threepence|quid|bloke|chaps?|pub|pram|
+    neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|marvellous|council|shops`,
+  ],
+  [['GB'], 'lorry|blitz|council house|national service|o levels?|a levels?|nhs|wee|raf|seaside'],
+  [
+    ['AU'],
+    'paddocks?|the bush|bushfires?|outback|ute|arvo|milk bar|sulky|aborigin\\w+|anzac|australian?s?|raaf|creek|leaving certificate|shire',
+  ],
+  [['CA'], 'canadians?|toque|mounties|hockey rink'],
+  [['IE'], 'irish|gaelic|hurling|national school'],
+];
+const DIALECT_PATTERNS = DIALECT_WORDS.map(([countryCodes, words]) => ({
+  countryCodes,
+  pattern: createPhrasePattern(words),
+}));
+
+/** A country code for each distinct word that suggests the country. */
+export function listCountryHints({ words }: Transcript): string[] {
+  return DIALECT_PATTERNS.flatMap(({ countryCodes, pattern }) =>
+    [...new Set(words.match(pattern))].flatMap(() => countryCodes),
+  );
+}
