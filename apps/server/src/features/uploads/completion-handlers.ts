@@ -1,4 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
+import { startAttachmentProcessing } from '../attachments/attachment-processing';
 import { startProcessingIfComplete } from '../recordings/recording-service';
 import type { UploadedFile } from './upload-repository';
 
@@ -8,4 +9,5 @@ export async function handleCompletedFile(
   file: UploadedFile,
 ): Promise<void> {
   if (file.recordingId) await startProcessingIfComplete(transaction, file.recordingId);
+  if (file.attachmentId) await startAttachmentProcessing(transaction, file.attachmentId);
 }
