@@ -3,6 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect, useMemo } from 'react';
+import { ErrorBoundary } from '../infrastructure/monitoring/error-boundary';
 import { FeedbackProvider } from '../shared/feedback';
 import { useTheme } from '../shared/theme';
 import { AppStack } from './app-stack';
@@ -30,7 +31,9 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <FeedbackProvider>
-        <AppStack />
+        <ErrorBoundary>
+          <AppStack />
+        </ErrorBoundary>
         <SignedInScope />
       </FeedbackProvider>
     </ThemeProvider>

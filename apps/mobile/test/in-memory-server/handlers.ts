@@ -5,6 +5,10 @@ import { familyHandlers } from './family-handlers';
 import { inviteHandlers } from './invite-handlers';
 import type { Handlers, RawHandler } from './handler';
 import { serveMediaFile } from './media-files';
+import { personHandlers } from './person-handlers';
+import { placeHandlers } from './place-handlers';
+import { storyHandlers } from './story-handlers';
+import { transcriptHandlers } from './transcript-handlers';
 
 export const handlers: Handlers = {
   ...accountDeletionHandlers,
@@ -12,6 +16,10 @@ export const handlers: Handlers = {
   ...billingHandlers,
   ...familyHandlers,
   ...inviteHandlers,
+  ...personHandlers,
+  ...placeHandlers,
+  ...storyHandlers,
+  ...transcriptHandlers,
 };
 
 export const rawHandlers: RawHandler[] = [serveMediaFile];

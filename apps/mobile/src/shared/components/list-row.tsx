@@ -21,6 +21,8 @@ export interface ListRowProps {
   isDisabled?: boolean;
   /** Shows a check mark when true. */
   isSelected?: boolean;
+  /** Presents the row as one option of a required choice, with a circle when it is not selected. */
+  isRadio?: boolean;
   /** Defaults to true for a row with `onPress` and without `trailing` or `isSelected`. */
   hasChevron?: boolean;
   accessibilityLabel?: string;
@@ -39,6 +41,7 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
   isSelected,
+  isRadio = false,
   hasChevron = Boolean(onPress) && !trailing && !isDestructive && isSelected === undefined,
   accessibilityLabel,
   style,
@@ -57,7 +60,8 @@ export function ListRow({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText && <View style={styles.value}>{valueText}</View>}
-      {isSelected && <Icon name="check" color="primary" />}
+      {isSelected && <Icon name={isRadio ? 'checkCircle' : 'check'} color="primary" />}
+      {isRadio && !isSelected && <Icon name="circle" color="controlOutline" />}
       {hasChevron && <Icon name="chevronRight" size={22} color="textSecondary" />}
     </>
   );
@@ -67,7 +71,9 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
-          aria-selected={isSelected}
+          {...(isRadio
+            ? { role: 'radio', 'aria-checked': isSelected }
+            : { 'aria-selected': isSelected })}
           disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.content}

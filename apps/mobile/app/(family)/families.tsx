@@ -1,0 +1,1 @@
+export { FamiliesScreen as default } from '../../src/features/family/families-screen';

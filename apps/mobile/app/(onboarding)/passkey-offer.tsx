@@ -1,0 +1,1 @@
+export { PasskeyOfferScreen as default } from '../../src/features/auth/passkey-offer-screen';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../infrastructure/platform/services-context';
+import { ErrorState, OfflineNotice, Skeleton, SkeletonGroup } from '../../shared/components';
+import { useEntitlementQuery } from './billing-queries';
+import { PlanOffers } from './plan-offers';
+import { RecordingRequest, type RecordingRequestProps } from './recording-request';
+import { UsageCard } from './usage-card';
+
+function PlanSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={170} />
+      <Skeleton width={160} height={16} />
+      <Skeleton height={190} />
+      <Skeleton height={190} />
+    </SkeletonGroup>
+  );
+}
+
+/** The body of the Plan screen. The Record tab shows it to a user without a plan. */
+export function PlanContent({ promptId, promptText }: RecordingRequestProps): ReactElement {
+  const { PlanFooter } = useServices();
+  const entitlementQuery = useEntitlementQuery();
+  const entitlement = entitlementQuery.data;
+
+  if (!entitlement) {
+    return entitlementQuery.isError ? (
+      <ErrorState error={entitlementQuery.error} onRetry={entitlementQuery.refetch} />
+    ) : (
+      <PlanSkeleton />
+    );
+  }
+  const canRequestRecording = entitlement.remainingSec === 0 && Boolean(promptId || promptText);
+  return (
+    <>
+      <OfflineNotice />
+      <UsageCard entitlement={entitlement}>
+        {canRequestRecording && (
+          <RecordingRequest
+            key={promptId ?? promptText}
+            promptId={promptId}
+            promptText={promptText}
+          />
+        )}
+      </UsageCard>
+      <PlanOffers entitlement={entitlement} />
+      {PlanFooter && <PlanFooter />}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Invite } from '@oftentold/contracts';
+import type { ReactElement } from 'react';
+import { useFamily } from '../../infrastructure/session/family-context';
+import {
+  Banner,
+  ErrorState,
+  ListGroup,
+  OfflineNotice,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+} from '../../shared/components';
+import { t } from './family-text';
+import { InviteCard } from './invite-card';
+import { useInvitesQuery } from './invite-queries';
+import { InviteRow } from './invite-row';
+import { type Roster, useRosterQuery } from './member-queries';
+import { MemberRow } from './member-row';
+import { NoSeatsCard, SeatsCard } from './seats-card';
+
+function InviteSection({ invites }: { invites: Invite[] }): ReactElement {
+  return (
+    <>
+      <InviteCard invite={invites.find(({ status }) => status === 'pending')} />
+      {invites.length > 0 && (
+        <ListGroup title={t('invites.listTitle')}>
+          {invites.map((invite) => (
+            <InviteRow key={invite.id} invite={invite} />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+function RosterSection({
+  roster: { members, seats },
+  isOwner,
+}: {
+  roster: Roster;
+  isOwner: boolean;
+}): ReactElement {
+  const ownerName = members.find(({ role }) => role === 'owner')?.displayName ?? '';
+  return (
+    <>
+      {!isOwner && <Banner message={t('invites.ownerOnly', { ownerName })} />}
+      <ListGroup title={t('members.title', { count: members.length })}>
+        {members.map((member) => (
+          <MemberRow key={member.userId} member={member} seats={seats} />
+        ))}
+      </ListGroup>
+      {seats.seatCount > 0 && <SeatsCard seats={seats} isOwner={isOwner} />}
+      {seats.seatCount === 0 && isOwner && <NoSeatsCard />}
+    </>
+  );
+}
+
+export function InviteScreen(): ReactElement {
+  const family = useFamily();
+  const isOwner = family.role === 'owner';
+  const rosterQuery = useRosterQuery();
+  const invitesQuery = useInvitesQuery();
+  const invites = isOwner ? invitesQuery.data : [];
+  const error = rosterQuery.error ?? invitesQuery.error;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([rosterQuery.refetch(), isOwner && invitesQuery.refetch()]);
+  }
+
+  function renderContent(): ReactElement {
+    if (rosterQuery.data && invites) {
+      return (
+        <>
+          <OfflineNotice />
+          {isOwner && <InviteSection invites={invites} />}
+          <RosterSection roster={rosterQuery.data} isOwner={isOwner} />
+        </>
+      );
+    }
+    if (error) return <ErrorState error={error} onRetry={refetchQueries} />;
+    return (
+      <SkeletonGroup>
+        <Skeleton height={200} />
+        <Skeleton width={120} height={16} />
+        <Skeleton height={150} />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          eyebrow={family.name}
+          title={t(isOwner ? 'invites.title' : 'invites.memberTitle')}
+        />
+      }
+      onRefresh={refetchQueries}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
