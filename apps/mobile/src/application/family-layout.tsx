@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { MiniPlayerLayout } from '../features/playback/mini-player-layout';
+import { PlaybackProvider } from '../features/playback/playback-provider';
+import { DraftRecovery } from '../features/recording/draft-recovery';
 import { AppStack } from './app-stack';
 import { FamilyGuard } from './family-guard';
 import { SessionGuard } from './session-guard';
@@ -7,7 +10,12 @@ export function FamilyLayout(): ReactElement {
   return (
     <SessionGuard>
       <FamilyGuard>
-        <AppStack />
+        <PlaybackProvider>
+          <MiniPlayerLayout>
+            <AppStack />
+          </MiniPlayerLayout>
+          <DraftRecovery />
+        </PlaybackProvider>
       </FamilyGuard>
     </SessionGuard>
   );

@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { ErrorBoundary } from '../infrastructure/monitoring/error-boundary';
 import { FeedbackProvider } from '../shared/feedback';
 import { useTheme } from '../shared/theme';
+import { UploadQueueProvider } from '../features/uploads/upload-queue-provider';
 import { AppStack } from './app-stack';
 import { SignedInScope } from './signed-in-scope';
 
@@ -31,10 +32,12 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <FeedbackProvider>
-        <ErrorBoundary>
-          <AppStack />
-        </ErrorBoundary>
-        <SignedInScope />
+        <UploadQueueProvider>
+          <ErrorBoundary>
+            <AppStack />
+          </ErrorBoundary>
+          <SignedInScope />
+        </UploadQueueProvider>
       </FeedbackProvider>
     </ThemeProvider>
   );

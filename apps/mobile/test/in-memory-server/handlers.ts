@@ -6,6 +6,8 @@ import { inviteHandlers } from './invite-handlers';
 import type { Handlers, RawHandler } from './handler';
 import { serveMediaFile } from './media-files';
 import { personHandlers } from './person-handlers';
+import { recordingHandlers } from './recording-handlers';
+import { serveUpload } from './upload-handlers';
 import { placeHandlers } from './place-handlers';
 import { storyHandlers } from './story-handlers';
 import { transcriptHandlers } from './transcript-handlers';
@@ -17,9 +19,10 @@ export const handlers: Handlers = {
   ...familyHandlers,
   ...inviteHandlers,
   ...personHandlers,
+  ...recordingHandlers,
   ...placeHandlers,
   ...storyHandlers,
   ...transcriptHandlers,
 };
 
-export const rawHandlers: RawHandler[] = [serveMediaFile];
+export const rawHandlers: RawHandler[] = [serveUpload, serveMediaFile];

@@ -1,0 +1,1 @@
+export { UnsentUploadsScreen as default } from '../../src/features/uploads/unsent-uploads-screen';

@@ -1,0 +1,201 @@
+import { MAX_SEGMENTS_PER_RECORDING } from '@oftentold/contracts';
+import { createStore } from 'zustand/vanilla';
+import type { FileStore } from '../../infrastructure/platform/core-services';
+import type {
+  SegmentCapture,
+  SegmentRecorder,
+} from '../../infrastructure/platform/recording-services';
+import { type Draft, type RecordingSegment, type StopReason, sumDurationMs } from './draft';
+import type { DraftStore } from './draft-store';
+import { type DurationLimit, LOW_STORAGE_BYTES, MIN_FREE_BYTES } from './recording-limits';
+import { SilenceDetector } from './silence-detector';
+
+const STORAGE_CHECK_INTERVAL_MS = 2000;
+/** A file that the platform ended at the limit can measure slightly less than the limit. */
+const LIMIT_TOLERANCE_MS = 1500;
+
+export interface SessionState {
+  status: 'starting' | 'recording' | 'paused' | 'interrupted' | 'start_failed' | 'stopped';
+  /** The recorded duration, as the recorder reports it. It is never wall-clock time. */
+  durationMs: number;
+  levelDb: number | null;
+  isSilent: boolean;
+  isStorageLow: boolean;
+  stopReason: StopReason | null;
+}
+
+export interface SessionDependencies {
+  draftStore: DraftStore;
+  fileStore: FileStore;
+  createId(): string;
+  reportError(error: unknown): void;
+}
+
+interface OpenSegment {
+  segment: RecordingSegment;
+  capture: SegmentCapture;
+  recorder: SegmentRecorder;
+}
+
+/**
+ * The recorder's state machine. Each pause or interruption closes a segment, and the manifest names
+ * a file before its first byte is written. Operations run one at a time and never reject.
+ */
+export class RecordingSession {
+  readonly store = createStore<SessionState>(() => ({
+    status: 'starting',
+    durationMs: 0,
+    levelDb: null,
+    isSilent: false,
+    isStorageLow: false,
+    stopReason: null,
+  }));
+
+  private readonly silenceDetector = new SilenceDetector();
+  private readonly closedSegments: RecordingSegment[] = [];
+  private openSegment: OpenSegment | null = null;
+  private nextStorageCheckAtMs = 0;
+  private lastOperation: Promise<void> = Promise.resolve();
+
+  constructor(
+    readonly draft: Draft,
+    readonly limit: DurationLimit,
+    private readonly dependencies: SessionDependencies,
+  ) {}
+
+  /** Starts or resumes the recording in a new segment. */
+  record(recorder: SegmentRecorder): Promise<void> {
+    return this.runOperation(async () => {
+      if (!this.openSegment) await this.startSegment(recorder);
+    });
+  }
+
+  pause(): Promise<void> {
+    return this.runOperation(async () => {
+      if (!this.openSegment) return;
+      await this.closeSegment();
+      this.store.setState({ status: 'paused' });
+    });
+  }
+
+  stop(reason: StopReason = 'user'): Promise<void> {
+    return this.runOperation(() => this.finish(reason));
+  }
+
+  /** For a loss of the device that the capture's status does not show. */
+  interrupt(): Promise<void> {
+    return this.runOperation(async () => {
+      if (this.openSegment) await this.handleCaptureEnd();
+      else if (this.store.getState().status === 'starting') {
+        this.store.setState({ status: 'start_failed' });
+      }
+    });
+  }
+
+  /** Reads the recorder's status and applies the limits. iOS sends no event for an interruption. */
+  poll(): Promise<void> {
+    return this.runOperation(async () => {
+      if (!this.openSegment) return;
+      const { capture, recorder } = this.openSegment;
+      const { isCapturing, levelDb, durationMs: segmentDurationMs } = capture.getStatus();
+      if (!isCapturing) return this.handleCaptureEnd();
+
+      const durationMs = sumDurationMs(this.closedSegments) + segmentDurationMs;
+      const silence = levelDb === null ? null : this.silenceDetector.addLevel(durationMs, levelDb);
+      this.store.setState({ durationMs, levelDb, isSilent: silence?.isSilent ?? false });
+
+      if (durationMs >= this.limit.maxDurationSec * 1000) return this.finish(this.limit.reason);
+      if (durationMs >= this.nextStorageCheckAtMs) {
+        this.nextStorageCheckAtMs = durationMs + STORAGE_CHECK_INTERVAL_MS;
+        if (!(await this.checkFreeStorage())) return this.finish('storage_full');
+      }
+      if (silence?.shouldRestartCapture) {
+        await this.closeSegment();
+        await this.startSegment(recorder);
+      }
+    });
+  }
+
+  private runOperation(operation: () => Promise<void>): Promise<void> {
+    this.lastOperation = this.lastOperation
+      .then(() => (this.store.getState().status === 'stopped' ? undefined : operation()))
+      .catch(this.dependencies.reportError);
+    return this.lastOperation;
+  }
+
+  private getRemainingMs(): number {
+    return this.limit.maxDurationSec * 1000 - sumDurationMs(this.closedSegments);
+  }
+
+  private async checkFreeStorage(): Promise<boolean> {
+    const freeBytes = await this.dependencies.fileStore.getFreeBytes();
+    this.store.setState({ isStorageLow: freeBytes < LOW_STORAGE_BYTES });
+    return freeBytes >= MIN_FREE_BYTES;
+  }
+
+  private async startSegment(recorder: SegmentRecorder): Promise<void> {
+    if (this.getRemainingMs() <= 0) return this.finish(this.limit.reason);
+    if (this.closedSegments.length >= MAX_SEGMENTS_PER_RECORDING) {
+      return this.finish('segment_limit');
+    }
+    try {
+      if (!(await this.checkFreeStorage())) return await this.finish('storage_full');
+      const capture = await recorder.prepareSegment(this.getRemainingMs() / 1000);
+      const { path, contentType } = capture;
+      const segment = { id: this.dependencies.createId(), path, contentType, durationMs: null };
+      this.openSegment = { segment, capture, recorder };
+      const segments = [...this.closedSegments, segment];
+      await this.dependencies.draftStore.writeDraft({ ...this.draft, segments });
+      await capture.start();
+      this.store.setState({ status: 'recording' });
+    } catch (error) {
+      this.dependencies.reportError(error);
+      await this.closeSegment();
+      this.store.setState({ status: 'start_failed' });
+    }
+  }
+
+  private async handleCaptureEnd(): Promise<void> {
+    await this.closeSegment();
+    if (this.getRemainingMs() <= LIMIT_TOLERANCE_MS) return this.finish(this.limit.reason);
+    if (!(await this.checkFreeStorage())) return this.finish('storage_full');
+    if (this.draft.mediaType === 'video') return this.finish('interruption');
+    this.store.setState({ status: 'interrupted' });
+  }
+
+  private async closeSegment(): Promise<void> {
+    if (!this.openSegment) return;
+    const { segment, capture } = this.openSegment;
+    const { draftStore, fileStore, reportError } = this.dependencies;
+    const status = capture.getStatus();
+    this.openSegment = null;
+    this.closedSegments.push(segment);
+
+    // A recorder that fails to stop has still written a file.
+    await capture.stop().catch(reportError);
+    const reportedMs = status.isCapturing ? status.durationMs : null;
+    const measured = await draftStore.measureSegment({ ...segment, durationMs: reportedMs });
+    if (measured) {
+      segment.durationMs = measured.durationMs;
+    } else {
+      this.closedSegments.pop();
+      await fileStore.remove(segment.path);
+    }
+    const durationMs = sumDurationMs(this.closedSegments);
+    this.store.setState({ durationMs, levelDb: null, isSilent: false });
+    await this.updateManifest(null);
+  }
+
+  /** A failure loses nothing, because the previous manifest already names every file. */
+  private async updateManifest(stopReason: StopReason | null): Promise<void> {
+    const { draftStore, reportError } = this.dependencies;
+    const draft = { ...this.draft, stopReason, segments: this.closedSegments };
+    await draftStore.writeDraft(draft).catch(reportError);
+  }
+
+  private async finish(stopReason: StopReason): Promise<void> {
+    await this.closeSegment().catch(this.dependencies.reportError);
+    await this.updateManifest(stopReason);
+    this.store.setState({ status: 'stopped', stopReason });
+  }
+}

@@ -1,0 +1,145 @@
+import type { Entitlement, MediaType, Person } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
+import { router } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { CameraPosition } from '../../../infrastructure/platform/recording-services';
+import { useFamilyId } from '../../../infrastructure/session/family-context';
+import { Screen, TabHeader } from '../../../shared/components';
+import { showErrorToast } from '../../../shared/feedback';
+import { useIsLargeText } from '../../../shared/theme';
+import { usePlayer } from '../../playback/player-context';
+import type { RecordingSetup } from '../draft';
+import { DraftList } from '../draft-list';
+import { LIVE_PATH, recordingRequestStore } from '../recording-navigation';
+import { formatRemainingTime, t } from '../recording-text';
+import { TellerField } from '../teller-field';
+import { useAvailableSec } from '../use-available-sec';
+import { CameraViewfinder } from './camera-viewfinder';
+import { ImportButton } from './import-button';
+import { MediaTypeToggle } from './media-type-toggle';
+import { PromptField } from './prompt-field';
+import { RecordButton } from './record-button';
+import { SetupNotice } from './setup-notice';
+import { useCapturePermissions } from './use-capture-permissions';
+import { usePromptChoice } from './use-prompt-choice';
+
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
+interface RecordSetupProps {
+  entitlement: Entitlement;
+  teller: Person;
+  onTellerChange(personId: string): void;
+}
+
+export function RecordSetup({
+  entitlement,
+  teller,
+  onTellerChange,
+}: RecordSetupProps): ReactElement {
+  const familyId = useFamilyId();
+  const player = usePlayer();
+  const availableSec = useAvailableSec() ?? 0;
+  const promptChoice = usePromptChoice(teller.id);
+  const [chosenMediaType, setChosenMediaType] = useState<MediaType>('audio');
+  const [cameraPosition, setCameraPosition] = useState<CameraPosition>('back');
+  const mediaType = entitlement.video ? chosenMediaType : 'audio';
+  const { deniedDevice, canPreviewCamera, requestPermissions } = useCapturePermissions(mediaType);
+  const scrollRef = useRef<ScrollView>(null);
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const hasViewfinder = mediaType === 'video' && canPreviewCamera;
+  const isCompact = useIsLargeText() || isShortScreen || hasViewfinder;
+
+  const setup: RecordingSetup = {
+    familyId,
+    tellerPersonId: teller.id,
+    mediaType,
+    promptId: promptChoice.prompt?.id ?? null,
+    promptText: promptChoice.prompt?.text ?? null,
+  };
+
+  function changeMediaType(newMediaType: MediaType): void {
+    setChosenMediaType(newMediaType);
+    if (newMediaType === 'video') requestPermissions('video').catch(showErrorToast);
+  }
+
+  async function startRecording(): Promise<void> {
+    if (!(await requestPermissions(mediaType))) return scrollRef.current?.scrollTo({ y: 0 });
+    player.stop();
+    onTellerChange(teller.id);
+    promptChoice.advancePrompt();
+    recordingRequestStore.setState({ request: { setup, availableSec, cameraPosition } });
+    // Unlike push, navigate adds no second live screen after a double tap.
+    router.navigate(LIVE_PATH);
+  }
+
+  const header = (
+    <TabHeader
+      eyebrow={t('leftThisMonth', { remaining: formatRemainingTime(availableSec) })}
+      title={t('title')}
+      actions={<ImportButton setup={setup} entitlement={entitlement} />}
+    />
+  );
+
+  return (
+    <Screen isTab isScrollable={false} hasGutter={false} header={header} contentStyle={styles.body}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.choices}>
+        <SetupNotice
+          availableSec={availableSec}
+          periodEnd={entitlement.periodEnd}
+          deniedDevice={deniedDevice}
+        />
+        <DraftList />
+        {hasViewfinder && (
+          <CameraViewfinder position={cameraPosition} onPositionChange={setCameraPosition} />
+        )}
+        <TellerField label={t('whoIsTelling')} teller={teller} onChange={onTellerChange} />
+        <PromptField choice={promptChoice} />
+      </ScrollView>
+      <View style={[styles.controls, isCompact && styles.compactControls]}>
+        <MediaTypeToggle
+          value={mediaType}
+          isVideoLocked={!entitlement.video}
+          onChange={changeMediaType}
+          style={isCompact ? styles.compactToggle : styles.toggle}
+        />
+        <RecordButton
+          mediaType={mediaType}
+          isCompact={isCompact}
+          isDisabled={availableSec === 0}
+          onPress={() => void startRecording().catch(showErrorToast)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    gap: 0,
+  },
+  choices: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  controls: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
+  compactControls: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  toggle: {
+    minWidth: 250,
+  },
+  compactToggle: {
+    flex: 1,
+  },
+});

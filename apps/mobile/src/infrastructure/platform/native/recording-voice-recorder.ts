@@ -1,0 +1,96 @@
+import {
+  AudioModule,
+  AudioQuality,
+  type AudioRecorder,
+  IOSOutputFormat,
+  type RecordingOptions,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+import {
+  DIGITAL_SILENCE_DB,
+  type SegmentCapture,
+  type SegmentRecorder,
+  VOICE_BITS_PER_SECOND,
+} from '../recording-services';
+
+// ADTS frames are self-contained, so a file that was cut off still decodes. An M4A file does not.
+const RECORDING_OPTIONS: RecordingOptions = {
+  directory: 'document',
+  extension: '.aac',
+  sampleRate: 44_100,
+  numberOfChannels: 1,
+  bitRate: VOICE_BITS_PER_SECOND,
+  isMeteringEnabled: true,
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+  // AVAudioRecorder takes the container from the extension.
+  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
+  web: {},
+};
+
+async function createPreparedRecorder(allowsBackgroundRecording: boolean): Promise<AudioRecorder> {
+  // Android reads allowsBackgroundRecording when the recorder is constructed.
+  await setAudioModeAsync({
+    allowsRecording: true,
+    allowsBackgroundRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+  // useAudioRecorder would release the recorder on unmount. The constructor takes flat options.
+  const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+  const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+  try {
+    await recorder.prepareToRecordAsync();
+    return recorder;
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
+}
+
+/** expo-audio names the file itself, in one subdirectory of the document directory. */
+function getRelativePath(uri: string): string {
+  return uri.split('/').slice(-2).join('/');
+}
+
+async function prepareSegment(maxDurationSec: number): Promise<SegmentCapture> {
+  // Android 13 refuses background recording without the notification permission.
+  const recorder = await createPreparedRecorder(true).catch(() => createPreparedRecorder(false));
+
+  // After an encoder error Android still reports isRecording, so the event is the only signal.
+  let hasEnded = false;
+  const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+    hasEnded ||= isFinished;
+  });
+
+  return {
+    path: getRelativePath(recorder.uri ?? ''),
+    contentType: 'audio/aac',
+
+    async start() {
+      recorder.record({ forDuration: maxDurationSec });
+    },
+
+    getStatus() {
+      const status = recorder.getStatus();
+      return {
+        // During an iOS call, only the isRecording property turns false.
+        isCapturing: !hasEnded && recorder.isRecording && status.isRecording,
+        durationMs: status.durationMillis,
+        levelDb: status.metering ?? DIGITAL_SILENCE_DB,
+      };
+    },
+
+    async stop() {
+      subscription.remove();
+      try {
+        await recorder.stop();
+      } finally {
+        // iOS restarts every unreleased recorder after a call, which can overwrite its file.
+        recorder.release();
+      }
+    },
+  };
+}
+
+export const nativeVoiceRecorder: SegmentRecorder = { prepareSegment };

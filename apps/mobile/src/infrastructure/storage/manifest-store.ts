@@ -1,0 +1,51 @@
+import type { z } from 'zod';
+import type { FileStore } from '../platform/core-services';
+import { parseStoredJson } from './parse-stored-json';
+
+// Replacing a file deletes it first. With two copies written in turn, a crash or a full disk can
+// damage only one of them.
+const COPY_NAMES = ['manifest.json', 'manifest-backup.json'];
+
+export interface ManifestStore<Manifest> {
+  read(id: string): Promise<Manifest | null>;
+  list(): Promise<Manifest[]>;
+  write(manifest: Manifest): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+/** Stores each manifest in `directoryPath/<id>/`. One that fails `schema` is skipped, not deleted. */
+export function createManifestStore<Manifest extends { id: string }>(
+  fileStore: FileStore,
+  directoryPath: string,
+  schema: z.ZodType<Manifest>,
+): ManifestStore<Manifest> {
+  async function read(id: string): Promise<Manifest | null> {
+    for (const name of COPY_NAMES) {
+      const text = await fileStore.readText(`${directoryPath}/${id}/${name}`);
+      const manifest = parseStoredJson(schema, text);
+      if (manifest) return manifest;
+    }
+    return null;
+  }
+
+  return {
+    read,
+
+    async list() {
+      const ids = await fileStore.list(directoryPath);
+      const manifests = await Promise.all(ids.map(read));
+      return manifests.filter((manifest) => manifest !== null);
+    },
+
+    async write(manifest) {
+      const text = JSON.stringify(schema.parse(manifest));
+      for (const name of COPY_NAMES) {
+        await fileStore.writeText(`${directoryPath}/${manifest.id}/${name}`, text);
+      }
+    },
+
+    remove(id) {
+      return fileStore.remove(`${directoryPath}/${id}`);
+    },
+  };
+}
