@@ -1,4 +1,5 @@
 import { accountDeletionHandlers } from './account-deletion-handlers';
+import { atlasHandlers } from './atlas-handlers';
 import { authHandlers } from './auth-handlers';
 import { billingHandlers } from './billing-handlers';
 import { familyHandlers } from './family-handlers';
@@ -6,6 +7,7 @@ import { inviteHandlers } from './invite-handlers';
 import type { Handlers, RawHandler } from './handler';
 import { serveMediaFile } from './media-files';
 import { personHandlers } from './person-handlers';
+import { promptHandlers } from './prompt-handlers';
 import { recordingHandlers } from './recording-handlers';
 import { serveUpload } from './upload-handlers';
 import { placeHandlers } from './place-handlers';
@@ -14,11 +16,13 @@ import { transcriptHandlers } from './transcript-handlers';
 
 export const handlers: Handlers = {
   ...accountDeletionHandlers,
+  ...atlasHandlers,
   ...authHandlers,
   ...billingHandlers,
   ...familyHandlers,
   ...inviteHandlers,
   ...personHandlers,
+  ...promptHandlers,
   ...recordingHandlers,
   ...placeHandlers,
   ...storyHandlers,

@@ -4,6 +4,7 @@ export * from './book-cover';
 export * from './button';
 export * from './card';
 export * from './chip';
+export * from './chip-row';
 export * from './empty-state';
 export * from './error-state';
 export * from './field-message';

@@ -24,6 +24,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       life_stage text check ((life_stage is not null) = (kind = 'library')),
       decade integer check ((decade is not null) = (kind = 'gap_decade')),
       target_person_id uuid,
+      -- The target has died, so a story by any teller answers the prompt.
+      is_remembrance boolean not null default false,
       source_story_id uuid references stories on delete cascade,
       asked_by_user_id uuid check ((asked_by_user_id is not null) = (kind = 'member_question')),
       recording_requested_by_user_id uuid,

@@ -11,6 +11,7 @@ export interface PromptTables {
     lifeStage: LifeStage | null;
     decade: number | null;
     targetPersonId: string | null;
+    isRemembrance: Generated<boolean>;
     sourceStoryId: string | null;
     askedByUserId: string | null;
     recordingRequestedByUserId: string | null;

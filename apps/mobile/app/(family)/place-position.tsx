@@ -1,0 +1,1 @@
+export { PlacePositionScreen as default } from '../../src/features/atlas/place-position-screen';

@@ -1,0 +1,144 @@
+import type { AtlasPlace } from '@oftentold/contracts';
+import { radius, spacing } from '@oftentold/tokens';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ErrorState,
+  OfflineNotice,
+  Skeleton,
+  SkeletonGroup,
+  useIsOnline,
+} from '../../shared/components';
+import { announce } from '../../shared/feedback';
+import { usePerson } from '../people/person-queries';
+import { useAnswerPrompt } from '../prompts/use-answer-prompt';
+import { formatDecade } from '../story/story-labels';
+import { AtlasMap } from './atlas-map';
+import { useAtlasQuery } from './atlas-queries';
+import { createPins, isInDecade, listAtlasDecades, listPositions } from './atlas-rules';
+import { t } from './atlas-text';
+import { PlaceSheet } from './place-sheet';
+import { PlaceTimeline } from './place-timeline';
+
+const MAP_HEIGHT = 360;
+
+export function AtlasTab({ personId }: { personId: string }): ReactElement {
+  const { data: atlas, error, refetch } = useAtlasQuery(personId);
+
+  if (!atlas) return error ? <ErrorState error={error} onRetry={refetch} /> : <AtlasSkeleton />;
+  if (atlas.places.length === 0) return <EmptyAtlas personId={personId} />;
+  return <AtlasContent personId={personId} places={atlas.places} />;
+}
+
+function AtlasContent({
+  personId,
+  places,
+}: {
+  personId: string;
+  places: AtlasPlace[];
+}): ReactElement {
+  // Only the state at opening counts, so that the layout does not jump when the connection changes.
+  const [isMapOpen, setIsMapOpen] = useState(useIsOnline());
+  const [chosenDecade, setChosenDecade] = useState<number | null>(null);
+  const [selectedPlaceIds, setSelectedPlaceIds] = useState<string[]>([]);
+
+  const decades = listAtlasDecades(places);
+  const decade = decades.find((option) => option === chosenDecade) ?? null;
+  const decadePlaces = places.filter((place) => isInDecade(place, decade));
+  const allPositions = listPositions(places);
+  const decadePositions = listPositions(decadePlaces);
+
+  function chooseDecade(option: number | null): void {
+    setChosenDecade(option);
+    announce(
+      t('placeCount', { count: places.filter((place) => isInDecade(place, option)).length }),
+    );
+  }
+
+  return (
+    <View style={styles.tab}>
+      <OfflineNotice />
+      {allPositions.length > 0 && isMapOpen && (
+        <AtlasMap
+          pins={createPins(places, { decade, selectedPlaceIds })}
+          fittedPositions={decadePositions.length > 0 ? decadePositions : allPositions}
+          onSelect={setSelectedPlaceIds}
+          style={styles.map}
+        />
+      )}
+      {allPositions.length > 0 && !isMapOpen && (
+        <Button
+          label={t('map.show')}
+          icon="map"
+          variant="tonal"
+          onPress={() => setIsMapOpen(true)}
+        />
+      )}
+      {places.length > 1 && decades.length > 1 && (
+        <ChipRow>
+          {[null, ...decades].map((option) => (
+            <Chip
+              key={option}
+              label={option === null ? t('allYears') : formatDecade(option)}
+              isSelected={option === decade}
+              onPress={() => chooseDecade(option)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <PlaceTimeline places={decadePlaces} onSelect={(placeId) => setSelectedPlaceIds([placeId])} />
+      <PlaceSheet
+        personId={personId}
+        places={places.filter((place) => selectedPlaceIds.includes(place.id))}
+        onSelect={setSelectedPlaceIds}
+      />
+    </View>
+  );
+}
+
+function EmptyAtlas({ personId }: { personId: string }): ReactElement {
+  const answerPrompt = useAnswerPrompt();
+  const canTell = usePerson(personId)?.isDeceased === false;
+  const request = {
+    promptId: null,
+    text: t('empty.question'),
+    targetPersonId: personId,
+    isRemembrance: false,
+  };
+
+  return (
+    <EmptyState
+      icon="map"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={
+        canTell
+          ? { label: t('empty.record'), icon: 'microphone', onPress: () => answerPrompt(request) }
+          : undefined
+      }
+    />
+  );
+}
+
+function AtlasSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={MAP_HEIGHT} radius={radius.card} />
+      <Skeleton height={96} />
+      <Skeleton height={96} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    gap: spacing.md,
+  },
+  map: {
+    height: MAP_HEIGHT,
+  },
+});

@@ -1,0 +1,53 @@
+import { createTranslator } from '../../shared/i18n';
+
+export const t = createTranslator({
+  map: {
+    label: 'Map',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    fit: 'Show all places',
+    show: 'Show the map',
+    failed: 'The map couldn’t be shown.',
+    credit: 'Natural Earth · GeoNames (CC BY 4.0)',
+  },
+  empty: {
+    title: 'No places yet',
+    message: 'When a story names a town, it appears here.',
+    record: 'Record a story',
+    question: 'Where did you grow up, and what was it like?',
+  },
+  allYears: 'All years',
+  years: {
+    range: '%{yearFrom}–%{yearTo}',
+    from: 'from %{year}',
+    until: 'until %{year}',
+    unknown: 'Undated',
+    lived: 'Lived here %{years}',
+  },
+  storyCount: { zero: 'No stories yet', one: '1 story', other: '%{count} stories' },
+  placeCount: { one: '1 place', other: '%{count} places' },
+  livedHere: 'Lived here',
+  noPin: 'Not on the map',
+  residence: {
+    add: 'Add years lived here',
+    edit: 'Change years lived here',
+    title: 'Years in %{name}',
+    yearFrom: 'From',
+    yearTo: 'Until',
+    hint: 'Leave a year empty if you don’t know it.',
+    yearFromInvalid: 'Write a year like 1958.',
+    yearToInvalid: 'Write a year like 1966, not before the first.',
+    remove: 'Never lived here',
+    saved: 'Years saved',
+  },
+  position: {
+    add: 'Put it on the map',
+    move: 'Move the pin',
+    title: 'Where is %{name}?',
+    search: 'Find a nearby town',
+    noMatch: 'No town by that name.',
+    hint: 'Move the map until the pin is in the right spot.',
+    save: 'Put the pin here',
+    saved: '%{name} is on the map',
+  },
+});

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { AtlasPlace, Residence } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, FormTextField, Sheet, Text } from '../../shared/components';
+import { announce, confirmDiscardChanges } from '../../shared/feedback';
+import { commonText, getErrorMessage } from '../../shared/i18n';
+import { useUpdateResidenceMutation } from './atlas-queries';
+import { t } from './atlas-text';
+import { createResidenceFormValues, residenceFormSchema } from './residence-form';
+
+const YEAR_FIELD_NAMES = ['yearFrom', 'yearTo'] as const;
+
+interface ResidenceSheetProps {
+  personId: string;
+  place: AtlasPlace;
+  onClose: () => void;
+}
+
+export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps): ReactElement {
+  const mutation = useUpdateResidenceMutation(personId, place.id);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(residenceFormSchema),
+    defaultValues: createResidenceFormValues(place),
+  });
+
+  function saveResidence(residence: Residence): void {
+    mutation.mutate(residence, {
+      onSuccess() {
+        announce(t('residence.saved'));
+        onClose();
+      },
+    });
+  }
+
+  async function handleClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscardChanges())) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t('residence.title', { name: place.name })}
+      isDismissible={!isDirty}
+      onClose={handleClose}
+    >
+      <View style={styles.fields}>
+        {YEAR_FIELD_NAMES.map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`residence.${name}`)}
+            errorText={t(`residence.${name}Invalid`)}
+            keyboardType="number-pad"
+            maxLength={4}
+            containerStyle={styles.field}
+          />
+        ))}
+      </View>
+      <Text variant="secondary">{t('residence.hint')}</Text>
+      {mutation.isError && <Banner tone="error" message={getErrorMessage(mutation.error)} />}
+      <Button
+        label={commonText('save')}
+        isBusy={mutation.isPending}
+        onPress={handleSubmit(saveResidence)}
+      />
+      {place.isResidence && (
+        <Button
+          label={t('residence.remove')}
+          variant="text"
+          isDisabled={mutation.isPending}
+          onPress={() => saveResidence({ yearFrom: null, yearTo: null })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {
+    flexDirection: 'row',
+    gap: spacing.md,
+  },
+  field: {
+    flex: 1,
+  },
+});

@@ -1,0 +1,131 @@
+import type { Gaps } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  HeroCard,
+  LabelledRule,
+  OfflineNotice,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '../../shared/components';
+import { formatAgeRange } from '../book/chapters';
+import { usePerson } from '../people/person-queries';
+import { formatDecade, getPersonName } from '../story/story-labels';
+import { DecadeStrip } from './decade-strip';
+import { GapCard } from './gap-card';
+import { MentionGapCard } from './mention-gap-card';
+import { useGapsQuery } from './prompt-queries';
+import { t } from './prompt-text';
+import { useAnswerPrompt } from './use-answer-prompt';
+
+export function GapsTab({ personId }: { personId: string }): ReactElement {
+  const { data: gaps, error, refetch } = useGapsQuery(personId);
+
+  if (!gaps) return error ? <ErrorState error={error} onRetry={refetch} /> : <GapsSkeleton />;
+  return (
+    <View style={styles.tab}>
+      <OfflineNotice />
+      {gaps.birthYear === null ? (
+        <BirthYearRequest personId={personId} />
+      ) : (
+        <DecadeGaps personId={personId} gaps={gaps} />
+      )}
+      {gaps.mentionGaps.length > 0 && (
+        <View style={styles.section}>
+          <LabelledRule label={t('gaps.mentions')} />
+          {gaps.mentionGaps.map((gap) => (
+            <MentionGapCard key={gap.personId} gap={gap} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function BirthYearRequest({ personId }: { personId: string }): ReactElement {
+  const name = getPersonName(usePerson(personId));
+  return (
+    <EmptyState
+      icon="calendar"
+      title={t('gaps.noBirthYear', { name })}
+      message={t('gaps.noBirthYearMessage')}
+      action={{
+        label: t('gaps.addBirthYear'),
+        onPress: () => router.push(`/person/${personId}/edit`),
+      }}
+    />
+  );
+}
+
+interface DecadeGapsProps {
+  personId: string;
+  gaps: Gaps;
+}
+
+function DecadeGaps({ personId, gaps: { decades, isRemembrance } }: DecadeGapsProps): ReactElement {
+  const answerPrompt = useAnswerPrompt();
+  const person = usePerson(personId);
+  const toldCount = decades.filter(({ storyCount }) => storyCount > 0).length;
+
+  return (
+    <>
+      <HeroCard>
+        <Text variant="eyebrow">{t('gaps.toldCount', { toldCount, count: decades.length })}</Text>
+        {toldCount > 0 && toldCount === decades.length && (
+          <Text variant="section">{t('gaps.complete')}</Text>
+        )}
+        <DecadeStrip decades={decades} />
+      </HeroCard>
+      {decades.map(
+        ({ decade, question, promptId }) =>
+          question !== null && (
+            <View key={decade} style={styles.section}>
+              <LabelledRule
+                variant="section"
+                label={formatDecade(decade)}
+                trailing={person && formatAgeRange(decade, person, new Date().getFullYear())}
+              />
+              <GapCard
+                question={question}
+                accessibilityLabel={t('gaps.record', { decade })}
+                onAnswer={() =>
+                  answerPrompt({
+                    promptId,
+                    text: question,
+                    targetPersonId: personId,
+                    isRemembrance,
+                  })
+                }
+              />
+            </View>
+          ),
+      )}
+    </>
+  );
+}
+
+function GapsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={162} />
+      <Skeleton width={96} height={28} />
+      <Skeleton height={88} />
+      <Skeleton width={96} height={28} />
+      <Skeleton height={88} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    gap: spacing.lg,
+  },
+  section: {
+    gap: spacing.sm,
+  },
+});

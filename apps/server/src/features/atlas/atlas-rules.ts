@@ -1,0 +1,37 @@
+import type { AtlasPlace, AtlasStory, Place } from '@oftentold/contracts';
+import { mergeYearRanges, resolveResidence, type ResidenceRow } from './residence-rules';
+
+export interface AtlasInput {
+  places: Place[];
+  stories: (AtlasStory & { placeId: string })[];
+  residenceRows: (ResidenceRow & { placeId: string })[];
+}
+
+function compareByLifeOrder(left: AtlasPlace, right: AtlasPlace): number {
+  const getFirstYear = (place: AtlasPlace): number =>
+    place.yearFrom ?? place.yearTo ?? Number.MAX_SAFE_INTEGER;
+  return getFirstYear(left) - getFirstYear(right) || left.name.localeCompare(right.name);
+}
+
+/** Omits a place that has neither a story nor years of residence. */
+export function buildAtlasPlaces({ places, stories, residenceRows }: AtlasInput): AtlasPlace[] {
+  return places
+    .map((place): AtlasPlace => {
+      const placeStories = stories.filter((story) => story.placeId === place.id);
+      const residence = resolveResidence(residenceRows.filter((row) => row.placeId === place.id));
+      const years =
+        residence ??
+        mergeYearRanges(
+          placeStories.map((story) => ({ yearFrom: story.yearStart, yearTo: story.yearEnd })),
+        );
+      return {
+        ...place,
+        yearFrom: years?.yearFrom ?? null,
+        yearTo: years?.yearTo ?? null,
+        isResidence: residence !== null,
+        stories: placeStories,
+      };
+    })
+    .filter((place) => place.isResidence || place.stories.length > 0)
+    .sort(compareByLifeOrder);
+}
