@@ -1,0 +1,78 @@
+import type { Book, Person } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BookCover, Text } from '../../shared/components';
+import { formatDuration } from '../../shared/i18n';
+import { useIsLargeText } from '../../shared/theme';
+import { formatStoryCount } from '../people/person-labels';
+import { joinLabels, type LifeYears } from '../story/story-labels';
+import { isStoryPlayable } from '../story/use-story-track';
+import { t } from './book-text';
+import { ListenButton } from './listen-button';
+
+export const COVER_WIDTH = 86;
+
+function formatEyebrow({ birthYear, deathYear }: LifeYears): string {
+  if (birthYear && deathYear) return t('eyebrow.lived', { birthYear, deathYear });
+  if (birthYear) return t('eyebrow.born', { birthYear });
+  return deathYear ? t('eyebrow.died', { deathYear }) : t('eyebrow.unknown');
+}
+
+interface BookHeadingProps {
+  teller: Person;
+  book: Book | undefined;
+}
+
+export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const stories = book?.stories.filter(isStoryPlayable) ?? [];
+  const durationSec = stories.reduce((sum, story) => sum + story.durationSec, 0);
+
+  const summary = book && (
+    <View style={styles.summary}>
+      {stories.length > 0 && <ListenButton tellerPersonId={teller.id} stories={stories} />}
+      <Text variant="secondary">
+        {joinLabels([
+          formatStoryCount(stories.length),
+          durationSec > 0 && formatDuration(durationSec),
+        ])}
+      </Text>
+    </View>
+  );
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <BookCover id={teller.id} name={teller.displayName} width={COVER_WIDTH} />
+        <View style={styles.titles}>
+          <Text variant="eyebrow">{formatEyebrow(teller)}</Text>
+          <Text variant="title" role="heading">
+            {teller.displayName}
+          </Text>
+          {!isLargeText && summary}
+        </View>
+      </View>
+      {isLargeText && summary}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md + spacing.xs,
+  },
+  titles: {
+    flex: 1,
+  },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+});

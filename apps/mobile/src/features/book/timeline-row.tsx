@@ -1,0 +1,81 @@
+import { radius, spacing } from '@oftentold/tokens';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Text } from '../../shared/components';
+import { createThemedStyles, useIsLargeText } from '../../shared/theme';
+
+const YEAR_WIDTH = 42;
+const MARKER_SIZE = 11;
+const MARKER_TOP = 25;
+const MIN_WIDTH_FOR_YEARS = 360;
+
+/** On a narrow screen or with large text the rail has no years, and the cards show the date. */
+export function useHasYearColumn(): boolean {
+  const { width } = useWindowDimensions();
+  return !useIsLargeText() && width >= MIN_WIDTH_FOR_YEARS;
+}
+
+interface TimelineRowProps extends PropsWithChildren {
+  year?: number | null;
+  isMarkerFilled?: boolean;
+}
+
+export function TimelineRow({ year, isMarkerFilled, children }: TimelineRowProps): ReactElement {
+  const styles = useStyles();
+  const hasYearColumn = useHasYearColumn();
+
+  return (
+    <View style={styles.row}>
+      {hasYearColumn && (
+        <View style={styles.year}>
+          <Text variant="mono" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {year}
+          </Text>
+        </View>
+      )}
+      <View style={styles.rail}>
+        <View style={styles.line} />
+        <View style={[styles.marker, isMarkerFilled && styles.filledMarker]} />
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+  },
+  year: {
+    width: YEAR_WIDTH,
+    paddingTop: spacing.lg,
+  },
+  rail: {
+    alignItems: 'center',
+    width: MARKER_SIZE,
+  },
+  line: {
+    flex: 1,
+    width: 1,
+    backgroundColor: colors.primaryContainerBorder,
+  },
+  marker: {
+    position: 'absolute',
+    top: MARKER_TOP,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 1.5,
+    borderRadius: radius.pill,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.background,
+  },
+  filledMarker: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  content: {
+    flex: 1,
+    paddingLeft: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+}));

@@ -1,0 +1,45 @@
+import {
+  type Location,
+  placeNameSchema,
+  type PlaceReference,
+  type RouteResponse,
+  routes,
+} from '@oftentold/contracts';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../../../infrastructure/api/api-context';
+import { useFamilyId } from '../../../infrastructure/session/family-context';
+
+export interface PlaceSuggestion {
+  location: Location;
+  reference: PlaceReference;
+}
+
+/** The family's places come first, and hide the gazetteer entries that they were made from. */
+function listSuggestions({
+  familyPlaces,
+  gazetteerLocations,
+}: RouteResponse<typeof routes.searchPlaces>): PlaceSuggestion[] {
+  const usedGazetteerIds = new Set(familyPlaces.map((place) => place.gazetteerId));
+  return [
+    ...familyPlaces.map((place) => ({ location: place, reference: { placeId: place.id } })),
+    ...gazetteerLocations.flatMap((location) => {
+      const { gazetteerId } = location;
+      const isNew = gazetteerId !== null && !usedGazetteerIds.has(gazetteerId);
+      return isNew ? [{ location, reference: { gazetteerId } }] : [];
+    }),
+  ];
+}
+
+export function usePlaceSuggestionsQuery(text: string): UseQueryResult<PlaceSuggestion[]> {
+  const { callRoute } = useApi();
+  const familyId = useFamilyId();
+  return useQuery({
+    queryKey: ['families', familyId, 'place-suggestions', text],
+    queryFn: ({ signal }) =>
+      callRoute(routes.searchPlaces, { params: { familyId }, query: { text } }, { signal }),
+    select: listSuggestions,
+    enabled: placeNameSchema.safeParse(text).success,
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: false },
+  });
+}

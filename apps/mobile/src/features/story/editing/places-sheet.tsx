@@ -1,0 +1,83 @@
+import { type Location, placeNameSchema, type PlaceReference } from '@oftentold/contracts';
+import { type ReactElement, useState } from 'react';
+import { IconButton, ListGroup, ListRow, Sheet, Text, TextField } from '../../../shared/components';
+import { t } from './editing-text';
+import { usePlaceSuggestionsQuery } from './place-suggestions';
+import { SaveErrorBanner } from './save-error-banner';
+import { type StoryEditorProps, useStoryEditor } from './use-story-editor';
+
+function formatRegion({ regionName, countryCode }: Location): string | undefined {
+  return [regionName, countryCode].filter(Boolean).join(', ') || undefined;
+}
+
+export function PlacesSheet(props: StoryEditorProps): ReactElement {
+  const { story, isOpen } = props;
+  const editor = useStoryEditor(props);
+  const [searchText, setSearchText] = useState('');
+  const typedName = searchText.trim();
+  const suggestionsQuery = usePlaceSuggestionsQuery(typedName);
+
+  function addPlace(reference: PlaceReference): void {
+    editor.save({ addedPlaces: [reference] }, () => setSearchText(''));
+  }
+
+  return (
+    <Sheet isOpen={isOpen} size="tall" title={t('places.heading')} onClose={editor.close}>
+      <SaveErrorBanner editor={editor} />
+      <TextField
+        icon="search"
+        label={t('places.search')}
+        value={searchText}
+        maxLength={placeNameSchema.maxLength ?? undefined}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={setSearchText}
+      />
+      {typedName !== '' && (
+        <ListGroup>
+          {suggestionsQuery.data?.map(({ location, reference }) => (
+            <ListRow
+              key={JSON.stringify(reference)}
+              icon="place"
+              title={location.name}
+              subtitle={formatRegion(location)}
+              hasChevron={false}
+              onPress={() => addPlace(reference)}
+            />
+          ))}
+          <ListRow
+            icon="add"
+            title={t('places.addTyped', { name: typedName })}
+            subtitle={t('places.addTypedHint')}
+            hasChevron={false}
+            onPress={() => addPlace({ name: typedName })}
+          />
+        </ListGroup>
+      )}
+      {suggestionsQuery.isError && (
+        <Text variant="secondary" color="textSecondary">
+          {t('places.searchFailed')}
+        </Text>
+      )}
+      {story.places.length > 0 && (
+        <ListGroup title={t('places.current')}>
+          {story.places.map((place) => (
+            <ListRow
+              key={place.id}
+              icon="place"
+              title={place.name}
+              subtitle={formatRegion(place)}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={t('remove', { name: place.name })}
+                  onPress={() => editor.save({ removedPlaceIds: [place.id] })}
+                />
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}

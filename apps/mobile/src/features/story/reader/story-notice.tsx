@@ -1,0 +1,100 @@
+import type { Story } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, HeroCard, ProgressBar, Text } from '../../../shared/components';
+import { useReprocessStoryMutation } from '../story-mutations';
+import { formatStoryStatus } from '../story-status-chip';
+import { t } from '../story-text';
+
+/** The most important thing to know about the story's state, if there is one. */
+export function StoryNotice({ story }: { story: Story }): ReactElement | null {
+  if (story.status === 'ready') return <TranscriptNotice story={story} />;
+  if (story.status === 'failed') return <FailureNotice story={story} />;
+  if (story.isAwaitingQuota) {
+    const title = t('status.awaitingQuota');
+    return <Banner tone="warning" icon="clock" title={title} message={t('notice.awaitingQuota')} />;
+  }
+
+  const statusLabel = formatStoryStatus(story) ?? '';
+  return (
+    <HeroCard>
+      <Text variant="cardTitle">{statusLabel}</Text>
+      {story.status === 'processing' && (
+        <ProgressBar progress={story.progressPercent / 100} label={statusLabel} />
+      )}
+      <Text variant="secondary" color="textSecondary">
+        {t(`notice.${story.status}`)}
+      </Text>
+    </HeroCard>
+  );
+}
+
+function FailureNotice({ story }: { story: Story }): ReactElement {
+  const reprocessMutation = useReprocessStoryMutation();
+
+  return (
+    <View style={styles.failure}>
+      <Banner
+        tone="error"
+        title={t('notice.failedTitle')}
+        message={t(`failure.${story.failureCode ?? 'transcription_failed'}`)}
+      />
+      <Button
+        icon="refresh"
+        label={t('retry')}
+        variant="secondary"
+        isBusy={reprocessMutation.isPending}
+        onPress={() => reprocessMutation.mutate(story.id)}
+      />
+    </View>
+  );
+}
+
+function TranscriptNotice({ story }: { story: Story }): ReactElement | null {
+  const router = useRouter();
+  const editTranscript = (): void => router.push(`/story/${story.id}/transcript`);
+
+  if (story.isRefiling)
+    return <Banner tone="info" icon="transcribing" message={t('status.refiling')} />;
+  if (story.sentences.length === 0) {
+    return (
+      <Banner
+        tone="info"
+        title={t('notice.noSpeechTitle')}
+        message={t('notice.noSpeech')}
+        action={{ label: t('notice.type'), onPress: editTranscript }}
+      />
+    );
+  }
+  if (story.isRoughDraft) {
+    return (
+      <Banner
+        tone="warning"
+        icon="transcribing"
+        title={t('notice.roughDraftTitle')}
+        message={t('notice.roughDraft')}
+        action={{ label: t('notice.correct'), onPress: editTranscript }}
+      />
+    );
+  }
+  if (story.splitSentenceIndexes.length === 0) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="split"
+      message={t('notice.split', { count: story.splitSentenceIndexes.length + 1 })}
+      action={{
+        label: t('notice.reviewSplit'),
+        onPress: () => router.push(`/story/${story.id}/split`),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,84 @@
+import {
+  getDecade,
+  type Person,
+  type Sentence,
+  type Story,
+  type StorySummary,
+} from '@oftentold/contracts';
+import { formatDuration, formatTimer } from '../../shared/i18n';
+import { t } from './story-text';
+
+export type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
+export type StoryDateFields = Pick<StorySummary, 'yearStart' | 'yearEnd' | 'isDateApproximate'>;
+
+export function getStoryTitle({ title, status }: Pick<StorySummary, 'title' | 'status'>): string {
+  return title || t(status === 'ready' ? 'untitled' : 'newStory');
+}
+
+export function getPersonName(person: Pick<Person, 'displayName'> | undefined): string {
+  return person?.displayName ?? t('unknownPerson');
+}
+
+export function formatDecade(decade: number): string {
+  return t('decade', { decade });
+}
+
+export function formatAgeRange(
+  decade: number,
+  { birthYear, deathYear }: LifeYears,
+  currentYear = new Date().getFullYear(),
+): string | undefined {
+  if (birthYear === null) return undefined;
+  const firstAge = Math.max(decade, birthYear) - birthYear;
+  const lastAge = Math.min(decade + 9, deathYear ?? currentYear) - birthYear;
+  if (lastAge < firstAge) return undefined;
+  if (lastAge === firstAge) return t('age', { age: firstAge });
+  return t('ageRange', { firstAge, lastAge });
+}
+
+export function formatStoryDate({
+  yearStart,
+  yearEnd,
+  isDateApproximate,
+}: StoryDateFields): string {
+  if (yearStart === null || yearEnd === null) return t('undated');
+  if (yearStart === getDecade(yearStart) && yearEnd === yearStart + 9) {
+    return formatDecade(yearStart);
+  }
+  const date = yearStart === yearEnd ? String(yearStart) : t('yearRange', { yearStart, yearEnd });
+  return isDateApproximate ? t('approximateDate', { date }) : date;
+}
+
+export function joinLabels(labels: (string | false | null | undefined)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}
+
+export function formatDateAndPlace(story: StorySummary): string {
+  return joinLabels([story.yearStart !== null && formatStoryDate(story), story.places[0]?.name]);
+}
+
+/** `hasDate` is false where the surrounding layout already shows the whole date. */
+export function formatStoryDetails(story: StorySummary, hasDate: boolean): string {
+  return joinLabels([
+    hasDate ? formatDateAndPlace(story) : story.places[0]?.name,
+    story.mediaType === 'video' && t('video'),
+    formatDuration(story.durationSec),
+  ]);
+}
+
+/** Names the teller, with their age when the story has one year that falls in their life. */
+export function formatTellerLabel(story: StoryDateFields, teller: Person | undefined): string {
+  const year = story.yearStart === story.yearEnd ? story.yearStart : null;
+  const birthYear = teller?.birthYear ?? null;
+  const hasAge =
+    year !== null && birthYear !== null && year > birthYear && year <= (teller?.deathYear ?? year);
+  return joinLabels([
+    t('toldBy', { name: getPersonName(teller) }),
+    hasAge && t('age', { age: year - birthYear }),
+  ]);
+}
+
+/** The time of a sentence on the story's own timeline. */
+export function formatSentenceTime(story: Story, sentence: Sentence): string {
+  return formatTimer((sentence.startMs - story.media.startMs) / 1000);
+}

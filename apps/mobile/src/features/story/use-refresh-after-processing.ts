@@ -1,0 +1,27 @@
+import type { StorySummary } from '@oftentold/contracts';
+import { useEffect, useRef } from 'react';
+import { announce } from '../../shared/feedback';
+import { isStoryProcessing, useInvalidateStoryQueries } from './story-queries';
+import { t } from './story-text';
+
+/** When one of `stories` stops processing, announces it and refreshes what filing can change. */
+export function useRefreshAfterProcessing(stories: StorySummary[]): void {
+  const invalidateQueries = useInvalidateStoryQueries();
+  const previousPendingIds = useRef(new Set<string>());
+
+  useEffect(() => {
+    const pendingIds = new Set(
+      stories
+        .filter((story) => story.status === 'uploading' || isStoryProcessing(story))
+        .map((story) => story.id),
+    );
+    const finishedStory = stories.find(
+      (story) => previousPendingIds.current.has(story.id) && !pendingIds.has(story.id),
+    );
+    previousPendingIds.current = pendingIds;
+    if (!finishedStory) return;
+    if (finishedStory.status === 'ready') announce(t('status.ready'));
+    if (finishedStory.status === 'failed') announce(t('notice.failedTitle'));
+    void invalidateQueries();
+  }, [stories, invalidateQueries]);
+}

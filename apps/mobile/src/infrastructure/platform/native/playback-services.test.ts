@@ -1,0 +1,121 @@
+import { createNativePlaybackServices } from './playback-services';
+
+function createMockPlayer() {
+  const listeners = new Map<string, (event: unknown) => void>();
+  return {
+    isLoaded: true,
+    duration: 12,
+    playing: false,
+    playbackRate: 1,
+    play: jest.fn(),
+    pause: jest.fn(),
+    replace: jest.fn(),
+    replaceAsync: jest.fn(async () => {}),
+    seekTo: jest.fn(async () => {}),
+    setActiveForLockScreen: jest.fn(),
+    addListener: (name: string, listener: (event: unknown) => void) =>
+      listeners.set(name, listener),
+    emit: (name: string, event: object) => listeners.get(name)?.(event),
+  };
+}
+
+let mockPlayer = createMockPlayer();
+
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: () => mockPlayer,
+  setAudioModeAsync: async () => {},
+}));
+jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer }));
+
+/** Returns once the adapter has handed the source to the native player. */
+async function startLoading(mediaType: 'audio' | 'video') {
+  mockPlayer = createMockPlayer();
+  const listener = { onProgress: jest.fn(), onEnded: jest.fn(), onError: jest.fn() };
+  const mediaPlayer = createNativePlaybackServices().createMediaPlayer(mediaType, listener);
+  const loadResult = mediaPlayer.load({ uri: 'file:///a', title: 'The trunk', artist: 'Ada' });
+  await new Promise((resolve) => setImmediate(resolve));
+  return { listener, mediaPlayer, loadResult };
+}
+
+describe('native audio player', () => {
+  it('resolves load with the duration in milliseconds', async () => {
+    const { loadResult } = await startLoading('audio');
+
+    mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
+
+    await expect(loadResult).resolves.toEqual({ durationMs: 12_000 });
+  });
+
+  it('rejects load on a status error', async () => {
+    const { loadResult } = await startLoading('audio');
+
+    mockPlayer.emit('playbackStatusUpdate', { error: 'Source error' });
+
+    await expect(loadResult).rejects.toThrow('Source error');
+  });
+
+  it('activates the lock-screen controls with the title and artist', async () => {
+    await startLoading('audio');
+
+    expect(mockPlayer.setActiveForLockScreen).toHaveBeenCalledWith(
+      true,
+      { title: 'The trunk', artist: 'Ada' },
+      { showSeekBackward: true, showSeekForward: true },
+    );
+  });
+
+  it('seeks with zero tolerance', async () => {
+    const { mediaPlayer } = await startLoading('audio');
+
+    await mediaPlayer.seek(1_500);
+
+    expect(mockPlayer.seekTo).toHaveBeenCalledWith(1.5, 0, 0);
+  });
+
+  it('reports a player that waits for data as playing', async () => {
+    const { listener } = await startLoading('audio');
+    mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
+
+    mockPlayer.emit('playbackStatusUpdate', {
+      currentTime: 2,
+      playing: false,
+      isBuffering: true,
+      timeControlStatus: 'waitingToPlayAtSpecifiedRate',
+    });
+
+    expect(listener.onProgress).toHaveBeenCalledWith({
+      positionMs: 2_000,
+      isPlaying: true,
+      isBuffering: true,
+    });
+  });
+});
+
+describe('native video player', () => {
+  it('resolves load on sourceLoad', async () => {
+    const { loadResult } = await startLoading('video');
+
+    mockPlayer.emit('sourceLoad', { duration: 3 });
+
+    await expect(loadResult).resolves.toEqual({ durationMs: 3_000 });
+  });
+
+  it('reports an error after loading to the listener', async () => {
+    const { listener } = await startLoading('video');
+    mockPlayer.emit('sourceLoad', { duration: 3 });
+
+    mockPlayer.emit('statusChange', { status: 'error', error: { message: 'HTTP 403' } });
+
+    expect(listener.onError).toHaveBeenCalledWith(new Error('HTTP 403'));
+  });
+
+  it('defers a rate change until play is called', async () => {
+    const { mediaPlayer } = await startLoading('video');
+
+    mediaPlayer.setRate(1.5);
+    const pausedRate = mockPlayer.playbackRate;
+    mediaPlayer.play();
+
+    expect([pausedRate, mockPlayer.playbackRate]).toEqual([1, 1.5]);
+  });
+});

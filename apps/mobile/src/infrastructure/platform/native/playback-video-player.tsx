@@ -1,0 +1,99 @@
+import { createVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  type MediaPlayer,
+  type MediaPlayerListener,
+  type PendingMediaLoad,
+  PROGRESS_INTERVAL_MS,
+} from '../playback-services';
+
+export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPlayer {
+  const player = createVideoPlayer(null);
+  player.timeUpdateEventInterval = PROGRESS_INTERVAL_MS / 1000;
+  player.audioMixingMode = 'doNotMix';
+  player.preservesPitch = true;
+  player.staysActiveInBackground = true;
+  player.showNowPlayingNotification = true;
+  let pendingLoad: PendingMediaLoad | null = null;
+  let rate = 1;
+  let isPlayRequested = false;
+
+  function emitProgress(): void {
+    if (pendingLoad) return;
+    const isBuffering = player.status === 'loading';
+    if (!isBuffering) isPlayRequested = player.playing;
+    listener.onProgress({
+      positionMs: player.currentTime * 1000,
+      isPlaying: isPlayRequested,
+      isBuffering,
+    });
+  }
+
+  function emitError(error: Error): void {
+    if (!pendingLoad) return listener.onError(error);
+    pendingLoad.reject(error);
+    pendingLoad = null;
+  }
+
+  const subscriptions = [
+    player.addListener('timeUpdate', emitProgress),
+    player.addListener('playingChange', emitProgress),
+    player.addListener('playToEnd', () => {
+      if (!pendingLoad) listener.onEnded();
+    }),
+    player.addListener('sourceLoad', ({ duration }) => {
+      pendingLoad?.resolve({ durationMs: duration > 0 ? duration * 1000 : null });
+      pendingLoad = null;
+    }),
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'error') emitError(new Error(error?.message ?? 'Video status is error'));
+    }),
+  ];
+
+  function pause(): void {
+    isPlayRequested = false;
+    player.pause();
+  }
+
+  function VideoSurface(): ReactElement {
+    // A SurfaceView ignores its parent's rounded corners and screen transitions on Android.
+    return (
+      <VideoView
+        player={player}
+        nativeControls={false}
+        surfaceType="textureView"
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+
+  return {
+    load: ({ uri, title, artist }) =>
+      new Promise((resolve, reject) => {
+        pendingLoad = { resolve, reject };
+        pause();
+        player.replaceAsync({ uri, metadata: { title, artist } }).catch(emitError);
+      }),
+    play() {
+      isPlayRequested = true;
+      player.playbackRate = rate;
+      player.play();
+    },
+    pause,
+    async seek(positionMs) {
+      player.currentTime = positionMs / 1000;
+    },
+    setRate(nextRate) {
+      rate = nextRate;
+      // Assigning playbackRate starts a paused player on iOS.
+      if (player.playing) player.playbackRate = rate;
+    },
+    release() {
+      subscriptions.forEach((subscription) => subscription.remove());
+      pause();
+      player.release();
+    },
+    VideoSurface,
+  };
+}

@@ -1,0 +1,52 @@
+import type { MediaType } from '@oftentold/contracts';
+import type { ComponentType } from 'react';
+
+export const PROGRESS_INTERVAL_MS = 250;
+
+/** `title` and `artist` appear on the lock screen. */
+export interface MediaSource {
+  uri: string;
+  title: string;
+  artist: string;
+}
+
+export interface MediaProgress {
+  positionMs: number;
+  /** Also true while playback waits for data. The lock screen and interruptions change it. */
+  isPlaying: boolean;
+  isBuffering: boolean;
+}
+
+/** Receives the events of the loaded file. A failure during `load` rejects `load` instead. */
+export interface MediaPlayerListener {
+  onProgress(progress: MediaProgress): void;
+  onEnded(): void;
+  onError(error: Error): void;
+}
+
+export interface LoadedMedia {
+  /** Null when the container states no duration. */
+  durationMs: number | null;
+}
+
+export interface PendingMediaLoad {
+  resolve(media: LoadedMedia): void;
+  reject(error: Error): void;
+}
+
+/** Plays one file at a time. */
+export interface MediaPlayer {
+  /** Replaces the file and leaves it paused. A call that a later one supersedes never settles. */
+  load(source: MediaSource): Promise<LoadedMedia>;
+  play(): void;
+  pause(): void;
+  seek(positionMs: number): Promise<void>;
+  setRate(rate: number): void;
+  release(): void;
+  /** Fills its parent with the picture. Null for an audio player. */
+  VideoSurface: ComponentType | null;
+}
+
+export interface PlaybackServices {
+  createMediaPlayer(mediaType: MediaType, listener: MediaPlayerListener): MediaPlayer;
+}

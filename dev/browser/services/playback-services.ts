@@ -1,0 +1,88 @@
+import type { MediaType } from '@oftentold/contracts';
+import { createElement, type ReactElement } from 'react';
+import type {
+  MediaPlayer,
+  MediaPlayerListener,
+  PendingMediaLoad,
+  PlaybackServices,
+} from '../../../apps/mobile/src/infrastructure/platform/playback-services';
+
+function createBrowserMediaPlayer(
+  mediaType: MediaType,
+  listener: MediaPlayerListener,
+): MediaPlayer {
+  const element = document.createElement(mediaType);
+  element.preload = 'auto';
+  element.style.cssText = 'width: 100%; height: 100%; object-fit: contain';
+  const listenerController = new AbortController();
+  let pendingLoad: PendingMediaLoad | null = null;
+
+  function addListener(eventName: keyof HTMLMediaElementEventMap, handle: () => void): void {
+    element.addEventListener(eventName, handle, { signal: listenerController.signal });
+  }
+
+  function emitProgress(): void {
+    if (pendingLoad) return;
+    listener.onProgress({
+      positionMs: element.currentTime * 1000,
+      isPlaying: !element.paused,
+      isBuffering: !element.paused && element.readyState < element.HAVE_FUTURE_DATA,
+    });
+  }
+
+  for (const eventName of ['timeupdate', 'playing', 'pause', 'waiting'] as const) {
+    addListener(eventName, emitProgress);
+  }
+  addListener('ended', () => listener.onEnded());
+  addListener('loadedmetadata', () => {
+    // WebM from MediaRecorder has an infinite duration.
+    const durationMs = Number.isFinite(element.duration) ? element.duration * 1000 : null;
+    pendingLoad?.resolve({ durationMs });
+    pendingLoad = null;
+  });
+  addListener('error', () => {
+    const error = new Error(`MediaError code ${element.error?.code}`);
+    if (pendingLoad) pendingLoad.reject(error);
+    else listener.onError(error);
+    pendingLoad = null;
+  });
+
+  function attachElement(container: HTMLDivElement | null): void {
+    container?.append(element);
+  }
+
+  function VideoSurface(): ReactElement {
+    return createElement('div', { ref: attachElement, style: { position: 'absolute', inset: 0 } });
+  }
+
+  return {
+    load: ({ uri }) =>
+      new Promise((resolve, reject) => {
+        pendingLoad = { resolve, reject };
+        element.src = uri;
+      }),
+    play() {
+      element.play().catch((error: Error) => {
+        // A pause or a new source aborts a pending play request.
+        if (error.name !== 'AbortError') listener.onError(error);
+      });
+    },
+    pause: () => element.pause(),
+    async seek(positionMs) {
+      element.currentTime = positionMs / 1000;
+    },
+    setRate(rate) {
+      element.playbackRate = rate;
+    },
+    release() {
+      listenerController.abort();
+      element.removeAttribute('src');
+      element.load();
+    },
+    VideoSurface: mediaType === 'video' ? VideoSurface : null,
+  };
+}
+
+export function createBrowserPlaybackServices(): PlaybackServices {
+  return { createMediaPlayer: createBrowserMediaPlayer };
+}
