@@ -3,6 +3,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { resetFeedback } from '../src/shared/feedback';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// expo-router's test library installs Reanimated's mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
@@ -13,6 +18,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// FlashList renders no items until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createLayout = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createLayout(4_000),
+    measureFirstChildLayout: createLayout(4_000),
+    measureItemLayout: createLayout(100),
+  };
+});
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 
 // The first test of a file also loads the app.

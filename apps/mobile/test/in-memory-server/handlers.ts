@@ -4,6 +4,8 @@ import { authHandlers } from './auth-handlers';
 import { billingHandlers } from './billing-handlers';
 import { familyHandlers } from './family-handlers';
 import { inviteHandlers } from './invite-handlers';
+import { attachmentHandlers } from './attachment-handlers';
+import { searchHandlers } from './search-handlers';
 import type { Handlers, RawHandler } from './handler';
 import { serveMediaFile } from './media-files';
 import { personHandlers } from './person-handlers';
@@ -15,6 +17,8 @@ import { storyHandlers } from './story-handlers';
 import { transcriptHandlers } from './transcript-handlers';
 
 export const handlers: Handlers = {
+  ...attachmentHandlers,
+  ...searchHandlers,
   ...accountDeletionHandlers,
   ...atlasHandlers,
   ...authHandlers,

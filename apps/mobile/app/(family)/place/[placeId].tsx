@@ -1,0 +1,1 @@
+export { PlaceStoriesScreen as default } from '../../../src/features/search/place-stories-screen';

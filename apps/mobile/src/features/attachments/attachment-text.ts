@@ -1,0 +1,52 @@
+import { createTranslator } from '../../shared/i18n';
+
+export const t = createTranslator({
+  sectionTitle: 'Photos and keepsakes',
+  add: 'Add a photo, letter or keepsake',
+  loadFailed: 'The photos and keepsakes couldn’t be loaded.',
+  kind: { photo: 'Photo', letter: 'Letter', keepsake: 'Keepsake' },
+  pdf: 'PDF',
+  status: { processing: 'Getting it ready…', failed: 'Couldn’t be opened' },
+
+  pickerTitle: 'Add to this story',
+  source: {
+    library: 'Photo library',
+    camera: 'Camera',
+    scanner: 'Scan a document',
+    file: 'Choose a file',
+  },
+  libraryDenied: 'Oftentold can’t see your photos. Allow it in Settings, or choose a file instead.',
+  cameraDenied: 'Oftentold can’t use the camera. Allow it in Settings, or choose a file instead.',
+  pickFailed: 'That didn’t work. Try again, or pick another way to add it.',
+  refusal: {
+    too_large: '“%{name}” is too large. A file can be up to 25 MB.',
+    empty: '“%{name}” is empty.',
+    unsupported: '“%{name}” isn’t a picture or a PDF.',
+  },
+  storyFull: 'A story can hold up to %{count} photos and keepsakes.',
+  takePhoto: 'Take photo',
+
+  kindLabel: 'What is it?',
+  caption: 'Caption',
+  captionPlaceholder: 'Who, where and when',
+  captionTooLong: 'A caption can be up to %{count} characters.',
+  attach: { one: 'Add to story', other: 'Add %{count} to story' },
+  attached: 'Added to the story',
+  saveFailed: 'It couldn’t be saved. Check that this phone has free space, then try again.',
+
+  position: '%{number} of %{total}',
+  previous: 'Previous',
+  next: 'Next',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  openPdf: 'Open PDF',
+  editTitle: 'Edit caption',
+  share: 'Share',
+  deleteTitle: 'Delete this for good?',
+  deleteMessage: 'It will be removed from the story for the whole family.',
+  unreadableMessage: 'The file may be damaged. Delete it, and add it again as a picture or a PDF.',
+  imageFailedTitle: 'The picture didn’t load',
+  imageFailedMessage: 'Check your connection and try again.',
+  missingTitle: 'No longer here',
+  missingMessage: 'Someone in the family deleted it.',
+});

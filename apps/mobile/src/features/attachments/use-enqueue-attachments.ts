@@ -1,0 +1,44 @@
+import type { AttachmentDetails } from '@oftentold/contracts';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { PickedFile } from '../../infrastructure/platform/attachment-services';
+import { useServices } from '../../infrastructure/platform/services-context';
+import { useFamilyId } from '../../infrastructure/session/family-context';
+import { useUploadQueue } from '../uploads/upload-hooks';
+
+const FILE_DIRECTORY = 'attachments';
+
+/** Moves `files` into durable storage and queues them. After a failure it continues where it stopped. */
+export function useEnqueueAttachmentsMutation(
+  storyId: string,
+  files: PickedFile[],
+): UseMutationResult<void, Error, AttachmentDetails> {
+  const { fileStore, createId } = useServices();
+  const familyId = useFamilyId();
+  const uploadQueue = useUploadQueue();
+  const idsByUriRef = useRef(new Map<string, string>());
+
+  async function importFile({ uri }: PickedFile): Promise<string> {
+    const importedId = idsByUriRef.current.get(uri);
+    if (importedId) return importedId;
+    const id = createId();
+    await fileStore.importFile(uri, `${FILE_DIRECTORY}/${id}`);
+    idsByUriRef.current.set(uri, id);
+    return id;
+  }
+
+  return useMutation({
+    async mutationFn({ kind, caption }) {
+      for (const file of files) {
+        const id = await importFile(file);
+        const { contentType, sizeBytes } = file;
+        await uploadQueue.enqueueUpload({
+          id,
+          familyId,
+          target: { kind: 'attachment', storyId, attachmentKind: kind, caption },
+          files: [{ id, path: `${FILE_DIRECTORY}/${id}`, contentType, sizeBytes }],
+        });
+      }
+    },
+  });
+}

@@ -1,0 +1,15 @@
+import { createTranslator } from '../../shared/i18n';
+
+export const t = createTranslator({
+  fieldLabel: 'Search the stories',
+  introTitle: 'Find anything that was said',
+  introMessage: 'Try a name, a town, a year, or a few words you remember.',
+  noResultsTitle: 'Nothing found',
+  noResultsMessage: 'No story, person or place matches “%{text}”. Try fewer or shorter words.',
+  people: 'People',
+  places: 'Places',
+  stories: 'Stories',
+  shownCount: '%{shownCount} of %{totalCount}',
+  resultCount: { one: '1 result', other: '%{count} results' },
+  noPlaceStories: 'No story is set here any more',
+});

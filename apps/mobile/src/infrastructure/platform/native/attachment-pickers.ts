@@ -1,0 +1,64 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import DocumentScanner from 'react-native-document-scanner-plugin';
+import type { FilePickers, PickedFile } from '../attachment-services';
+import { cameraPermission } from './recording-permissions';
+
+// At the scanner's default of 100, a page is several times larger and no easier to read.
+const SCAN_JPEG_QUALITY = 90;
+
+/** The size is read from the file, because the pickers omit it for some providers. */
+export function describePickedFile(
+  uri: string,
+  name?: string | null,
+  contentType?: string,
+): PickedFile {
+  const file = new File(uri);
+  return {
+    uri,
+    name: name ?? file.name,
+    contentType: contentType ?? file.type,
+    sizeBytes: file.size,
+  };
+}
+
+export const nativeFilePickers: FilePickers = {
+  cameraPermission,
+  photoLibraryPermission: {
+    getStatus: async () => (await getMediaLibraryPermissionsAsync()).status,
+    request: async () => (await requestMediaLibraryPermissionsAsync()).status,
+  },
+
+  async pickPhotos({ maxCount }) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      // A RAW photo arrives as JPEG, which the server can read.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return (assets ?? []).map((asset) =>
+      describePickedFile(asset.uri, asset.fileName, asset.mimeType),
+    );
+  },
+
+  async scanDocument({ maxCount }) {
+    const { scannedImages = [] } = await DocumentScanner.scanDocument({
+      maxNumDocuments: maxCount,
+      croppedImageQuality: SCAN_JPEG_QUALITY,
+    });
+    return scannedImages.map((uri) => describePickedFile(uri));
+  },
+
+  async pickDocuments({ contentTypes, isMultiple }) {
+    const { assets } = await getDocumentAsync({ type: contentTypes, multiple: isMultiple });
+    return (assets ?? []).map((asset) => describePickedFile(asset.uri, asset.name, asset.mimeType));
+  },
+};
