@@ -1,11 +1,24 @@
-import { type Person, type RouteInput, routes, type Routes, type Tree } from '@oftentold/contracts';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  ApiError,
+  type Person,
+  type RouteInput,
+  routes,
+  type Routes,
+  type Tree,
+} from '@oftentold/contracts';
+import {
+  useMutation,
+  type UseMutationResult,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useApi } from '../../infrastructure/api/api-context';
 import { accountQueryKey } from '../../infrastructure/session/account-queries';
 import { useFamilyId } from '../../infrastructure/session/family-context';
 import { treeKeys } from './person-queries';
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
+const CREATE_PERSON_KEY = ['createPerson'];
 
 type Body<Name extends 'createPerson' | 'updatePerson' | 'mergePersons'> = RouteInput<
   Routes[Name]
@@ -24,10 +37,12 @@ function upsertPerson(tree: Tree, person: Person): Tree {
 /** Names, years and links appear in books, prompts and the account, so all of them are refetched. */
 function useTreeMutation<Result extends Person | null, Variables>(
   sendRequest: (familyId: string, variables: Variables) => Promise<Result>,
+  mutationKey?: string[],
 ): PersonMutation<Result, Variables> {
   const familyId = useFamilyId();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     mutationFn: (variables: Variables) => sendRequest(familyId, variables),
     onSuccess(person) {
       if (person) {
@@ -39,6 +54,11 @@ function useTreeMutation<Result extends Person | null, Variables>(
       void queryClient.invalidateQueries({ queryKey: ['families', familyId] });
       void queryClient.invalidateQueries({ queryKey: accountQueryKey });
     },
+    onError(error) {
+      // A refusal usually means that the cached tree is out of date.
+      if (error instanceof ApiError)
+        void queryClient.invalidateQueries({ queryKey: treeKeys.tree(familyId) });
+    },
   });
 }
 
@@ -48,9 +68,20 @@ function getCallOptions(body: { photoBase64?: string | null }): { timeoutMs?: nu
 
 export function useCreatePersonMutation(): PersonMutation<Person, Body<'createPerson'>> {
   const { callRoute } = useApi();
-  return useTreeMutation((familyId, body) =>
-    callRoute(routes.createPerson, { params: { familyId }, body }, getCallOptions(body)),
+  return useTreeMutation(
+    (familyId, body) =>
+      callRoute(routes.createPerson, { params: { familyId }, body }, getCallOptions(body)),
+    CREATE_PERSON_KEY,
   );
+}
+
+/** Returns the person whom this user added most recently, for a few minutes after that. */
+export function useLastCreatedPersonId(): string | undefined {
+  const personIds = useMutationState({
+    filters: { mutationKey: CREATE_PERSON_KEY, status: 'success' },
+    select: ({ state }) => (state.data as Person).id,
+  });
+  return personIds.at(-1);
 }
 
 export function useUpdatePersonMutation(

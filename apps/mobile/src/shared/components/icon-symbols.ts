@@ -14,6 +14,7 @@ export const ICON_SYMBOLS = {
   check: ['checkmark', 'check'],
   checkCircle: ['checkmark.circle', 'check_circle'],
   chevronDown: ['chevron.down', 'keyboard_arrow_down'],
+  chevronLeft: ['chevron.left', 'chevron_left'],
   chevronRight: ['chevron.right', 'chevron_right'],
   chevronUp: ['chevron.up', 'keyboard_arrow_up'],
   circle: ['circle', 'radio_button_unchecked'],

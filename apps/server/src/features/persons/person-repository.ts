@@ -117,18 +117,24 @@ export async function hasToldStories(database: Database, personId: string): Prom
   return story !== undefined;
 }
 
-/** Returns false when `person.id` exists already. */
-export async function insertPerson(
+/** Returns false when `person.id` belongs to another family or to a person who has been edited. */
+export async function upsertUneditedPerson(
   database: Database,
   person: Insertable<Tables['persons']>,
 ): Promise<boolean> {
-  const insertedRow = await database
+  const storedRow = await database
     .insertInto('persons')
     .values(person)
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(person)
+        .where('persons.familyId', '=', person.familyId)
+        .where('persons.version', '=', 1),
+    )
     .returning('id')
     .executeTakeFirst();
-  return insertedRow !== undefined;
+  return storedRow !== undefined;
 }
 
 export async function updatePersonFields(

@@ -19,11 +19,11 @@ import {
   countPersons,
   deletePersonRow,
   hasToldStories,
-  insertPerson,
   type PersonRow,
   requireLockedPersonRow,
   requirePersonRow,
   updatePersonFields,
+  upsertUneditedPerson,
 } from './person-repository';
 import { applyRelativeChanges } from './relation-service';
 import { changeTree, signPersonPhoto } from './tree-service';
@@ -44,12 +44,14 @@ function requirePossibleYears({ birthYear, deathYear }: PersonFields, clock: Clo
   throw new ApiError(errorCode, `birthYear ${birthYear} and deathYear ${deathYear} are impossible`);
 }
 
+/** A retry after a lost response can carry newer values, which replace those of the first attempt. */
 export async function createPerson(
   dependencies: ServerDependencies,
   actor: MemberActor,
   input: PersonChanges & Pick<Person, 'id' | 'displayName'>,
 ): Promise<Person> {
   const { familyId, userId } = actor;
+  const { addedRelatives } = input;
   const key = { familyId, personId: input.id };
   const fields = normalizePersonFields({ ...DEFAULT_PERSON_FIELDS, ...input });
   requirePossibleYears(fields, dependencies.clock);
@@ -57,9 +59,9 @@ export async function createPerson(
 
   const personRow = await changeTree(dependencies.database, familyId, async (transaction) => {
     const row = { ...fields, id: input.id, familyId, createdBy: userId };
-    const isInserted = await insertPerson(transaction, row);
+    const isStored = await upsertUneditedPerson(transaction, row);
     const person = await requirePersonRow(transaction, key);
-    if (!isInserted) return person;
+    if (!isStored) return person;
 
     if ((await countPersons(transaction, familyId)) > MAX_PERSONS_PER_FAMILY) {
       throw new ApiError(
@@ -67,7 +69,11 @@ export async function createPerson(
         `A family has at most ${MAX_PERSONS_PER_FAMILY} persons`,
       );
     }
-    if (input.addedRelatives) await applyRelativeChanges(transaction, familyId, person, input);
+    if (addedRelatives?.length) {
+      // Removing them first makes a repeated request succeed.
+      const changes = { removedRelatives: addedRelatives, addedRelatives };
+      await applyRelativeChanges(transaction, familyId, person, changes);
+    }
     if (input.isSelf) await applySelfLink(transaction, actor, person, true);
     if (photo) await replacePersonPhoto(transaction, actor, person.id, photo);
     return requirePersonRow(transaction, key);

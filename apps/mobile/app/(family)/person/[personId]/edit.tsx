@@ -1,0 +1,1 @@
+export { EditPersonScreen as default } from '../../../../src/features/people/edit-person-screen';

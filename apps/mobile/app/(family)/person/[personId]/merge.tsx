@@ -1,0 +1,1 @@
+export { MergePersonScreen as default } from '../../../../src/features/people/merge-person-screen';

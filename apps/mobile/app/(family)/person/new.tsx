@@ -1,0 +1,1 @@
+export { NewPersonScreen as default } from '../../../src/features/people/new-person-screen';

@@ -1,0 +1,91 @@
+import type { Person } from '@oftentold/contracts';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFamily } from '../../infrastructure/session/family-context';
+import { ErrorState, IconButton, Screen, TabHeader } from '../../shared/components';
+import { commonText } from '../../shared/i18n';
+import { treeKeys, useTreeQuery } from '../people/person-queries';
+import { TreeContent } from './tree-content';
+import { openNewPerson } from './tree-navigation';
+import { EmptyTree, TreeSkeleton } from './tree-placeholders';
+import { treeText } from './tree-text';
+
+function formatTotals(persons: Person[]): string {
+  if (persons.length === 0) return treeText('emptyEyebrow');
+  const storyCount = persons.reduce((sum, person) => sum + person.storyCount, 0);
+  const personTotal = treeText('personCount', { count: persons.length });
+  return storyCount === 0
+    ? personTotal
+    : `${personTotal} · ${treeText('storyCount', { count: storyCount })}`;
+}
+
+/** The tab stays mounted and the graph has no pull to refresh, so returning to it refetches. */
+function useRefetchOnFocus(familyId: string): void {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: treeKeys.tree(familyId), stale: true };
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient, familyId]),
+  );
+}
+
+export function TreeScreen(): ReactElement {
+  const family = useFamily();
+  const { data: tree, error, refetch } = useTreeQuery();
+  const persons = tree?.persons ?? [];
+  useRefetchOnFocus(family.id);
+
+  const header = (
+    <TabHeader
+      eyebrow={formatTotals(persons)}
+      title={family.name}
+      actions={
+        <>
+          {persons.length > 0 && (
+            <IconButton
+              icon="search"
+              variant="tonal"
+              label={commonText('search')}
+              onPress={() => router.push('/search')}
+            />
+          )}
+          <IconButton
+            icon="personAdd"
+            variant="tonal"
+            label={treeText('addPerson')}
+            onPress={() => openNewPerson()}
+          />
+        </>
+      }
+    />
+  );
+
+  if (tree && persons.length > 0) {
+    return (
+      <Screen
+        isTab
+        isScrollable={false}
+        hasGutter={false}
+        header={header}
+        contentStyle={styles.content}
+      >
+        <TreeContent key={family.id} tree={tree} onRefresh={refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isTab header={header} onRefresh={refetch}>
+      {tree && <EmptyTree />}
+      {!tree && (error ? <ErrorState error={error} onRetry={refetch} /> : <TreeSkeleton />)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: 0,
+  },
+});
