@@ -15,7 +15,24 @@ export async function fileTranscript(
   const { knownPlaces } = input;
   const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
   const date = extraction.date ?? inferDateFromResidence(places[0], knownPlaces);
-  return { ...extraction, date, places };
+  const placeNames = places.map(({ name }) => name);
+  return {
+    ...extraction,
+    title: placeNames.reduce(restoreCase, extraction.title),
+    date,
+    places,
+    personSuggestions: extraction.personSuggestions.filter(
+      ({ name }) => !placeNames.includes(name),
+    ),
+  };
+}
+
+/** A title from lower-case speech gets the gazetteer's capitals: "Moving to New York". */
+function restoreCase(title: string, placeName: string): string {
+  const spokenName = placeName.replace(/ City$/, '');
+  const index = ` ${title.toLowerCase()} `.indexOf(` ${spokenName.toLowerCase()} `);
+  if (index < 0) return title;
+  return title.slice(0, index) + spokenName + title.slice(index + spokenName.length);
 }
 
 /** An undated story inherits the teller's only known range of residence at its main place. */

@@ -25,11 +25,15 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** The form in which gazetteer names are compared: "St. Louis" and "Saint Louis" are equal. */
+/**
+ * The form in which gazetteer names are compared. "St. Louis" equals "Saint Louis", and the older
+ * transliteration "Vinnitza" equals "Vinnitsa".
+ */
 export function createNameKey(name: string): string {
   return foldText(name)
     .replace(/\bst\b/g, 'saint')
     .replace(/\bmt\b/g, 'mount')
     .replace(/\bft\b/g, 'fort')
+    .replaceAll('tz', 'ts')
     .replace(/^the (?=.)/, '');
 }

@@ -1,6 +1,11 @@
 import type { Location } from '@oftentold/contracts';
 import type { FiledPlace, YearRange } from '../filing';
 
+/** The `minPopulation` of words that are unlikely to be a place name. No location reaches it. */
+export const UNLIKELY_POPULATION = Number.MAX_SAFE_INTEGER;
+/** The `settingScore` of a plain statement that something happened at a place. */
+export const MIN_SETTING_SCORE = 2;
+
 /** Words that may name a place. Mentions that overlap are alternative readings of the words. */
 export interface PlaceMention {
   name: string;

@@ -1,6 +1,6 @@
 import type { GazetteerMatch } from '../../features/gazetteer/gazetteer-repository';
 import { createNameKey } from '../../features/gazetteer/name-key';
-import type { PlaceMention } from './geocoder';
+import { MIN_SETTING_SCORE, type PlaceMention, UNLIKELY_POPULATION } from './geocoder';
 
 /** A mention that is taken as a place name, with the locations that it can mean. */
 export interface PlaceReading {
@@ -78,7 +78,7 @@ function readMention(
     statedArea,
   });
 
-  if (nameKey.length >= MIN_QUALIFIED_NAME_LENGTH || mention.minPopulation === 0) {
+  if (canBeQualified(mention, nameKey)) {
     for (const area of areas) {
       const contained = matches.filter((match) => isInside(match, area));
       if (contained.length > 0) return createReading(contained, area);
@@ -87,7 +87,7 @@ function readMention(
 
   const isKnown =
     knownKeys.has(nameKey) &&
-    (mention.settingScore >= 2 || mention.minPopulation < Number.MAX_SAFE_INTEGER);
+    (mention.settingScore >= MIN_SETTING_SCORE || mention.minPopulation < UNLIKELY_POPULATION);
   const plausible = matches.filter(
     ({ population, isPrimary }) =>
       isKnown || population >= mention.minPopulation * (isPrimary ? 1 : ALTERNATE_NAME_FACTOR),
@@ -107,6 +107,13 @@ function readMention(
     return createReading(cities, statedArea.kind === 'country' ? statedArea : null);
   }
   return mention.isCertain ? createReading([], statedArea) : null;
+}
+
+/** "In Normal, Illinois" names a town, and "in honor of George Washington" does not. */
+function canBeQualified({ minPopulation, settingScore }: PlaceMention, nameKey: string): boolean {
+  if (minPopulation === 0) return true;
+  const isLikely = minPopulation <= MIN_CITY_POPULATION / 2 || settingScore >= MIN_SETTING_SCORE;
+  return isLikely && nameKey.length >= MIN_QUALIFIED_NAME_LENGTH;
 }
 
 function isCity(match: GazetteerMatch): boolean {

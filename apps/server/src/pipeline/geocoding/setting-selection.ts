@@ -2,6 +2,7 @@ import type { Location } from '@oftentold/contracts';
 import { type GazetteerMatch, toLocation } from '../../features/gazetteer/gazetteer-repository';
 import { createNameKey } from '../../features/gazetteer/name-key';
 import type { FiledPlace, YearRange } from '../filing';
+import { MIN_SETTING_SCORE } from './geocoder';
 import { isInside, type PlaceReading } from './place-readings';
 
 interface Setting {
@@ -12,11 +13,10 @@ interface Setting {
   residence: YearRange | null;
 }
 
-const MIN_SETTING_SCORE = 2;
 const MIN_FALLBACK_SCORE = 1;
 const REPETITION_BONUS = 0.5;
 const STATED_AREA_BONUS = 0.5;
-const MAX_PLACE_COUNT = 10;
+const MAX_PLACE_COUNT = 15;
 
 /** Keeps the places where the story happens: towns, and areas in which no town is named. */
 export function selectSettings(
@@ -28,7 +28,10 @@ export function selectSettings(
     ({ score }) => score >= MIN_FALLBACK_SCORE,
   );
   const clearSettings = settings.filter(({ score }) => score >= MIN_SETTING_SCORE);
-  const chosen = clearSettings.length > 0 ? clearSettings : sortByScore(settings).slice(0, 1);
+  const fallbacks = settings.filter(
+    (setting) => isTown(setting) || setting.score > MIN_FALLBACK_SCORE,
+  );
+  const chosen = clearSettings.length > 0 ? clearSettings : sortByScore(fallbacks).slice(0, 1);
   const narrowed = chosen.flatMap((setting) => {
     if (chosen.some((other) => isWithin(other, setting))) return [];
     return sortByScore(settings).find((other) => isWithin(other, setting)) ?? setting;
@@ -36,6 +39,10 @@ export function selectSettings(
   return sortByScore([...new Set(narrowed)])
     .slice(0, MAX_PLACE_COUNT)
     .map(({ location, residence }) => ({ ...location, residence }));
+}
+
+function isTown({ location }: Setting): boolean {
+  return location.kind === 'town';
 }
 
 function sortByScore(settings: Setting[]): Setting[] {

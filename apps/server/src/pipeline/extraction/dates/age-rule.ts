@@ -19,13 +19,13 @@ import { DECADE_PART, getDecadePartOffsets } from './decade-rule';
 const HEDGES = `(?:${matchAnyWord(`
   about around round bout only just nearly almost barely maybe probably perhaps like not quite yet
   still then already all of over past going goin on turning turned aged oh say some roughly but
-  scarcely hardly approximately between more than no close to nigh now`)} ){0,4}`;
+  scarcely hardly approximately between more moren than no close to nigh now well`)} |i (?:think|guess|reckon|suppose|believe) ){0,4}`;
 const YOUNGSTER = matchAnyWord(
   'boy girl lad lass kid child youth youngster man woman bride teenager',
 );
 const AGE =
-  '(?<age>\\d\\d?)(?: (?:or|to|and))?(?: (?<secondAge>\\d\\d?))?(?: years? (?:old|of age))?';
-const I_WAS = `(?:i (?:\\w+ly |only |just |then )?(?:was|wuz|wasnt|were|turned|reached|became|got to be|had (?:just |only )?turned)|
+  '(?<age>\\d\\d?)(?:(?: or| to| going on)? (?<secondAge>\\d\\d?))?(?: years? (?:old|of age))?';
+const I_WAS = `(?:i (?:\\w+ly |only |just |then )?(?:was|wuz|wasnt|warnt|werent|were|turned|reached|became|got to be|had (?:just |only )?turned)|
   (?:i (?:must|would|might|couldnt|cant|could not)(?: only)? have|i (?:mustve|wouldve)|id(?: only)? have) been|
   i would be|id be|id (?:just )?turned|we were (?:both|all))`;
 
@@ -34,7 +34,8 @@ const FIRST_PERSON_AGE_PATTERN = createPhrasePattern(
 );
 const SUBJECTLESS_AGE_PATTERN = createPhrasePattern(`
   (?:(?:at|by|from) (?:the )?(?:\\w+ )?age (?:of )?|aged |(?:as )?an? (?:\\w+ )?${YOUNGSTER} of |
-  (?:when|being) (?=${HEDGES}\\d+ years)|at (?=\\d+ years (?:old|of age))|as an? (?=\\d+ year old)|
+  (?:when|being) (?=${HEDGES}\\d+ years)|(?<=i was (?:[^ .]+ ){1,6})(?=${HEDGES}\\d+ years old)|
+  (?<=(?:school|home|married|work|working|started|joined|enlisted|retired|orphaned|army|navy|mill) )at (?=(?:1[2-9]|[2-6]\\d) (?!\\d))|at (?=\\d+ years (?:old|of age))|as an? (?=\\d+ year old)|
   (?<=(?:^|\\. |and |so |but ))at (?=(?:1[3-9]|[2-9]\\d) i ))${HEDGES}${AGE}`);
 const OTHER_SUBJECT_PATTERN = createEndPattern(`
   (?:he|she|they|who|him|died|(?:my|his|her|their) (?:father|mother|dad|mum|mom|brother|sister|son|daughter))
@@ -42,11 +43,13 @@ const OTHER_SUBJECT_PATTERN = createEndPattern(`
 const OTHER_SUBJECT_AFTER_PATTERN = createStartPattern('he|she|they|who');
 const FIRST_PERSON_AFTER_PATTERN = createStartPattern('i');
 const NOT_AN_AGE_PATTERN = createStartPattern(`
-  ${UNIT}|of (?:the|them|those|these|\\d+|a|many|several|only)|in line|
+  ${UNIT}|of|in line|
   years? (?:older|younger|in|at|with|on|there|behind|ahead|away|into|a)|and a half (?:hours|miles|months)`);
 
 const ORDINAL = '(?<ordinal>(?:\\d0 )?(?:first|second|third|\\w+th|\\d+(?:st|nd|rd)))';
-const BIRTHDAY_PATTERN = createPhrasePattern(`my ${ORDINAL} birthday`);
+const BIRTHDAY_PATTERN = createPhrasePattern(
+  `my ${ORDINAL} birthday|in my (?<yearOfLife>\\w+th) year(?! (?:of|at|in|as|there) )`,
+);
 const GRADE_PATTERN = createPhrasePattern(
   `(?:when )?i was (?:only |about )?in (?:about )?(?:the )?(?:${ORDINAL} (?:grade|class)|(?:grade|year) (?<grade>\\d\\d?))`,
 );
@@ -83,6 +86,8 @@ const LIFE_STAGES: [RegExp, number, number, number][] = [
     18,
     0.6,
   ],
+  [createPhrasePattern('i was a (?:freshman|sophomore) in high school'), 14, 16, 0.6],
+  [createPhrasePattern('i was a (?:junior|senior) in high school'), 16, 18, 0.6],
 ];
 
 /** "when I was twelve", "at the age of six", "my tenth birthday", "I was in third grade". */
@@ -108,8 +113,9 @@ export function findAges(transcript: Transcript, { birthYear }: DateContext): Da
     addCandidate(match, age, secondAge > age && secondAge - age <= 5 ? secondAge : age, 0.9);
   }
   for (const match of findMatches(transcript, BIRTHDAY_PATTERN)) {
-    const age = parseOrdinal(match.groups.ordinal ?? '');
-    if (age !== null) addCandidate(match, age, age, 0.9);
+    const { ordinal, yearOfLife } = match.groups;
+    const age = parseOrdinal(ordinal ?? yearOfLife ?? '');
+    if (age !== null) addCandidate(match, yearOfLife ? age - 1 : age, age, yearOfLife ? 0.6 : 0.9);
   }
   for (const match of findMatches(transcript, GRADE_PATTERN)) {
     const grade = parseOrdinal(match.groups.ordinal ?? '') ?? Number(match.groups.grade);

@@ -35,6 +35,7 @@ const PASSING_LEADS: [RegExp, number][] = [
     createEndPattern(`(?:who|which) ${skipWords(4)}[^ .]+|had been(?: ${skipWords(2)}[^ .]+)?`),
     0.7,
   ],
+  [createEndPattern(`(?:it|he|she|they) had been ${skipWords(7)}[^ .]+`), 0.5],
   [
     createEndPattern(
       '(?<!i )(?:was|were) born(?: [^ .]+){0,3}|(?:died|passed away|dead)(?: [^ .]+){0,2}',
@@ -42,8 +43,9 @@ const PASSING_LEADS: [RegExp, number][] = [
     0.75,
   ],
 ];
+/** These give the edge of a period, which may be far from the story's events. */
 const BOUNDARY_PATTERN = /(?:^| )(?:since|until|till|til)(?: |$)/;
-const BOUNDARY_FACTOR = 0.65;
+const BOUNDARY_FACTOR = 0.6;
 const BEFORE_BIRTH_FACTOR = 0.6;
 
 const CORRECTION_PATTERN = createStartPattern(`

@@ -48,7 +48,7 @@ const BEFORE_LEAD_PATTERN = createEndPattern(
 );
 const DURING_LEAD_PATTERN = createEndPattern(`
   (?:during|durin|in|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
-  (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember)${ARTICLE}|
+  (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember|work(?:ed|ing)(?: on)?|there for)${ARTICLE}|
   (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${skipWords(2)}(?!of )[^ .]+)??`);
 const START_PATTERN = createStartPattern(
   '(?:had )?(?:broke out|started|began|came(?: along| on)?|come(?: along| on)?|hit|struck|was declared|set in)',

@@ -6,7 +6,7 @@ import type { DateCandidate } from './date-candidate';
 /** Weaker evidence leaves the story undated, since a wrong chapter is worse than none. */
 const MIN_WEIGHT = 0.45;
 /** A story is dated by its beginning, so each later date counts for less than the one before. */
-const ORDER_DECAY = 0.6;
+const ORDER_DECAY = 0.4;
 const MIN_ORDER_FACTOR = 0.2;
 const SUPPORT_FACTOR = 0.5;
 const MAX_RESTATEMENT_DISTANCE = 25;
@@ -18,9 +18,11 @@ export function chooseStoryDate(
 ): FiledDate | null {
   const usable = candidates.filter((candidate) => candidate.weight >= MIN_WEIGHT);
   const scoreByDecade = new Map<number, number>();
-  for (const [index, candidate] of usable.entries()) {
+  let orderFactor = 1;
+  for (const candidate of usable) {
     const decade = getDecade(candidate.yearStart);
-    const score = candidate.weight * Math.max(ORDER_DECAY ** index, MIN_ORDER_FACTOR);
+    const score = candidate.weight * Math.max(orderFactor, MIN_ORDER_FACTOR);
+    orderFactor *= 1 - ORDER_DECAY * candidate.weight;
     const previousScore = scoreByDecade.get(decade);
     scoreByDecade.set(decade, previousScore ? previousScore + score * SUPPORT_FACTOR : score);
   }

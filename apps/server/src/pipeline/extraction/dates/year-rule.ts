@@ -14,22 +14,26 @@ import { expandTwoDigitYear } from './century';
 import type { DateCandidate, DateContext } from './date-candidate';
 
 const FULL_YEAR = '(?:1[789]|20)\\d\\d';
-const HEDGE = '(?:about|around|round|maybe|probably|roughly|approximately|like|say|circa)';
+const HEDGE =
+  '(?:about|around|round|maybe|probably|roughly|approximately|like|say|circa|nearly|almost)';
 const DAY = '(?:the )?(?:[1-3]?\\d(?:st|nd|rd|th)?|(?:[23]0 )?(?:first|second|third|[a-z]+th))';
 
 const YEAR_PATTERN = createPhrasePattern(`(?<year>${FULL_YEAR}|\\d\\d|(?:oh|o) \\d)`);
 const RANGE_END_PATTERN = createStartPattern(
   `(?<link>to|till|til|until|through|and|or) (?:${HEDGE} )?(?:${MONTH} (?:of )?)?(?<year>${FULL_YEAR}|\\d\\d)(?! (?:${UNIT}|years?)(?![^ ]))`,
 );
-const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|class) of|early|late|mid|year)(?: of)?`;
+const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|class|storm|flood|floods|blizzard|drought|freeze|fires?|panic|crash|strike|election) of|early|late|mid|year)(?: of)?`;
 const LEAD_PATTERN = createEndPattern(`
-  (?:(?:back )?(?:in|on|from|between|during|by|since|until|till|til|before|after) )?
+  (?:(?:back in|in|on|from|between|during|by|since|until|till|til|before|after) )?
   (?:${HEDGE} )?(?:${CALENDAR_LEAD})|
-  (?:back )?(?:in|from|between|during|by|since|until|till|til|before|after)(?: ${HEDGE})?|${HEDGE}`);
+  (?:back in|in|from|between|during|by|since|until|till|til|before|after)(?: ${HEDGE})?|${HEDGE}`);
 const TWO_DIGIT_LEAD_PATTERN = createEndPattern(`
   (?:in|since|until|till|til)(?: ${HEDGE})?|${CALENDAR_LEAD}|
   (?:that|this) (?:was|wouldve been|would have been|would be|must have been)(?: ${HEDGE})?`);
 const TWO_DIGIT_RANGE_LEAD_PATTERN = createEndPattern('from|between|\\.');
+const ROUND_YEAR_LEAD_PATTERN = createEndPattern(
+  `(?:in|since|until|till|before|after|from|by|was|along)(?: ${HEDGE})?|${CALENDAR_LEAD}`,
+);
 const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
 
 const LABEL_LEAD_PATTERN = createEndPattern(`
@@ -80,7 +84,7 @@ function isYear(transcript: Transcript, match: PhraseMatch): boolean {
     return false;
   }
   if (!isFullYear) return isTwoDigitYear(transcript, match);
-  return parseYear(match) % 100 !== 0 || LEAD_PATTERN.test(before);
+  return parseYear(match) % 100 !== 0 || ROUND_YEAR_LEAD_PATTERN.test(before);
 }
 
 /** Without an apostrophe, two digits are a year only after a word that introduces a date. */
@@ -89,8 +93,10 @@ function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
   const isSmall = /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
   if (isSmall) return before.endsWith(' of') && TWO_DIGIT_LEAD_PATTERN.test(before);
 
-  const rangeEnd = RANGE_END_PATTERN.exec(getWordsAfter(transcript, match.endIndex));
-  if (rangeEnd && TWO_DIGIT_RANGE_LEAD_PATTERN.test(before)) return parseYear(match) % 5 !== 0;
+  const after = getWordsAfter(transcript, match.endIndex);
+  if (after.startsWith('was the year')) return true;
+  if (RANGE_END_PATTERN.test(after) && TWO_DIGIT_RANGE_LEAD_PATTERN.test(before))
+    return parseYear(match) % 5 !== 0;
   const nextWord = getWord(transcript, match.endIndex);
   const endsPhrase =
     transcript.tokens[match.endIndex - 1]?.hasPauseAfter === true ||

@@ -2,7 +2,7 @@ import { createWordSet } from '../text/patterns';
 
 /** Common given names. They mark a likely person, and make a town of the same name less likely. */
 export const GIVEN_NAMES = createWordSet(`
-  aaron abe ada adam agnes ahmed al alan albert alec alex alexander alf alfred ali alice alison
+  aaron abe abraham ada adam agnes ahmed al alan albert alec alex alexander alf alfred ali alice alison
   allen alma amanda amelia amy ana andrea andrew andy angela angus anita ann anna anne annie
   anthony antonio archie arnold arthur audrey barbara barry beatrice becky ben benjamin bernard
   bert bertha beryl bess bessie beth betsy betty beverly bill billy bob bobby bonnie brenda brian
@@ -41,4 +41,15 @@ export const AMBIGUOUS_NAMES = createWordSet(`
   dayton denver devon eugene florence geneva georgia hamilton helena holland houston india indiana
   ireland israel jackson jordan kent kenya kerry lincoln london madison montana montgomery nelson
   odessa olympia orlando paris phoenix preston regina salem savannah selma siena sofia sydney troy
-  tyler victoria virginia washington april may june august katrina camille`);
+  tyler victoria virginia washington april may june august`);
+
+/** Given names that are also everyday words, so that lower-case text needs context for them. */
+export const WORD_LIKE_NAMES = createWordSet(`
+  bill bob daisy dolly don earl eve fanny flora frank glen grace hank hazel heather iris ivy jack
+  lily mark max nick olive paddy pat pearl peg ray rob robin rod rose rosemary ruby sandy sue
+  teddy violet will`);
+
+export const STORM_NAMES = createWordSet(`
+  agnes alicia allison andrew audrey betsy camille carla carol charley diane donna floyd frances
+  gilbert gloria harvey hazel hugo ian ike irene irma ivan katrina larry maria matthew michael
+  mitch rita sandy tracy wilma`);

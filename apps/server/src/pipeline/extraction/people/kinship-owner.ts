@@ -6,6 +6,7 @@ import {
   type PhraseMatch,
   type Transcript,
 } from '../text/transcript';
+import { isDictionaryWord } from '../text/vocabulary';
 import { KINSHIP_WORD, type KinshipTerm } from './kinship-terms';
 
 /** Whose relative a kinship word names, and where the phrase starts. */
@@ -32,7 +33,7 @@ const COORDINATION_PATTERN = createEndPattern(
   `(?<owner>my|our|his|her|their|your|'s|a|the|no) (?:\\w+ )?${KINSHIP_WORD}s? (?:and|or|nor)`,
 );
 const COMMON_NOUN_LEAD_PATTERN = createEndPattern(`
-  (?:his|her|their|your|its|whose|an?|the|no|any|every|another|as|\\d+)${MODIFIERS}|
+  (?:his|her|their|your|its|whose|an?|the|no|any|every|another|as|1)${MODIFIERS}|
   (?:an?|their|whose|your) (?!(?:day|night|time|year|week|while|lot|bit) )[^ .]+(?<!ed| and| but| when| that| so)|
   host|foster|god|step|grand|den|house|single|holy|heavenly|reverend|founding|expectant|surrogate|adoptive`);
 const COMMON_NOUN_TAIL_PATTERN = createStartPattern(
@@ -79,7 +80,9 @@ function isUsedAsName(transcript: Transcript, match: PhraseMatch): boolean {
   if (isJoinedToNext && COMMON_NOUN_TAIL_PATTERN.test(getWordsAfter(transcript, match.endIndex)))
     return false;
   const isClergy =
-    /^(?:father|mother)$/.test(match.groups.term ?? '') && next?.isCapitalized && next.word !== 'i';
+    /^(?:father|mother)$/.test(match.groups.term ?? '') &&
+    next !== undefined &&
+    (next.isCased ? next.isCapitalized && next.word !== 'i' : !isDictionaryWord(next.word));
   if (isJoinedToNext && isClergy) return false;
   if (tokens[match.startIndex - 1]?.hasPauseAfter)
     return (

@@ -23,7 +23,7 @@ export interface KinshipContext {
 
 // A transcript without apostrophes has "dads" for "Dad's".
 const KINSHIP_PATTERN = createPhrasePattern(
-  `(?<term>${KINSHIP_WORD})|(?<possessive>mother|father|mum|mom|dad|daddy|mama|papa|husband|wife|grandma|grandpa|grandmother|grandfather)s`,
+  `(?<term>${KINSHIP_WORD})|(?<possessive>(?<=my )(?:mother|father|husband|wife|grandmother|grandfather)|mum|mom|dad|daddy|mama|papa|grandma|grandpa)s`,
 );
 const NAMING_PATTERN = /^(?:|was|is|named|called|'s name (?:was|is)|whose name was)$/;
 const MAX_NAMING_WORD_COUNT = 3;

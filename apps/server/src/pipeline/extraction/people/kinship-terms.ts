@@ -25,7 +25,7 @@ const TERM_GROUPS: TermGroup[] = [
     paths: [['parent']],
     female:
       'mother!, mum!, mom!, mummy!, mommy!, mama!, mamma!, momma!, ma!, maw!, mam!, mammy!, amma!, ammi!, mutti!, maman!, mudder',
-    male: 'father!, dad!, daddy!, papa!, poppa!, pappy!, pa!, paw, da, abba, baba, old man',
+    male: 'father!, dad!, daddy!, papa!, poppa!, pappy!, pa!, paw, da, abba, baba',
     neutral: 'parents*, folks*',
   },
   {

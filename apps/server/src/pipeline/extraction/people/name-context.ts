@@ -1,8 +1,14 @@
 import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
 import type { TokenRange } from '../text/token';
-import { getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
+import {
+  getWord,
+  getWords,
+  getWordsAfter,
+  getWordsBefore,
+  type Transcript,
+} from '../text/transcript';
 import { CALENDAR_WORDS, FACILITY_NOUN } from '../text/vocabulary';
-import { AMBIGUOUS_NAMES } from './given-names';
+import { AMBIGUOUS_NAMES, STORM_NAMES } from './given-names';
 import { KINSHIP_WORD } from './kinship-terms';
 
 /** What the surrounding words say about a name: that it is a person's, that it is not, or nothing. */
@@ -30,7 +36,7 @@ const NOT_A_PERSON_LEAD_PATTERN = createEndPattern(`
   the|an?|st|saint|san|santa|lake|mount|mt|fort|port|cape|hurricane|cyclone|storm|typhoon|
   king|queen|prince|princess|president|governor|senator|general|pope|lord|uss|hms`);
 const NOT_A_PERSON_TAIL_PATTERN = createStartPattern(
-  `${FACILITY_NOUN}|county|city|springs|beach|island|state|park`,
+  `${FACILITY_NOUN}|county|city|springs|beach|island|state|park|harbou?r|falls|valley|heights|bay`,
 );
 const PLACE_OR_MONTH_LEAD_PATTERN = createEndPattern(`
   in|at|near|around|across|through|throughout|outside|from|of|into|until|till|since|by|
@@ -58,6 +64,7 @@ export function classifyNameContext(transcript: Transcript, range: TokenRange): 
   if (isAmbiguous && isJoinedToPrevious && PLACE_OR_MONTH_LEAD_PATTERN.test(before)) {
     return after.startsWith("'s") ? 'person' : 'other';
   }
+  if (isStormName(transcript, range) && !PERSON_TAIL_PATTERN.test(after)) return 'other';
   if (isAmbiguous && isRegionAfterTown(transcript, range.startIndex)) return 'other';
   if (CALENDAR_WORDS.has(first?.word ?? '') && /^(?:\d|the \S+(?:st|nd|rd|th)\b|of \d)/.test(after))
     return 'other';
@@ -72,6 +79,17 @@ export function classifyNameContext(transcript: Transcript, range: TokenRange): 
   }
   if (PERSON_LEAD_PATTERN.test(before) || PERSON_TAIL_PATTERN.test(after)) return 'person';
   return !isAmbiguous && MODAL_TAIL_PATTERN.test(after) ? 'person' : 'neutral';
+}
+
+const STORM_CONTEXT_WORD_COUNT = 40;
+
+function isStormName(transcript: Transcript, { startIndex, endIndex }: TokenRange): boolean {
+  if (!STORM_NAMES.has(getWord(transcript, startIndex))) return false;
+  const context = getWords(transcript, {
+    startIndex: startIndex - STORM_CONTEXT_WORD_COUNT,
+    endIndex: endIndex + STORM_CONTEXT_WORD_COUNT,
+  });
+  return /\b(?:hurricane|cyclone|typhoon|superstorm)s?\b/.test(context);
 }
 
 const TOWN_LEAD_PATTERN = createEndPattern(

@@ -11,7 +11,7 @@ import {
   type Transcript,
 } from '../text/transcript';
 import { CALENDAR_WORDS, FUNCTION_WORDS, isDictionaryWord } from '../text/vocabulary';
-import { AMBIGUOUS_NAMES, GIVEN_NAMES } from './given-names';
+import { AMBIGUOUS_NAMES, GIVEN_NAMES, WORD_LIKE_NAMES } from './given-names';
 import { KINSHIP_TERMS } from './kinship-terms';
 import { classifyNameContext, HONORIFIC } from './name-context';
 import type { PersonMention } from './person-mention';
@@ -112,7 +112,12 @@ function isPartOfLongerName(transcript: Transcript, range: TokenRange): boolean 
 function isSurname({ tokens }: Transcript, index: number): boolean {
   const token = tokens[index];
   if (!token || tokens[index - 1]?.hasPauseAfter) return false;
-  return token.isCased && token.isCapitalized && !FUNCTION_WORDS.has(token.word);
+  return (
+    token.isCased &&
+    token.isCapitalized &&
+    !FUNCTION_WORDS.has(token.word) &&
+    !KINSHIP_TERMS.has(token.word)
+  );
 }
 
 function matchUnknownName(transcript: Transcript, startIndex: number): PersonMention | null {
@@ -142,14 +147,17 @@ function matchUnknownName(transcript: Transcript, startIndex: number): PersonMen
 function isEvidentName(transcript: Transcript, mention: PersonMention): boolean {
   const token = transcript.tokens[mention.startIndex];
   if (!token) return false;
-  if (mention.endIndex - mention.startIndex > 1) return true;
-  if (AMBIGUOUS_NAMES.has(token.word)) return false;
+  const isFullName = mention.endIndex - mention.startIndex > 1;
+  if (!isFullName && AMBIGUOUS_NAMES.has(token.word)) return false;
   if (
     mention.candidates.length === 0 &&
     /^(?:to|at|from|of)$/.test(getWord(transcript, mention.startIndex - 1))
   ) {
     return false;
   }
-  if (!isDictionaryWord(token.word)) return true;
+  const isWordLike = GIVEN_NAMES.has(token.word)
+    ? WORD_LIKE_NAMES.has(token.word)
+    : isDictionaryWord(token.word);
+  if (isFullName || !isWordLike) return true;
   return token.isCapitalized && !isSentenceStart(transcript, mention.startIndex);
 }

@@ -37,7 +37,7 @@ export function summarizePersons(
   return {
     persons: [...personById.values()],
     nameSpans,
-    personSuggestions: listSuggestions(mentions),
+    personSuggestions: listSuggestions(mentions, personById),
   };
 }
 
@@ -72,10 +72,16 @@ function isOverlappingSpan(previous: NameSpan | undefined, next: NameSpan): bool
 }
 
 /** Ambiguous references and unknown names, the most often mentioned first. */
-function listSuggestions(mentions: PersonMention[]): PersonSuggestion[] {
+function listSuggestions(
+  mentions: PersonMention[],
+  personById: Map<string, StoryPerson>,
+): PersonSuggestion[] {
   const suggestionByGivenName = new Map<string, PersonSuggestion & { mentionCount: number }>();
   for (const { label, isName, candidates } of mentions) {
     if (candidates.length === 1 || (candidates.length === 0 && !isName)) continue;
+    const isAlreadyFiled =
+      candidates.length > 0 && candidates.every(({ id }) => personById.has(id));
+    if (isAlreadyFiled) continue;
     const name = label.charAt(0).toUpperCase() + label.slice(1);
     const givenName = name.split(' ')[0] ?? name;
     const suggestion = suggestionByGivenName.get(givenName) ?? {

@@ -15,6 +15,9 @@ const DIALECT_WORDS: [string[], string][] = [
     `mum|mummy|petrol|fortnight|shillings?|sixpence|threepence|quid|bloke|chaps?|pub|pram|
     neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|marvellous|council|shops`,
   ],
+  // What a teller calls their mother is the surest sign, so these two words count twice.
+  [['US', 'CA'], 'mom'],
+  [['GB', 'AU', 'NZ', 'IE'], 'mum'],
   [['GB'], 'lorry|blitz|council house|national service|o levels?|a levels?|nhs|wee|raf|seaside'],
   [
     ['AU'],

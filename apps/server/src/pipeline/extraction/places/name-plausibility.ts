@@ -1,3 +1,4 @@
+import { UNLIKELY_POPULATION } from '../../geocoding/geocoder';
 import { GIVEN_NAMES } from '../people/given-names';
 import { HONORIFIC } from '../people/name-context';
 import { createEndPattern, createStartPattern } from '../text/patterns';
@@ -15,13 +16,10 @@ import { isNameWord } from './name-ranges';
 import type { PlaceCue } from './place-cues';
 import { ARTICLE_PLACE_PATTERN, NON_PLACE_WORDS, WORD_LIKE_PLACES } from './place-words';
 
-/** Matches only with a stated region, or when the family knows the place. */
-export const UNLIKELY = Number.MAX_SAFE_INTEGER;
-
 const LOCAL_FACILITY_PATTERN = createStartPattern(
   '(?:district |general |base |public |high |primary |railway |train |air force )?(?:hospital|infirmary|school|station|airport|harbou?r|docks|university|cathedral|council|show|base|field)|high',
 );
-const FACILITY_PATTERN = createStartPattern(`${FACILITY_NOUN}|county`);
+const FACILITY_PATTERN = createStartPattern(`${FACILITY_NOUN}|county|state`);
 const PERSON_LEAD_PATTERN = createEndPattern(
   `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|destroyer|lake`,
 );
@@ -35,6 +33,7 @@ const MIN_POPULATIONS: Record<PlaceCue, [number, number]> = {
   none: [50_000, 1_000_000],
 };
 const MIN_UNCASED_POPULATION = 2_000;
+const MIN_WORD_LIKE_POPULATION = 20_000;
 const MIN_FACILITY_POPULATION = 8_000;
 
 /** "Penrith Hospital" is in Penrith, whereas "Oxford Street" is not in Oxford. */
@@ -55,7 +54,7 @@ export function calculateMinPopulation(
   const hasArticle = getWord(transcript, range.startIndex - 1) === 'the';
   if (ARTICLE_PLACE_PATTERN.test(name) && hasArticle) return 0;
   if (NON_PLACE_WORDS.has(name) || name === 'states' || isPartOfOtherName(transcript, range))
-    return UNLIKELY;
+    return UNLIKELY_POPULATION;
 
   const hasCaseEvidence =
     first?.isCapitalized === true && !isSentenceStart(transcript, range.startIndex);
@@ -63,7 +62,9 @@ export function calculateMinPopulation(
   const isWordLikePlace = WORD_LIKE_PLACES.has(name);
   if (isCommonWords && !hasCaseEvidence && words.length === 1) {
     const isCued = cue === 'residence' || cue === 'setting';
-    return isWordLikePlace && isCued && !hasArticle ? MIN_POPULATIONS.weak[1] / 2 : UNLIKELY;
+    return isWordLikePlace && isCued && !hasArticle
+      ? MIN_WORD_LIKE_POPULATION
+      : UNLIKELY_POPULATION;
   }
 
   const isDistinctive =
@@ -93,6 +94,6 @@ function isPartOfOtherName(transcript: Transcript, range: TokenRange): boolean {
   const next = transcript.tokens[range.endIndex];
   if (transcript.tokens[range.endIndex - 1]?.hasPauseAfter || isLocalFacility(transcript, range))
     return false;
-  if (next?.isCased) return isNameWord(next);
+  if (next?.isCased) return isNameWord(next) || next.word === 'county';
   return FACILITY_PATTERN.test(getWordsAfter(transcript, range.endIndex));
 }

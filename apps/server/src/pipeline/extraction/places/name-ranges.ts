@@ -4,7 +4,8 @@ import type { Transcript } from '../text/transcript';
 import { CALENDAR_WORDS, FUNCTION_WORDS } from '../text/vocabulary';
 
 const MAX_NAME_TOKEN_COUNT = 4;
-const CONNECTORS = createWordSet(`${POSSESSIVE} upon on of de del la le do da am el es al and sur`);
+const CONNECTORS = createWordSet('upon on of de del la le do da am el es al and sur');
+const NAME_ENDINGS = createWordSet(`${POSSESSIVE} county`);
 
 /** Every run of words that could be a place name: capitalized ones, or any in uncased text. */
 export function listNameRanges({ tokens }: Transcript, excludedIndexes: Set<number>): TokenRange[] {
@@ -18,7 +19,7 @@ export function listNameRanges({ tokens }: Transcript, excludedIndexes: Set<numb
       .entries()) {
       const index = startIndex + offset;
       if (excludedIndexes.has(index)) break;
-      if (offset === 0 || isNameWord(token) || token.word === POSSESSIVE)
+      if (offset === 0 || isNameWord(token) || NAME_ENDINGS.has(token.word))
         ranges.push({ startIndex, endIndex: index + 1 });
       else if (!CONNECTORS.has(token.word)) break;
       if (token.hasPauseAfter) break;

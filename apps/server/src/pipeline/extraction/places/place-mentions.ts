@@ -1,5 +1,9 @@
 import type { YearRange } from '../../filing';
-import type { PlaceMention } from '../../geocoding/geocoder';
+import {
+  MIN_SETTING_SCORE,
+  type PlaceMention,
+  UNLIKELY_POPULATION,
+} from '../../geocoding/geocoder';
 import type { DateCandidate } from '../dates/date-candidate';
 import { createStartPattern } from '../text/patterns';
 import { collectIndexes, SENTENCE_END, type TokenRange } from '../text/token';
@@ -11,10 +15,10 @@ import {
   type Transcript,
 } from '../text/transcript';
 import { FACILITY_NOUN, isDictionaryWord } from '../text/vocabulary';
-import { calculateMinPopulation, isLocalFacility, UNLIKELY } from './name-plausibility';
+import { calculateMinPopulation, isLocalFacility } from './name-plausibility';
 import { isNameWord, listNameRanges } from './name-ranges';
 import { classifyPlaceCue, type PlaceCue } from './place-cues';
-import { STATE_BY_ABBREVIATION } from './place-words';
+import { ARTICLE_PLACE_PATTERN, STATE_BY_ABBREVIATION } from './place-words';
 
 const SETTING_SCORES: Record<PlaceCue, number> = {
   residence: 3,
@@ -26,7 +30,10 @@ const SETTING_SCORES: Record<PlaceCue, number> = {
 const FACILITY_SCORE = 1.5;
 const MAX_RESIDENCE_DATE_DISTANCE = 8;
 const FACILITY_NAME_PATTERN = new RegExp(`(?:^| )${FACILITY_NOUN}$`);
-const POSSESSION_PATTERN = createStartPattern("'s");
+const AREA_NOUN_PATTERN = createStartPattern('area|district|region|suburbs|countryside');
+const THING_NOUN_PATTERN = createStartPattern(
+  "'s|border|coast|office|plant|motors?|papers?|newspaper|team|accent|style|train|bus|boat|government|embassy",
+);
 
 /** `excludedRanges` hold words that other rules have identified, such as people's names. */
 export function findPlaceMentions(
@@ -42,7 +49,7 @@ export function findPlaceMentions(
     const isProperName =
       transcript.tokens[range.startIndex]?.isCased ||
       !isDictionaryWord(getWord(transcript, range.endIndex - 1));
-    if (minPopulation < UNLIKELY && isProperName && cue !== 'none')
+    if (minPopulation < UNLIKELY_POPULATION && isProperName && cue !== 'none')
       cueByEndIndex.set(range.endIndex, cue);
     const settingScore = calculateSettingScore(transcript, range, cue);
     return {
@@ -51,7 +58,10 @@ export function findPlaceMentions(
       minPopulation,
       settingScore,
       isCertain:
-        ownCue === 'residence' && minPopulation < UNLIKELY && isWholeWrittenName(transcript, range),
+        ownCue === 'residence' &&
+        minPopulation < UNLIKELY_POPULATION &&
+        settingScore >= MIN_SETTING_SCORE &&
+        isWholeWrittenName(transcript, range),
       residence:
         ownCue === 'residence' && settingScore > 0
           ? findResidenceYears(transcript, range, dates)
@@ -73,11 +83,18 @@ function inheritListCue(
 function calculateSettingScore(transcript: Transcript, range: TokenRange, cue: PlaceCue): number {
   const sentenceKind = transcript.tokens[range.startIndex]?.sentenceKind;
   if (sentenceKind === 'denied_question') return 0;
-  const isIndirect =
-    sentenceKind === 'question' ||
-    POSSESSION_PATTERN.test(getWordsAfter(transcript, range.endIndex));
+  const isIndirect = sentenceKind === 'question' || isDescribingThing(transcript, range);
   const maxScore = isLocalFacility(transcript, range) ? FACILITY_SCORE : Infinity;
   return Math.min(SETTING_SCORES[cue], isIndirect ? SETTING_SCORES.none : maxScore);
+}
+
+/** "The Boston train", "Leeds's team": the name describes something that may be anywhere. */
+function isDescribingThing(transcript: Transcript, range: TokenRange): boolean {
+  const after = getWordsAfter(transcript, range.endIndex);
+  if (AREA_NOUN_PATTERN.test(after) || isLocalFacility(transcript, range)) return false;
+  const hasArticle = getWord(transcript, range.startIndex - 1) === 'the';
+  if (hasArticle && !ARTICLE_PLACE_PATTERN.test(getWords(transcript, range))) return true;
+  return !transcript.tokens[range.endIndex - 1]?.hasPauseAfter && THING_NOUN_PATTERN.test(after);
 }
 
 function getName(transcript: Transcript, range: TokenRange): string {

@@ -46,7 +46,10 @@ function parseYear(firstValue: number, words: string[]): SpokenNumber | null {
   const hasZero = ZERO_WORDS.has(words[0] ?? '');
   const skipCount = hasZero || (words[0] === 'and' && firstValue === 19) ? 1 : 0;
   const rest = parseBelowHundred(words.slice(skipCount));
-  if (!rest || (rest.value < 10 && skipCount === 0)) return null;
+  if (!rest || (rest.value < 10 && skipCount === 0 && firstValue !== 19)) return null;
+  // In "May nineteen nineteen thirty two" the first number is the day.
+  const startsOwnYear = rest.value >= 18 && rest.value <= 19 && skipCount === 0;
+  if (startsOwnYear && parseYear(rest.value, words.slice(rest.wordCount))) return null;
   return { digits: String(century + rest.value), wordCount: skipCount + rest.wordCount };
 }
 

@@ -1,5 +1,5 @@
 import { createEndPattern, createStartPattern } from './patterns';
-import type { SentenceKind, Token } from './token';
+import { SENTENCE_END, type SentenceKind, type Token } from './token';
 
 const OPENER = '(?:(?:and|so|now|but|well|okay|ok|mum|mom|dad|grandma|grandpa|nan) ){0,2}';
 const QUESTION_PATTERN = createStartPattern(`${OPENER}(?:
@@ -14,21 +14,41 @@ const CONFIRMATION_PATTERN = createStartPattern(
   "(?:oh |well )?(?:yes|yeah|yep|aye|right|exactly|correct|that (?:'s|is) right|thats right|it was \\.)",
 );
 const DENIAL_PATTERN = createStartPattern('(?:oh |well )?(?:no|nope|never|not)');
-const MAX_UNPUNCTUATED_QUESTION_LENGTH = 25;
+const ANSWER_WORD_PATTERN = /^(?:yes|yeah|yep|no|nope|oh|well)$/;
+const MIN_QUESTION_LENGTH = 3;
+const MAX_UNPUNCTUATED_QUESTION_LENGTH = 14;
 
-/** Classifies a sentence from its own tokens and those of the sentence that follows it. */
-export function classifySentence(tokens: Token[], answerTokens: Token[]): SentenceKind {
-  if (!isQuestion(tokens)) return 'statement';
-  const answer = joinWords(answerTokens.slice(0, 5));
+/** Sets `sentenceKind` on the tokens of a question. `nextTokens` are the following sentence's. */
+export function markQuestion(tokens: Token[], nextTokens: Token[]): Token[] {
+  const questionLength = measureQuestion(tokens);
+  if (questionLength === 0) return tokens;
+  const answerTokens = questionLength < tokens.length ? tokens.slice(questionLength) : nextTokens;
+  const sentenceKind = classifyQuestion(joinWords(answerTokens.slice(0, 5)));
+  return tokens.map((token, index) =>
+    index < questionLength ? { ...token, sentenceKind } : token,
+  );
+}
+
+function classifyQuestion(answer: string): SentenceKind {
   if (CONFIRMATION_PATTERN.test(answer)) return 'confirmed_question';
   return DENIAL_PATTERN.test(answer) ? 'denied_question' : 'question';
 }
 
-function isQuestion(tokens: Token[]): boolean {
+/** The number of leading tokens that form a question. Without punctuation, the answer may run on. */
+function measureQuestion(tokens: Token[]): number {
   const words = joinWords(tokens);
-  if (QUESTION_PATTERN.test(words)) return tokens.length <= MAX_UNPUNCTUATED_QUESTION_LENGTH;
-  const reportsSpeech = /\b(?:said|says|asked|thought)\b/.test(words);
-  return tokens.at(-1)?.text === '?' && !reportsSpeech && !TAG_QUESTION_PATTERN.test(words);
+  if (!QUESTION_PATTERN.test(words)) {
+    const reportsSpeech = /\b(?:said|says|asked|thought)\b/.test(words);
+    const isQuestion =
+      tokens.at(-1)?.text === '?' && !reportsSpeech && !TAG_QUESTION_PATTERN.test(words);
+    return isQuestion ? tokens.length : 0;
+  }
+  const endIndex = tokens.findIndex(({ word }) => word === SENTENCE_END) + 1;
+  if (tokens[0]?.isCased) return endIndex;
+  const answerIndex = tokens.findIndex(
+    ({ word }, index) => index >= MIN_QUESTION_LENGTH && ANSWER_WORD_PATTERN.test(word),
+  );
+  return Math.min(answerIndex < 0 ? endIndex : answerIndex, MAX_UNPUNCTUATED_QUESTION_LENGTH);
 }
 
 function joinWords(tokens: Token[]): string {

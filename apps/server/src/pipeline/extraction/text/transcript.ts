@@ -1,5 +1,5 @@
 import type { FilingInput } from '../../filing';
-import { classifySentence } from './questions';
+import { markQuestion } from './questions';
 import { SENTENCE_END, type Token, type TokenRange } from './token';
 import { tokenizeSentence } from './tokenizer';
 
@@ -24,10 +24,9 @@ export function createTranscript(sentences: FilingInput['sentences']): Transcrip
   const tokenLists = sentences.map(({ text, isExcluded }, sentenceIndex) =>
     isExcluded ? [] : tokenizeSentence(text, sentenceIndex),
   );
-  const tokens = tokenLists.flatMap((sentenceTokens, sentenceIndex) => {
-    const sentenceKind = classifySentence(sentenceTokens, tokenLists[sentenceIndex + 1] ?? []);
-    return sentenceTokens.map((token) => ({ ...token, sentenceKind }));
-  });
+  const tokens = tokenLists.flatMap((sentenceTokens, sentenceIndex) =>
+    markQuestion(sentenceTokens, tokenLists[sentenceIndex + 1] ?? []),
+  );
   const wordOffsets = [0];
   for (const { word } of tokens) wordOffsets.push((wordOffsets.at(-1) ?? 0) + word.length + 1);
   return {

@@ -14,7 +14,8 @@ export const DETERMINERS = createWordSet(`
 
 export const PREPOSITIONS = createWordSet(`
   in at on to from of for with by into onto near through across over under around about along
-  behind beside between off out up down past toward towards outside inside without aboard`);
+  behind beside between off out up down past toward towards outside inside without aboard
+  within upon among against beyond beneath above below underneath`);
 
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
   ...DETERMINERS,

@@ -1,0 +1,130 @@
+import { KINSHIP_TERMS, KINSHIP_WORD } from '../people/kinship-terms';
+import { createEndPattern, createPhrasePattern, matchAnyWord } from '../text/patterns';
+import type { TokenRange } from '../text/token';
+import { findMatches, getWord, getWordsBefore, type Transcript } from '../text/transcript';
+import { EVENT_VERBS } from './event-verbs';
+import { readComplement, readExtendedNounPhrase } from './phrase-reader';
+
+/** A title is `prefix` followed by the teller's words in the token range. */
+export interface TitleCandidate extends TokenRange {
+  prefix: string;
+  salience: number;
+}
+
+const MAX_TOPIC_WORD_COUNT = 7;
+const ADVERBS = `(?:${matchAnyWord('first just then finally eventually actually all both also later always even soon had')} ){0,2}`;
+const EVENT_VERB = `(?<verb>${[...EVENT_VERBS.keys()].toSorted((first, second) => second.length - first.length).join('|')})`;
+const INCIDENT_VERB = `(?:${matchAnyWord(`
+  died drowned emigrated disappeared proposed exploded collapsed flooded sank crashed escaped
+  arrived closed opened ended froze`)}|passed away|burne?[dt] down|caught fire|blew (?:up|away|off)|
+  broke (?:down|out)|ran (?:away|off)|got (?:out|loose|lost|stuck|married|sick)|came (?:home|back|down)|
+  was (?:born|killed|shot|bombed|arrested|wounded|drafted|sold|stolen))`;
+const SUBJECT = `(?:i|we|(?:my |our )?(?:\\w+ )??${KINSHIP_WORD}|(?:the|our|my) (?:\\w+ )?\\w+|(?!(?:he|she|they|it|you|that|who) )\\w+)`;
+
+const TOPIC_PATTERN = createPhrasePattern(
+  "(?:tell (?:you )?|talk |story |story (?:is|'s) |this is |this 1 (?:is|'s) )about|story of|(?<memory>never forget|(?<=i )(?:still |well |can |always )?remember)",
+);
+const OCCASION_PATTERN = createPhrasePattern(
+  `(?<!(?:by|at|all|of|about) )the (?:day|night|time|year|summer|winter|morning|christmas)(?: that| when)? ${SUBJECT} (?:(?<incident>${INCIDENT_VERB})|${EVENT_VERB})`,
+);
+const TELLER_EVENT_PATTERN = createPhrasePattern(
+  `(?:(?:i|we|and i) ${ADVERBS}(?<passive>was |were )??|(?<=\\. |^)(?=born))${EVENT_VERB}`,
+);
+const INCIDENT_PATTERN = createPhrasePattern(
+  `(?:(?:my |our )(?:\\w+ )??${KINSHIP_WORD}|(?:the|our|my) (?:\\w+ )?\\w+|${KINSHIP_WORD}) ${INCIDENT_VERB}`,
+);
+const RELATIVE_EVENT_PATTERN = createPhrasePattern(
+  `(?:my |our |(?<=\\. |^))(?:\\w+ )??${KINSHIP_WORD} ${ADVERBS}${EVENT_VERB}`,
+);
+const DETERMINER_PATTERN = createPhrasePattern('the|an?|my|our');
+const HYPOTHETICAL_PATTERN = createEndPattern('if|unless|wish|wished|whether');
+
+export function listTitleCandidates(transcript: Transcript): TitleCandidate[] {
+  return [findTopics, findOccasions, findTellerEvents, findOthersEvents, findNounPhrases].flatMap(
+    (findCandidates) => findCandidates(transcript),
+  );
+}
+
+/** "Let me tell you about the flood", "I'll never forget my first job". */
+function findTopics(transcript: Transcript): TitleCandidate[] {
+  return findMatches(transcript, TOPIC_PATTERN).flatMap(({ endIndex: startIndex, groups }) => {
+    if (transcript.tokens[startIndex - 1]?.hasPauseAfter) return [];
+    const endIndex = getWord(transcript, startIndex).endsWith('ing')
+      ? readComplement(transcript, startIndex + 1)
+      : readExtendedNounPhrase(transcript, startIndex, startIndex + MAX_TOPIC_WORD_COUNT);
+    if (
+      endIndex === null ||
+      (KINSHIP_TERMS.has(getWord(transcript, endIndex - 1)) && groups.memory)
+    )
+      return [];
+    return { startIndex, endIndex, prefix: '', salience: groups.memory ? 4.5 : 7 };
+  });
+}
+
+/** "The night the barn burned down". */
+function findOccasions(transcript: Transcript): TitleCandidate[] {
+  return findMatches(transcript, OCCASION_PATTERN).flatMap((match) => {
+    const isComplete =
+      match.groups.incident !== undefined || EVENT_VERBS.get(match.groups.verb ?? '')?.isComplete;
+    const endIndex =
+      readComplement(transcript, match.endIndex) ?? (isComplete ? match.endIndex : null);
+    return endIndex === null
+      ? []
+      : { startIndex: match.startIndex, endIndex, prefix: '', salience: 6 };
+  });
+}
+
+/** "We moved to Athens" gives "Moving to Athens". */
+function findTellerEvents(transcript: Transcript): TitleCandidate[] {
+  return findMatches(transcript, TELLER_EVENT_PATTERN).flatMap((match) => {
+    const { verb: past = '', passive } = match.groups;
+    const verb = EVENT_VERBS.get(past);
+    if (!verb || HYPOTHETICAL_PATTERN.test(getWordsBefore(transcript, match.startIndex))) return [];
+    // A verb whose title form is its participle ("Posted to Aden") needs the passive voice.
+    const isParticiple = verb.gerund === past;
+    if (isParticiple && !passive && past !== 'born') return [];
+    const endIndex =
+      readComplement(transcript, match.endIndex) ?? (verb.isComplete ? match.endIndex : null);
+    if (endIndex === null) return [];
+    return {
+      startIndex: match.endIndex,
+      endIndex,
+      prefix: passive ? past : verb.gerund,
+      salience: verb.salience,
+    };
+  });
+}
+
+/** "My father emigrated" gives "When my father emigrated". */
+function findOthersEvents(transcript: Transcript): TitleCandidate[] {
+  const incidents = findMatches(transcript, INCIDENT_PATTERN).map(({ startIndex, endIndex }) => ({
+    startIndex,
+    endIndex,
+    prefix: 'when',
+    salience: 3.5,
+  }));
+  const events = findMatches(transcript, RELATIVE_EVENT_PATTERN).flatMap((match) => {
+    const endIndex = readComplement(transcript, match.endIndex);
+    const salience = (EVENT_VERBS.get(match.groups.verb ?? '')?.salience ?? 0) - 1;
+    return endIndex === null
+      ? []
+      : { startIndex: match.startIndex, endIndex, prefix: '', salience };
+  });
+  return [...incidents, ...events];
+}
+
+/** "The steam trains". These win only when the story keeps returning to their words. */
+function findNounPhrases(transcript: Transcript): TitleCandidate[] {
+  return findMatches(transcript, DETERMINER_PATTERN).flatMap(({ startIndex }) => {
+    const endIndex = readExtendedNounPhrase(
+      transcript,
+      startIndex,
+      startIndex + MAX_TOPIC_WORD_COUNT,
+    );
+    if (endIndex === null) return [];
+    const isFirst =
+      getWord(transcript, startIndex + 1) === 'first' &&
+      /^(?:my|our)$/.test(getWord(transcript, startIndex));
+    return { startIndex, endIndex, prefix: '', salience: isFirst ? 3 : 0.5 };
+  });
+}
