@@ -45,3 +45,10 @@ function distributeSentences(text: string, durationMs: number): TimedText[] {
     endMs: (index + 1) * sentenceDurationMs,
   }));
 }
+
+export function createTranscriptionRequest(
+  fields: Pick<TranscriptionRequest, 'samples'> & Partial<TranscriptionRequest>,
+): TranscriptionRequest {
+  const { signal } = new AbortController();
+  return { vocabulary: [], language: null, signal, onProgress: () => undefined, ...fields };
+}
