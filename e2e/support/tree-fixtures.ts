@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RelationFields } from '@oftentold/contracts';
-import { createSyntheticFamily } from '../../apps/mobile/test/synthetic-family';
+import { createSyntheticFamily } from '../../apps/server/test/synthetic-family';
 import {
   addPerson,
   createFamily,
