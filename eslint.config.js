@@ -1,10 +1,12 @@
 import expoConfig from 'eslint-config-expo/flat.js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const APP_FILES = ['apps/mobile/**', 'dev/phone/**', 'dev/browser/**'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+// ESLint accepts only one instance of a plugin, so the server shares the one in Expo's preset.
+const importPlugin = expoConfig.find((config) => config.plugins?.import).plugins.import;
 
 /** Each layer may import only from the layers after it. */
 function createLayerZones(layers) {

@@ -1,7 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import type pg from 'pg';
-import { createPool, requireReachableDatabase } from '../src/infrastructure/database/database';
+import { loadGazetteer } from '../src/features/gazetteer/gazetteer-loader';
+import {
+  createDatabase,
+  createPool,
+  requireReachableDatabase,
+} from '../src/infrastructure/database/database';
 import { migrateDatabase } from '../src/infrastructure/database/migrate-database';
 import { createLogger } from '../src/infrastructure/logger';
 
@@ -40,13 +45,18 @@ export async function hashMigrations(): Promise<string> {
 }
 
 /** Migrates under another name first, so an interrupted run leaves no half-built template. */
-async function createTemplate(client: pg.PoolClient, templateName: string): Promise<void> {
+async function createTemplate(
+  client: pg.PoolClient,
+  templateName: string,
+  hasGazetteer: boolean,
+): Promise<void> {
   const draftName = `${templateName}_draft`;
   await client.query(`drop database if exists ${draftName} with (force)`);
   await client.query(`create database ${draftName} encoding 'UTF8' template template0`);
   const pool = createPool(getDatabaseUrl(draftName), silentLogger);
   try {
     await migrateDatabase(pool, silentLogger);
+    if (hasGazetteer) await loadGazetteer(createDatabase(pool));
   } finally {
     await pool.end();
   }
@@ -59,21 +69,11 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-/** Creates an empty, migrated database by cloning a template that is built once per schema. */
-export async function createTestDatabase(): Promise<TestDatabase> {
-  const templateName = `oftentold_template_${await hashMigrations()}`;
+async function cloneDatabase(templateName: string): Promise<TestDatabase> {
   const name = `oftentold_test_${randomUUID().replaceAll('-', '')}`;
-
-  await withAdminClient(async (client) => {
-    await client.query('select pg_advisory_lock($1)', [TEMPLATE_LOCK_ID]);
-    const templates = await client.query('select from pg_database where datname = $1', [
-      templateName,
-    ]);
-    if (templates.rowCount === 0) await createTemplate(client, templateName);
-    await client.query('select pg_advisory_unlock($1)', [TEMPLATE_LOCK_ID]);
-    await client.query(`create database ${name} template ${templateName}`);
-  });
-
+  await withAdminClient((client) =>
+    client.query(`create database ${name} encoding 'UTF8' template ${templateName}`),
+  );
   return {
     name,
     url: getDatabaseUrl(name),
@@ -83,4 +83,22 @@ export async function createTestDatabase(): Promise<TestDatabase> {
       );
     },
   };
+}
+
+/** Creates a database without any table. */
+export function createEmptyDatabase(): Promise<TestDatabase> {
+  return cloneDatabase('template0');
+}
+
+/** Creates a migrated database by cloning a template that is built once per schema. */
+export async function createTestDatabase({ hasGazetteer = false } = {}): Promise<TestDatabase> {
+  const templateName = `oftentold_template_${await hashMigrations()}${hasGazetteer ? '_gazetteer' : ''}`;
+  await withAdminClient(async (client) => {
+    await client.query('select pg_advisory_lock($1)', [TEMPLATE_LOCK_ID]);
+    const templates = await client.query('select from pg_database where datname = $1', [
+      templateName,
+    ]);
+    if (templates.rowCount === 0) await createTemplate(client, templateName, hasGazetteer);
+  });
+  return cloneDatabase(templateName);
 }

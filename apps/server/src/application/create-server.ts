@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError, MAX_JSON_BODY_BYTES } from '@oftentold/contracts';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -42,7 +42,7 @@ export async function createServer(dependencies: ApiDependencies): Promise<Fasti
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.settings.trustedProxyCount,

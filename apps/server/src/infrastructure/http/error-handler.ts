@@ -16,6 +16,9 @@ export function sendErrorResponse(
 ): void {
   const { status, code, message, details } = convertToApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  // The rest of a half-read body would block the next request on this connection.
+  if (request.raw.readableDidRead && !request.raw.readableEnded)
+    void reply.header('connection', 'close');
   const response: ErrorResponse = { code, message, details };
   void reply.status(status).type('application/json').send(response);
 }

@@ -1,19 +1,11 @@
-import { EventEmitter } from 'node:events';
-import {
-  type CronItem,
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-  runOnce,
-  type WorkerEvents,
-} from 'graphile-worker';
+import { type CronItem, parseCronItems, type RunnerOptions, runOnce } from 'graphile-worker';
 import type pg from 'pg';
 import { createDatabase } from '../database/database';
 import type { Logger } from '../logger';
 import type { Task } from './jobs';
 import { createQueueLogger } from './queue-logger';
 import { startHeartbeat } from './worker-heartbeat';
+import { startWorkerPool, type SupervisedWorkerPool } from './worker-pool';
 
 const SHORT_JOB_CONCURRENCY = 3;
 const CRON_BACKFILL_PERIOD_MS = 25 * 60 * 60 * 1000;
@@ -25,8 +17,7 @@ export interface TaskRunnerOptions {
 }
 
 export interface TaskRunner {
-  /** Settles when the runner has stopped, by `stop` or by an error that it cannot recover from. */
-  finished: Promise<unknown>;
+  /** Lets running jobs finish for five seconds, then aborts their signals and waits for them. */
   stop(): Promise<void>;
 }
 
@@ -55,32 +46,30 @@ function createRunnerOptions({ tasks, pool, logger }: TaskRunnerOptions): Runner
 export async function startTaskRunner(
   options: TaskRunnerOptions & { longJobConcurrency: number },
 ): Promise<TaskRunner> {
-  const workerPoolIds: string[] = [];
+  const { tasks, pool, logger, longJobConcurrency } = options;
 
-  function startWorkerPool(tasks: Task[], concurrency: number): Promise<Runner> {
-    const events: WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
-    const parsedCronItems = parseCronItems(listCronItems(tasks));
-    return run({
-      ...createRunnerOptions({ ...options, tasks }),
-      concurrency,
-      events,
-      parsedCronItems,
-    });
+  function startPoolForTasks(
+    poolTasks: Task[],
+    concurrency: number,
+  ): Promise<SupervisedWorkerPool> {
+    const parsedCronItems = parseCronItems(listCronItems(poolTasks));
+    const runnerOptions = createRunnerOptions({ tasks: poolTasks, pool, logger });
+    return startWorkerPool({ ...runnerOptions, concurrency, parsedCronItems }, logger);
   }
 
-  const longTasks = options.tasks.filter((task) => task.job.isLongRunning);
-  const shortTasks = options.tasks.filter((task) => !task.job.isLongRunning);
-  const runners = [
-    await startWorkerPool(longTasks, options.longJobConcurrency),
-    await startWorkerPool(shortTasks, SHORT_JOB_CONCURRENCY),
+  const longTasks = tasks.filter((task) => task.job.isLongRunning);
+  const shortTasks = tasks.filter((task) => !task.job.isLongRunning);
+  const workerPools = [
+    await startPoolForTasks(longTasks, longJobConcurrency),
+    await startPoolForTasks(shortTasks, SHORT_JOB_CONCURRENCY),
   ];
-  const stopHeartbeat = startHeartbeat(createDatabase(options.pool), options.logger, workerPoolIds);
+  const stopHeartbeat = startHeartbeat(createDatabase(pool), logger, () =>
+    workerPools.flatMap((workerPool) => workerPool.getId() ?? []),
+  );
 
   return {
-    finished: Promise.race(runners.map((runner) => runner.promise)),
     async stop(): Promise<void> {
-      await Promise.allSettled(runners.map((runner) => runner.stop()));
+      await Promise.all(workerPools.map((workerPool) => workerPool.stop()));
       stopHeartbeat();
     },
   };

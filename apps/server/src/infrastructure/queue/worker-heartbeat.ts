@@ -4,7 +4,7 @@ import type { Logger } from '../logger';
 
 const HEARTBEAT_INTERVAL_MS = 5_000;
 /** Longer than any synchronous step of a job, during which no heartbeat is written. */
-export const HEARTBEAT_TIMEOUT_SEC = 45;
+const HEARTBEAT_TIMEOUT_SEC = 45;
 
 async function writeHeartbeats(database: Database, workerPoolIds: string[]): Promise<void> {
   await sql`
@@ -29,10 +29,10 @@ async function unlockAbandonedJobs(database: Database): Promise<void> {
 export function startHeartbeat(
   database: Database,
   logger: Logger,
-  workerPoolIds: string[],
+  listWorkerPoolIds: () => string[],
 ): () => void {
   const timer = setInterval(() => {
-    writeHeartbeats(database, workerPoolIds)
+    writeHeartbeats(database, listWorkerPoolIds())
       .then(() => unlockAbandonedJobs(database))
       .catch((error: unknown) => logger.warn({ err: error }, 'Worker heartbeat failed'));
   }, HEARTBEAT_INTERVAL_MS);

@@ -1,0 +1,28 @@
+// A worker process with the fake pipeline. It prints "Stalled" and hangs in the stage that
+// STALL_STAGE names, so that a test can kill it there.
+import { readConfiguration } from '../../src/application/configuration';
+import { createWorker } from '../../src/application/create-worker';
+import { openDependencies } from '../../src/application/open-dependencies';
+import { createFakePipeline } from '../fake-pipeline';
+
+function stallForever(): Promise<never> {
+  console.log('Stalled');
+  return new Promise(() => {});
+}
+
+const dependencies = {
+  ...(await openDependencies(readConfiguration(process.env))),
+  ...createFakePipeline(),
+};
+const stallsByStage = {
+  decoding: () => (dependencies.storage.withLocalFile = stallForever),
+  storing: () => (dependencies.storage.writeObject = stallForever),
+  transcription: () => (dependencies.transcriber.transcribe = stallForever),
+  extraction: () => (dependencies.extractor.extract = stallForever),
+  geocoding: () => (dependencies.geocoder.geocode = stallForever),
+};
+export type PipelineStage = keyof typeof stallsByStage;
+
+stallsByStage[process.env.STALL_STAGE as PipelineStage]?.();
+await createWorker(dependencies).start({ longJobConcurrency: 1 });
+console.log('Worker started');
