@@ -17,7 +17,7 @@ export function AccountMenuButton(): ReactElement {
     const uploadsAction = {
       icon: 'cloudUpload',
       label: t('me.uploads'),
-      onPress: () => router.push('/uploads'),
+      onPress: () => router.push('/unsent'),
     } as const;
     showActionMenu({
       title: email,

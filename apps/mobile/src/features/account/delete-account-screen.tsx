@@ -49,7 +49,7 @@ function DeletionNotices(): ReactElement {
         <Banner
           tone="warning"
           message={t('deletion.unsent', { count: unsentCount })}
-          action={{ label: t('deletion.openUploads'), onPress: () => router.push('/uploads') }}
+          action={{ label: t('deletion.openUploads'), onPress: () => router.push('/unsent') }}
         />
       )}
     </>
