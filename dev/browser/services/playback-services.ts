@@ -1,5 +1,5 @@
 import type { MediaType } from '@oftentold/contracts';
-import { createElement, type ReactElement } from 'react';
+import { createElement } from 'react';
 import type {
   MediaPlayer,
   MediaPlayerListener,
@@ -51,10 +51,6 @@ function createBrowserMediaPlayer(
     container?.append(element);
   }
 
-  function VideoSurface(): ReactElement {
-    return createElement('div', { ref: attachElement, style: { position: 'absolute', inset: 0 } });
-  }
-
   return {
     load: ({ uri }) =>
       new Promise((resolve, reject) => {
@@ -79,7 +75,10 @@ function createBrowserMediaPlayer(
       element.removeAttribute('src');
       element.load();
     },
-    VideoSurface: mediaType === 'video' ? VideoSurface : null,
+    videoSurface:
+      mediaType === 'video'
+        ? createElement('div', { ref: attachElement, style: { position: 'absolute', inset: 0 } })
+        : null,
   };
 }
 

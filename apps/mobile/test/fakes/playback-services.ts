@@ -13,7 +13,7 @@ export class FakeMediaPlayer implements MediaPlayer {
   rate = 1;
   isPlaying = false;
   isReleased = false;
-  VideoSurface = null;
+  videoSurface = null;
 
   constructor(
     readonly mediaType: MediaType,

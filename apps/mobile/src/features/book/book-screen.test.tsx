@@ -1,8 +1,9 @@
 import { ApiError } from '@oftentold/contracts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { addPerson, addStory, createSentences } from '../../../test/in-memory-server/seed';
 import type { StoredStory } from '../../../test/in-memory-server/state';
+import { pressButton } from '../../../test/interactions';
 import { createSignedInApp } from '../../../test/render-app';
 
 const LISBON = {
@@ -29,10 +30,6 @@ function createFixture() {
     openBook: () => app.launch(`/book/${ada.id}`),
     getMediaPlayer: () => app.services.mediaPlayers.at(-1)!,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function listHeadings() {

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
 import type { Track } from './track';
 
 export const SKIP_MS = 10_000;
@@ -19,7 +19,7 @@ export interface PlayerState {
   positionMs: number;
   rate: number;
   savedPositions: SavedPositions;
-  VideoSurface: ComponentType | null;
+  videoSurface: ReactElement | null;
 }
 
 export const IDLE_STATE = {
@@ -29,7 +29,7 @@ export const IDLE_STATE = {
   isLoading: false,
   error: null,
   positionMs: 0,
-  VideoSurface: null,
+  videoSurface: null,
 } satisfies Partial<PlayerState>;
 
 export function getNextRate(rate: number): number {

@@ -132,7 +132,7 @@ export class Player {
       onEnded: () => this.handleEnded(),
       onError: (error) => this.handleError(error),
     });
-    this.store.setState({ VideoSurface: this.sequence.mediaPlayer.VideoSurface });
+    this.store.setState({ videoSurface: this.sequence.mediaPlayer.videoSurface });
     return this.sequence;
   }
 

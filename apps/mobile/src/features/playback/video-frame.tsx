@@ -68,8 +68,8 @@ interface VideoPictureProps {
 
 function VideoPicture({ trackId, posterSource }: VideoPictureProps): ReactElement {
   const styles = useStyles();
-  const VideoSurface = usePlayerState((state) =>
-    state.track?.id === trackId ? state.VideoSurface : null,
+  const videoSurface = usePlayerState((state) =>
+    state.track?.id === trackId ? state.videoSurface : null,
   );
 
   return (
@@ -79,7 +79,7 @@ function VideoPicture({ trackId, posterSource }: VideoPictureProps): ReactElemen
       ) : (
         <Icon name="video" size={sizes.target} color="controlOutline" />
       )}
-      {VideoSurface && <VideoSurface />}
+      {videoSurface}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { MediaType } from '@oftentold/contracts';
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
 
 export const PROGRESS_INTERVAL_MS = 250;
 
@@ -44,7 +44,7 @@ export interface MediaPlayer {
   setRate(rate: number): void;
   release(): void;
   /** Fills its parent with the picture. Null for an audio player. */
-  VideoSurface: ComponentType | null;
+  videoSurface: ReactElement | null;
 }
 
 export interface PlaybackServices {

@@ -69,6 +69,6 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
       player.remove();
       player.release();
     },
-    VideoSurface: null,
+    videoSurface: null,
   };
 }

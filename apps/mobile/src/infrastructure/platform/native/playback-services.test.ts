@@ -25,7 +25,7 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: async () => {},
 }));
-jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer }));
+jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer, VideoView: 'VideoView' }));
 
 /** Returns once the adapter has handed the source to the native player. */
 async function startLoading(mediaType: 'audio' | 'video') {

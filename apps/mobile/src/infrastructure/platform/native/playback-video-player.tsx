@@ -1,5 +1,4 @@
 import { createVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   type MediaPlayer,
@@ -56,18 +55,6 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
     player.pause();
   }
 
-  function VideoSurface(): ReactElement {
-    // A SurfaceView ignores its parent's rounded corners and screen transitions on Android.
-    return (
-      <VideoView
-        player={player}
-        nativeControls={false}
-        surfaceType="textureView"
-        style={StyleSheet.absoluteFill}
-      />
-    );
-  }
-
   return {
     load: ({ uri, title, artist }) =>
       new Promise((resolve, reject) => {
@@ -94,6 +81,14 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
       pause();
       player.release();
     },
-    VideoSurface,
+    // A SurfaceView ignores its parent's rounded corners and screen transitions on Android.
+    videoSurface: (
+      <VideoView
+        player={player}
+        nativeControls={false}
+        surfaceType="textureView"
+        style={StyleSheet.absoluteFill}
+      />
+    ),
   };
 }

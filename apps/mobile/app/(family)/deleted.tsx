@@ -1,0 +1,1 @@
+export { DeletedStoriesScreen as default } from '../../src/features/story/deleted-stories-screen';

@@ -1,0 +1,1 @@
+export { LinkedStoriesScreen as default } from '../../../../src/features/story/links/linked-stories-screen';

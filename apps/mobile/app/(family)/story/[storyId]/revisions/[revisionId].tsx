@@ -1,0 +1,1 @@
+export { RevisionScreen as default } from '../../../../../src/features/story/transcript/revision-screen';

@@ -1,0 +1,1 @@
+export { TranscriptEditorScreen as default } from '../../../../src/features/story/transcript/transcript-editor-screen';
