@@ -13,9 +13,8 @@ import {
   SkeletonGroup,
   Text,
 } from '../../shared/components';
-import { formatAgeRange } from '../book/chapters';
 import { usePerson } from '../people/person-queries';
-import { formatDecade, getPersonName } from '../story/story-labels';
+import { formatAgeRange, formatDecade, getPersonName } from '../story/story-labels';
 import { DecadeStrip } from './decade-strip';
 import { GapCard } from './gap-card';
 import { MentionGapCard } from './mention-gap-card';
@@ -88,7 +87,7 @@ function DecadeGaps({ personId, gaps: { decades, isRemembrance } }: DecadeGapsPr
               <LabelledRule
                 variant="section"
                 label={formatDecade(decade)}
-                trailing={person && formatAgeRange(decade, person, new Date().getFullYear())}
+                trailing={person && formatAgeRange(decade, person)}
               />
               <GapCard
                 question={question}
