@@ -89,6 +89,7 @@ export const AREA_ALIASES: Record<string, string[]> = {
   VC: ['St Vincent'],
   FK: ['Falklands'],
   'US.CA': ['Calif', 'Southern California', 'Northern California'],
+  'US.DC': ['DC', 'D C'],
   'US.MA': ['Mass'],
   'US.NY': ['New York State', 'Upstate New York'],
   'US.WA': ['Washington State'],

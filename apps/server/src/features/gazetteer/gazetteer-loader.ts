@@ -9,7 +9,7 @@ import { readGeonamesTowns } from './geonames-towns';
 import { createNameKey } from './name-key';
 
 /** Increase when the source data, the alias tables or `createNameKey` change. */
-const GAZETTEER_VERSION = 2;
+const GAZETTEER_VERSION = 3;
 const TOWNS_PER_BATCH = 5_000;
 
 /** Fills the gazetteer tables unless they are current. Concurrent callers wait for the first. */

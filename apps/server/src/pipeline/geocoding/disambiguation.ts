@@ -11,6 +11,8 @@ import type { PlaceReading } from './place-readings';
 interface ScoredCandidate {
   location: GazetteerMatch;
   score: number;
+  /** The part of `score` that already credits the location's country. */
+  countryBonus: number;
 }
 
 const MAX_CONTEXT_BONUS = 3;
@@ -61,9 +63,12 @@ function addSupport(
       ...rankings.slice(index + 1, index + 1 + NEIGHBOUR_COUNT),
     ];
     return candidates
-      .map(({ location, score }) => {
-        const supports = neighbours.map((neighbour) => calculateSupport(location, neighbour));
-        return { location, score: score + combineSupports(supports) };
+      .map((candidate) => {
+        const supports = neighbours.map((neighbour) =>
+          calculateSupport(candidate.location, neighbour),
+        );
+        const bonus = Math.max(combineSupports(supports) - candidate.countryBonus, 0);
+        return { ...candidate, score: candidate.score + bonus };
       })
       .toSorted(compareScores);
   });
@@ -78,10 +83,11 @@ function rankCandidates(
   context: DisambiguationContext,
 ): ScoredCandidate[] {
   return candidates
-    .map((location) => ({
-      location,
-      score: scoreProminence(location, candidates) + scoreFamiliarity(location, context),
-    }))
+    .map((location) => {
+      const familiarity = scoreFamiliarity(location, context);
+      const score = scoreProminence(location, candidates) + familiarity;
+      return { location, score, countryBonus: Math.min(familiarity, SAME_COUNTRY_BONUS) };
+    })
     .toSorted(compareScores)
     .slice(0, MAX_CANDIDATES_PER_NAME);
 }

@@ -11,6 +11,7 @@ export interface DisambiguationContext {
 // Scores are powers of ten of population: a bonus of 1 outweighs a town that is ten times larger.
 export const SAME_COUNTRY_BONUS = 0.6;
 const ENGLISH_SPEAKING_COUNTRIES = new Set(['US', 'GB', 'AU', 'CA', 'IE', 'NZ']);
+const SAME_FOREIGN_COUNTRY_BONUS = 1.2;
 const ENGLISH_SPEAKING_BONUS = 0.5;
 /** GeoNames counts only the central suburb of an Australian district, not the built-up area. */
 const AUSTRALIAN_TOWN_BONUS = 0.3;
@@ -22,16 +23,21 @@ const NAMESAKE_CITY_POPULATION = 100_000;
 const NAMESAKE_AREA_PENALTY = 1.5;
 const KNOWN_PLACE_BONUS = 4;
 const HINT_BONUS = 0.4;
-const MAX_HINT_BONUS = 0.8;
+const MAX_HINT_BONUS = 1;
+/** Said alone, "Rome" is the capital even to a teller who lives near Rome, Georgia. */
+const WORLD_CITY_POPULATION = 1_000_000;
+const WORLD_CITY_BONUS = 0.7;
 
 /** How likely the name is to mean `location`, with no context. */
 export function scoreProminence(location: GazetteerMatch, namesakes: GazetteerMatch[]): number {
   const { kind, population, isPrimary, countryCode } = location;
+  const isEnglishSpeaking = ENGLISH_SPEAKING_COUNTRIES.has(countryCode);
   return (
     Math.log10(population + 500) +
-    (ENGLISH_SPEAKING_COUNTRIES.has(countryCode) || kind === 'country'
-      ? ENGLISH_SPEAKING_BONUS
+    (kind === 'town' && !isEnglishSpeaking && population >= WORLD_CITY_POPULATION
+      ? WORLD_CITY_BONUS
       : 0) +
+    (isEnglishSpeaking || kind === 'country' ? ENGLISH_SPEAKING_BONUS : 0) +
     (kind === 'town' && countryCode === 'AU' ? AUSTRALIAN_TOWN_BONUS : 0) -
     (isPrimary ? 0 : ALTERNATE_NAME_PENALTY) -
     (population < SMALL_TOWN_POPULATION ? SMALL_TOWN_PENALTY : 0) -
@@ -75,8 +81,11 @@ export function scoreAffinity(first: GazetteerMatch, second: GazetteerMatch): nu
   if (isInside(first, second) || isInside(second, first)) {
     return first.kind === 'country' || second.kind === 'country' ? 1.2 : 1.6;
   }
-  return scoreDistance(
-    first.kind === 'town' && second.kind === 'town' ? calculateDistanceKm(first, second) : Infinity,
+  const areTowns = first.kind === 'town' && second.kind === 'town';
+  const nearness = scoreDistance(areTowns ? calculateDistanceKm(first, second) : Infinity);
+  return Math.max(
+    nearness,
+    ENGLISH_SPEAKING_COUNTRIES.has(first.countryCode) ? 0 : SAME_FOREIGN_COUNTRY_BONUS,
   );
 }
 

@@ -7,12 +7,13 @@ import {
 } from '../text/patterns';
 import {
   findMatches,
+  getWord,
   getWordsAfter,
   getWordsBefore,
   type PhraseMatch,
   type Transcript,
 } from '../text/transcript';
-import { UNIT } from '../text/vocabulary';
+import { FUNCTION_WORDS, UNIT } from '../text/vocabulary';
 import type { DateCandidate, DateContext } from './date-candidate';
 import { DECADE_PART, getDecadePartOffsets } from './decade-rule';
 
@@ -60,7 +61,7 @@ const FIRST_GRADE_AGE = 6;
 
 /** Phrases that fix the teller's age: pattern, youngest age, oldest age, weight. */
 const LIFE_STAGES: [RegExp, number, number, number][] = [
-  [createPhrasePattern('i was born(?:ed)?(?! again| with| to be| that way| an? )'), 0, 0, 0.9],
+  [createPhrasePattern('i was born(?:ed)?(?! again| with| to be| that way| an? )'), 0, 0, 0.7],
   [
     createPhrasePattern(
       '(?:when )?i was (?:only |just |about )*(?:a few|\\d+) (?:days|weeks|months) old',
@@ -142,8 +143,14 @@ function findStatedAges(transcript: Transcript): PhraseMatch[] {
     return /\b(?:i|me)\b[^.]*$/.test(before);
   });
   return [...findMatches(transcript, FIRST_PERSON_AGE_PATTERN), ...subjectlessAges].filter(
-    (match) =>
-      transcript.tokens[match.endIndex - 1]?.hasPauseAfter === true ||
-      !NOT_AN_AGE_PATTERN.test(getWordsAfter(transcript, match.endIndex)),
+    (match) => isAge(transcript, match),
   );
+}
+
+function isAge(transcript: Transcript, { endIndex }: PhraseMatch): boolean {
+  if (transcript.tokens[endIndex - 1]?.hasPauseAfter) return true;
+  // "I was one happy man".
+  const isArticle =
+    getWord(transcript, endIndex - 1) === '1' && !FUNCTION_WORDS.has(getWord(transcript, endIndex));
+  return !isArticle && !NOT_AN_AGE_PATTERN.test(getWordsAfter(transcript, endIndex));
 }

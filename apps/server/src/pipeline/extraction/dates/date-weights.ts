@@ -36,17 +36,13 @@ const PASSING_LEADS: [RegExp, number][] = [
     0.7,
   ],
   [createEndPattern(`(?:it|he|she|they) had been ${skipWords(7)}[^ .]+`), 0.5],
-  [
-    createEndPattern(
-      '(?<!i )(?:was|were) born(?: [^ .]+){0,3}|(?:died|passed away|dead)(?: [^ .]+){0,2}',
-    ),
-    0.75,
-  ],
+  [createEndPattern('(?<!i )(?:was|were) born(?: [^ .]+){0,3}'), 0.75],
+  [createEndPattern('(?:died|passed away|dead)(?: [^ .]+){0,2}'), 0.55],
 ];
 /** These give the edge of a period, which may be far from the story's events. */
 const BOUNDARY_PATTERN = /(?:^| )(?:since|until|till|til)(?: |$)/;
 const BOUNDARY_FACTOR = 0.6;
-const BEFORE_BIRTH_FACTOR = 0.6;
+const BEFORE_BIRTH_FACTOR = 0.7;
 
 const CORRECTION_PATTERN = createStartPattern(`
   (?:\\. )?(?:i think |oh |or |well |\\. )*

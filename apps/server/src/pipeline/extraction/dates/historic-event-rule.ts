@@ -47,8 +47,8 @@ const BEFORE_LEAD_PATTERN = createEndPattern(
   `(?:(?<count>\\d+) years? |just |right |shortly )?(?:before|befo|fore|prior to)${ARTICLE}`,
 );
 const DURING_LEAD_PATTERN = createEndPattern(`
-  (?:during|durin|in|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
-  (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember|work(?:ed|ing)(?: on)?|there for)${ARTICLE}|
+  (?:during|durin|in|around|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
+  (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember(?: much of| a lot about)?|work(?:ed|ing)(?: on)?|there for)${ARTICLE}|
   (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${skipWords(2)}(?!of )[^ .]+)??`);
 const START_PATTERN = createStartPattern(
   '(?:had )?(?:broke out|started|began|came(?: along| on)?|come(?: along| on)?|hit|struck|was declared|set in)',

@@ -46,6 +46,7 @@ export const OTHER_EVENTS: HistoricEvent[] = [
   ['charleston earthquake', 1886, 1886],
   ['johnstown flood', 1889, 1889],
   ['klondike gold rush', 1897, 1899],
+  ['turn of the century', 1900, 1900],
   ['galveston (?:storm|flood|hurricane)', 1900, 1900],
   [`queen victoria died|mckinley ${KILLED}`, 1901, 1901],
   ['san francisco (?:earthquake|fire)', 1906, 1906],

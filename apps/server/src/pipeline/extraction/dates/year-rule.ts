@@ -13,37 +13,38 @@ import { FUNCTION_WORDS, MONTH, SEASON, UNIT } from '../text/vocabulary';
 import { expandTwoDigitYear } from './century';
 import type { DateCandidate, DateContext } from './date-candidate';
 
-const FULL_YEAR = '(?:1[789]|20)\\d\\d';
+const YEAR = '(?<year>(?:1[789]|20)\\d\\d|\\d\\d|(?:oh|o) \\d)';
 const HEDGE =
   '(?:about|around|round|maybe|probably|roughly|approximately|like|say|circa|nearly|almost)';
 const DAY = '(?:the )?(?:[1-3]?\\d(?:st|nd|rd|th)?|(?:[23]0 )?(?:first|second|third|[a-z]+th))';
 
-const YEAR_PATTERN = createPhrasePattern(`(?<year>${FULL_YEAR}|\\d\\d|(?:oh|o) \\d)`);
+const YEAR_PATTERN = createPhrasePattern(YEAR);
 const RANGE_END_PATTERN = createStartPattern(
-  `(?<link>to|till|til|until|through|and|or) (?:${HEDGE} )?(?:${MONTH} (?:of )?)?(?<year>${FULL_YEAR}|\\d\\d)(?! (?:${UNIT}|years?)(?![^ ]))`,
+  `(?<link>to|till|til|until|through|and|or) (?:${HEDGE} )?(?:${MONTH} (?:of )?)?${YEAR}(?! (?:${UNIT}|years?)(?![^ ]))`,
 );
-const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|class|storm|flood|floods|blizzard|drought|freeze|fires?|panic|crash|strike|election) of|early|late|mid|year)(?: of)?`;
+const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|part|class|storm|flood|floods|blizzard|drought|freeze|fires?|panic|crash|strike|election) of|early|late|mid|year)(?: of)?`;
 const LEAD_PATTERN = createEndPattern(`
   (?:(?:back in|in|on|from|between|during|by|since|until|till|til|before|after) )?
   (?:${HEDGE} )?(?:${CALENDAR_LEAD})|
   (?:back in|in|from|between|during|by|since|until|till|til|before|after)(?: ${HEDGE})?|${HEDGE}`);
 const TWO_DIGIT_LEAD_PATTERN = createEndPattern(`
   (?:in|since|until|till|til)(?: ${HEDGE})?|${CALENDAR_LEAD}|
-  (?:that|this) (?:was|wouldve been|would have been|would be|must have been)(?: ${HEDGE})?`);
+  (?:(?:that|this|it) (?:was|wouldve been|would have been|would be|must have been)|(?:itd|thatd) be)(?: ${HEDGE})?`);
 const TWO_DIGIT_RANGE_LEAD_PATTERN = createEndPattern('from|between|\\.');
 const ROUND_YEAR_LEAD_PATTERN = createEndPattern(
   `(?:in|since|until|till|before|after|from|by|was|along)(?: ${HEDGE})?|${CALENDAR_LEAD}`,
 );
+const DATE_PREPOSITION_PATTERN = createEndPattern(`in|since|until|till|during|${CALENDAR_LEAD}`);
 const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
 
 const LABEL_LEAD_PATTERN = createEndPattern(`
-  \\$|number|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
+  [$£€]|number|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
   at|cost|costs|paid|pay|earned|worth|owed|population of|population was|altitude of`);
 const QUANTITY_PATTERN = createStartPattern(
-  `${UNIT}|years?|of (?:us|them|those|these)|a (?:week|month|year|day)`,
+  `${UNIT}|years?|below|of (?:us|them|those|these)|in the shade|outside|a (?:week|month|year|day)`,
 );
 const STREET_PATTERN = createStartPattern(`
-  (?:(?!the |a |on |in |to |we |i )[a-z0-9]+ ){1,3}
+  (?:(?!(?:the|an?|on|in|to|we|i|and|my|our|at|that|when|\\w+ed) )[a-z0-9]+ ){1,3}
   (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|terrace|crescent)`);
 const MODEL_LEAD_PATTERN = createEndPattern('an?|old|new|my|his|her|our|their');
 const PAST_VERB_PATTERN = /^(?:\w+ed|went|came|got|took|left|began)$/;
@@ -67,8 +68,8 @@ export function findYears(transcript: Transcript, context: DateContext): DateCan
   return candidates;
 }
 
-function parseYear(match: PhraseMatch): number {
-  return Number(match.groups.year?.replace(/\D/g, ''));
+function parseYear({ groups }: { groups?: PhraseMatch['groups'] }): number {
+  return Number(groups?.year?.replace(/\D/g, ''));
 }
 
 function isYear(transcript: Transcript, match: PhraseMatch): boolean {
@@ -79,7 +80,8 @@ function isYear(transcript: Transcript, match: PhraseMatch): boolean {
   if (LABEL_LEAD_PATTERN.test(before)) return false;
 
   const isFullYear = parseYear(match) >= 100;
-  if (isFullYear && before.endsWith(' in') && parseYear(match) % 100 !== 0) return true;
+  if (isFullYear && DATE_PREPOSITION_PATTERN.test(before) && parseYear(match) % 100 !== 0)
+    return true;
   if (!token?.hasPauseAfter && (QUANTITY_PATTERN.test(after) || STREET_PATTERN.test(after))) {
     return false;
   }
@@ -125,7 +127,7 @@ function extendRange(transcript: Transcript, candidate: DateCandidate): DateCand
   const rangeEnd = RANGE_END_PATTERN.exec(getWordsAfter(transcript, candidate.endIndex));
   if (!rangeEnd) return candidate;
   const isAlternative = rangeEnd.groups?.link === 'or';
-  const spokenYear = Number(rangeEnd.groups?.year);
+  const spokenYear = parseYear(rangeEnd);
   const earliestYear = candidate.yearStart - (isAlternative ? 10 : 0);
   const otherYear =
     spokenYear >= 100

@@ -30,7 +30,7 @@ const HAVING_PATTERN = createEndPattern(
 );
 const POSSESSOR_PATTERN = createEndPattern(`'s${MODIFIERS}`);
 const COORDINATION_PATTERN = createEndPattern(
-  `(?<owner>my|our|his|her|their|your|'s|a|the|no) (?:\\w+ )?${KINSHIP_WORD}s? (?:and|or|nor)`,
+  `(?<owner>my|our|his|her|their|your|'s|a|the|no) (?:\\w+ )?(?:${KINSHIP_WORD}s? (?:and )?){0,3}${KINSHIP_WORD}s? (?:and|or|nor)`,
 );
 const COMMON_NOUN_LEAD_PATTERN = createEndPattern(`
   (?:his|her|their|your|its|whose|an?|the|no|any|every|another|as|1)${MODIFIERS}|

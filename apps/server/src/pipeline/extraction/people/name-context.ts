@@ -64,7 +64,7 @@ export function classifyNameContext(transcript: Transcript, range: TokenRange): 
   if (isAmbiguous && isJoinedToPrevious && PLACE_OR_MONTH_LEAD_PATTERN.test(before)) {
     return after.startsWith("'s") ? 'person' : 'other';
   }
-  if (isStormName(transcript, range) && !PERSON_TAIL_PATTERN.test(after)) return 'other';
+  if (isStormName(transcript, range) && !after.startsWith('said ')) return 'other';
   if (isAmbiguous && isRegionAfterTown(transcript, range.startIndex)) return 'other';
   if (CALENDAR_WORDS.has(first?.word ?? '') && /^(?:\d|the \S+(?:st|nd|rd|th)\b|of \d)/.test(after))
     return 'other';

@@ -12,8 +12,8 @@ const DIALECT_WORDS: [string[], string][] = [
   ],
   [
     ['GB', 'AU', 'NZ', 'IE'],
-    `mum|mummy|petrol|fortnight|shillings?|sixpence|threepence|quid|bloke|chaps?|pub|pram|
-    neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|marvellous|council|shops`,
+    `£|mum|mummy|petrol|fortnight|shillings?|sixpence|threepence|quid|bloke|chaps?|pub|pram|
+    neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|council|shops`,
   ],
   // What a teller calls their mother is the surest sign, so these two words count twice.
   [['US', 'CA'], 'mom'],
@@ -21,8 +21,9 @@ const DIALECT_WORDS: [string[], string][] = [
   [['GB'], 'lorry|blitz|council house|national service|o levels?|a levels?|nhs|wee|raf|seaside'],
   [
     ['AU'],
-    'paddocks?|the bush|bushfires?|outback|ute|arvo|milk bar|sulky|aborigin\\w+|anzac|australian?s?|raaf|creek|leaving certificate|shire',
+    'paddocks?|the bush|bushfires?|outback|ute|arvo|milk bar|aborigin\\w+|anzac|australian?s?|raaf|creek|leaving certificate|shire',
   ],
+  [['US', 'CA', 'AU', 'NZ'], '\\$|dollars?'],
   [['CA'], 'canadians?|toque|mounties|hockey rink'],
   [['IE'], 'irish|gaelic|hurling|national school'],
 ];

@@ -21,7 +21,7 @@ const LOCAL_FACILITY_PATTERN = createStartPattern(
 );
 const FACILITY_PATTERN = createStartPattern(`${FACILITY_NOUN}|county|state`);
 const PERSON_LEAD_PATTERN = createEndPattern(
-  `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|destroyer|lake`,
+  `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|destroyer|lake|camp|fort|mount`,
 );
 
 /** Minimum population by cue: for a distinctive name, and for one that is also a word or a given name. */

@@ -18,7 +18,7 @@ const MOTION_VERB = matchAnyWord(`
   flying sail sailed sailing walk walked ride rode run ran sent send shipped posted transferred
   assigned evacuated take took taken taking brought bring carried headed emigrated immigrated
   migrated fled escaped been trip trips journey voyage visit way train bus boat ship ferry flight
-  abroad overseas back down up over out off on through across proceed proceeded ordered called invited commuted`);
+  days weeks abroad overseas back down up over out off on through across proceed proceeded ordered called invited commuted`);
 
 const RESIDENCE_PATTERN = createEndPattern(`
   (?:(?:live|lived|living|settled|grew up|growing up|raised|reared|brought up|born|stationed|based|
@@ -28,9 +28,9 @@ const SETTING_PATTERN = createEndPattern(`
   (?:in|at|near|nigh|outside(?: of)?|all over|around|throughout|via|
   ${MOTION_VERB}(?: (?:me|us|him|her|them|it))?${ADVERBS} (?:to|into|through|across)|(?:and|then|there) to|
   from ${skipWords(2)}[^ .]+ to|left ${skipWords(1)}[^ .]+ for|(?:i|we) left|
-  (?:sailed|flew|drove|moved|travell?ed|walked|evacuated|graduated|set off|set out) from|
+  (?:sailed|flew|drove|moved|travell?ed|walked|evacuated|graduated|boat|ship|train|ferry|set off|set out) from|
   visit|visited|visiting|reached|toured|entered|(?:harbou?r|port|streets|outskirts|town|village|city|island|heart|middle|centre|center|part) of|
-  (?:town|village|place|city|suburb) (?:called|named))${APPROACH}`);
+  (?:site|post|posting|assignment|town|village|hometown|stop) was|(?:town|village|place|city|suburb) (?:called|named))${APPROACH}`);
 const WEAK_PATTERN = createEndPattern(
   `(?:to|from|into|through|across|of|for|on|left|leave|leaving|toward|towards|between|about|off)${APPROACH}`,
 );
@@ -42,7 +42,7 @@ const PASSING_PATTERN = createEndPattern(`(?:
   (?:never|hadnt|havent|didnt|not|couldnt|wouldnt) (?:ever |even |want to |get to )?(?:been|go|gone|went|get|got|seen|see|saw|visit|visited|made it)(?: back)?(?: to| in)?|
   (?:wanted|want|hoped|hoping|wished|dreamed of|dreamt of|supposed|planned|meant) (?:to )?(?:go|going|see|seeing|visit|visiting|move|live)(?: to| in)?|
   (?:heard|read|hear|reading|stories|film|movie|book|map|pictures?) (?:of|about)|named (?:after|for)|made in|
-  (?:lives|lives now|now lives?|is now|are now|is living|s living|s now)${ADVERBS} (?:in|at)|
+  met|married|told|asked|(?:(?:sister|brother|son|daughter|aunt|uncle|cousin)s? living|lives|lives now|now lives?|is now|are now|is living|s living|s now)${ADVERBS} (?:in|at)|
   (?:governor|king|queen|president|bank|bishop|prince|duke|government) of)(?: the)?`);
 /** Someone abroad names the country that they came from, to compare it or to end the story. */
 const HOME_COUNTRY_PATTERN = createEndPattern(

@@ -60,7 +60,7 @@ function normalizeWord(text: string): string {
   if (/^[a-z]{2,}$/i.test(text)) return text.toLowerCase();
   if (/^[.!?]$/.test(text)) return SENTENCE_END;
   if (/^['’]?s$/.test(text)) return POSSESSIVE;
-  if (/^[$£€]$/.test(text)) return '$';
+  if (/^[$£€]$/.test(text)) return text;
   if (/\d/.test(text)) return text.replace(/['’‘]/g, '');
   return /^[-–]$/.test(text) ? 'to' : foldText(text).replaceAll(' ', '');
 }

@@ -77,4 +77,5 @@ export const VAGUE_NOUNS = createWordSet(`
   couple few number fact reason case matter idea sense moment period area others other same
   first last next best whole little good right long far early late morning afternoon evening
   night age name question example instance situation type deal half top front use sure able ready
-  better worse used different great fine old new own enough hard trouble chance`);
+  better worse used different great fine old new own enough hard trouble chance man woman guy
+  fellow person boy lady`);

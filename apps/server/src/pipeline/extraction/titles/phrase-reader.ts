@@ -1,19 +1,42 @@
-import { createWordSet } from '../text/patterns';
+import { createStartPattern, createWordSet } from '../text/patterns';
 import { POSSESSIVE, type Token } from '../text/token';
 import { getWord, type Transcript } from '../text/transcript';
-import { CALENDAR_WORDS, DETERMINERS, FUNCTION_WORDS, PREPOSITIONS } from '../text/vocabulary';
+import {
+  CALENDAR_WORDS,
+  DETERMINERS,
+  FACILITY_NOUN,
+  FUNCTION_WORDS,
+  isProperNoun,
+  PREPOSITIONS,
+} from '../text/vocabulary';
 import { IRREGULAR_VERB_FORMS, VAGUE_NOUNS } from './event-verbs';
 
 const MAX_NOUN_WORD_COUNT = 4;
 const MAX_COMPLEMENT_WORD_COUNT = 7;
 const TITLE_DETERMINERS = createWordSet('a an the my our');
 const PARTICLES = createWordSet('back out up down over off away home');
-const ATTACHING_PREPOSITIONS = createWordSet('in at on to from of with for into across through');
+const ATTACHING_PREPOSITIONS = createWordSet(
+  'in at on to from of with for into across through called named',
+);
 const LY_NOUNS = createWordSet('family italy sicily assembly rally lily belly jelly supply july');
+
+const ING_NOUNS = createWordSet(
+  'landing wedding building meeting training crossing pudding ring spring',
+);
+const FACILITY_PATTERN = createStartPattern(FACILITY_NOUN);
+
+/** Without punctuation, an ordinary word after a name probably belongs to the next sentence. */
+function startsNextSentence(transcript: Transcript, index: number): boolean {
+  const word = getWord(transcript, index);
+  if (transcript.tokens[index]?.isCased || !isProperNoun(getWord(transcript, index - 1)))
+    return false;
+  return !isProperNoun(word) && !FACILITY_PATTERN.test(word);
+}
 
 function isNounWord(token: Token | undefined, followsDeterminer: boolean): boolean {
   if (!token || FUNCTION_WORDS.has(token.word) || !/^\p{L}/u.test(token.word)) return false;
-  if (token.isCapitalized) return !CALENDAR_WORDS.has(token.word) || followsDeterminer;
+  if (CALENDAR_WORDS.has(token.word)) return followsDeterminer || token.word === 'christmas';
+  if (token.isCapitalized) return true;
   if (IRREGULAR_VERB_FORMS.has(token.word)) return false;
   if (token.word.endsWith('ly')) return LY_NOUNS.has(token.word) || followsDeterminer;
   return followsDeterminer || !/...(?<!e)(?:ed)$|^(?:died|used)$/.test(token.word);
@@ -32,7 +55,13 @@ export function readNounPhrase(transcript: Transcript, startIndex: number): numb
       index > nounIndex &&
       /ing$/.test(getWord(transcript, index)) &&
       !isNounWord(tokens[index + 1], false);
-    if (isTrailingParticiple && !tokens[index]?.isCapitalized) break;
+    if (
+      isTrailingParticiple &&
+      !tokens[index]?.isCapitalized &&
+      !ING_NOUNS.has(getWord(transcript, index))
+    )
+      break;
+    if (index > nounIndex && startsNextSentence(transcript, index)) break;
     index += 1;
     if (tokens[index - 1]?.hasPauseAfter) break;
     if (getWord(transcript, index) === POSSESSIVE && isNounWord(tokens[index + 1], true))
@@ -81,7 +110,8 @@ export function readComplement(transcript: Transcript, startIndex: number): numb
   const hasPause = transcript.tokens
     .slice(startIndex - 1, index)
     .some((token) => token.hasPauseAfter);
-  if (hasPause) return null;
+  // "Started farming" would give "Starting farming".
+  if (hasPause || /ing$/.test(getWord(transcript, startIndex))) return null;
 
   const maxEndIndex = startIndex + MAX_COMPLEMENT_WORD_COUNT;
   const endIndex = readExtendedNounPhrase(transcript, index, maxEndIndex);

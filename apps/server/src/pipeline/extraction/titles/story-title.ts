@@ -1,21 +1,28 @@
-import { AMBIGUOUS_NAMES, GIVEN_NAMES } from '../people/given-names';
+import {
+  MIN_SETTING_SCORE,
+  type PlaceMention,
+  UNLIKELY_POPULATION,
+} from '../../geocoding/geocoder';
 import { KINSHIP_TERMS } from '../people/kinship-terms';
-import { POSSESSIVE, SENTENCE_END, type Token, type TokenRange } from '../text/token';
-import { getOriginalText, isSentenceStart, type Transcript } from '../text/transcript';
-import { CALENDAR_WORDS, FUNCTION_WORDS, isDictionaryWord } from '../text/vocabulary';
+import type { Token } from '../text/token';
+import { countWords, getWord, type Transcript } from '../text/transcript';
+import { FUNCTION_WORDS, isProperNoun, PREPOSITIONS } from '../text/vocabulary';
 import { IRREGULAR_VERB_FORMS, VAGUE_NOUNS } from './event-verbs';
 import { listTitleCandidates, type TitleCandidate } from './title-candidates';
+import { capitalize, formatFirstSentence, formatWords } from './title-format';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_WHOLE_TEXT_TOKEN_COUNT = 7;
 const MAX_TOPIC_SCORE = 3;
+const MAX_GENERIC_WORD_COUNT = 3;
+const MIN_ANNOUNCED_SALIENCE = 5;
 const NAME_BONUS = 0.75;
 const LATE_POSITION_PENALTY = 2;
 const QUESTION_PENALTY = 3;
 const BARE_TITLE_PENALTY = 1;
 
 /** A short phrase in the teller's words. Empty only for a transcript without words. */
-export function createTitle(transcript: Transcript): string {
+export function createTitle(transcript: Transcript, placeMentions: PlaceMention[]): string {
   const { tokens } = transcript;
   if (tokens.length === 0) return '';
   const wordCounts = new Map<string, number>();
@@ -23,16 +30,66 @@ export function createTitle(transcript: Transcript): string {
     wordCounts.set(getStem(token), (wordCounts.get(getStem(token)) ?? 0) + 1);
   }
 
-  const titles = listTitleCandidates(transcript)
+  const settings = placeMentions.filter((mention) => isNamedSetting(transcript, mention));
+  const settingPhrase = formatOnlySetting(transcript, settings);
+  const settingCandidates = settings.map(({ startIndex, endIndex }) => ({
+    startIndex,
+    endIndex,
+    prefix: 'memories of',
+    salience: 0.75,
+  }));
+  const titles = [...listTitleCandidates(transcript), ...settingCandidates]
     .map((candidate) => ({ candidate, score: scoreCandidate(transcript, candidate, wordCounts) }))
     .toSorted((first, second) => second.score - first.score)
-    .map(({ candidate }) => `${candidate.prefix} ${formatWords(transcript, candidate)}`.trim());
+    .map(({ candidate }) => {
+      const setting = isGeneric(transcript, candidate) ? settingPhrase : '';
+      return [candidate.prefix, formatWords(transcript, candidate), setting]
+        .filter(Boolean)
+        .join(' ');
+    });
   const wholeText =
     tokens.length <= MAX_WHOLE_TEXT_TOKEN_COUNT ? [formatFirstSentence(transcript)] : [];
   const keyword = formatKeyword(transcript, wordCounts);
   const title =
     [...wholeText, ...titles].find((text) => text.length <= MAX_TITLE_LENGTH) ?? keyword;
   return capitalize(title);
+}
+
+/** "Getting married" or "My first job" could be anyone's story. */
+function isGeneric({ tokens }: Transcript, candidate: TitleCandidate): boolean {
+  const words = tokens.slice(candidate.startIndex, candidate.endIndex);
+  const isShort = words.length + countWords(candidate.prefix) <= MAX_GENERIC_WORD_COUNT;
+  return (
+    isShort &&
+    candidate.salience < MIN_ANNOUNCED_SALIENCE &&
+    !words.some((token) => isName(token) || PREPOSITIONS.has(token.word))
+  );
+}
+
+function isNamedSetting(transcript: Transcript, mention: PlaceMention): boolean {
+  const { startIndex, endIndex, settingScore, minPopulation } = mention;
+  return (
+    settingScore >= MIN_SETTING_SCORE &&
+    minPopulation < UNLIKELY_POPULATION &&
+    getWord(transcript, startIndex - 1) !== 'the' &&
+    transcript.tokens.slice(startIndex, endIndex).every(isName)
+  );
+}
+
+/** "in Leeds", when that is the only place that the teller says they were in. */
+function formatOnlySetting(transcript: Transcript, settings: PlaceMention[]): string {
+  const [name, ...otherNames] = new Set(
+    settings.map((setting) => formatWords(transcript, setting)),
+  );
+  const isPlainSetting = settings.some(
+    ({ startIndex }) => getWord(transcript, startIndex - 1) === 'in',
+  );
+  return isPlainSetting && otherNames.length === 0 ? `in ${name}` : '';
+}
+
+function isName({ word, isCased, isCapitalized }: Token): boolean {
+  if (KINSHIP_TERMS.has(word) || FUNCTION_WORDS.has(word)) return false;
+  return isCased ? isCapitalized : isProperNoun(word);
 }
 
 function isTopicWord({ word }: Token): boolean {
@@ -59,11 +116,8 @@ function scoreCandidate(
   ]
     .map((stem) => Math.log2(wordCounts.get(stem) ?? 1))
     .reduce((sum, score) => sum + score, 0);
-  const hasName = topicWords.some(
-    ({ word, isCased, isCapitalized }) =>
-      !KINSHIP_TERMS.has(word) && (isCased ? isCapitalized : !isDictionaryWord(word)),
-  );
-  const isBare = candidate.prefix === '' && topicWords.length < 2;
+  const hasName = topicWords.some(isName);
+  const isBare = candidate.prefix === '' && candidate.salience < 1 && topicWords.length < 2;
   return (
     candidate.salience +
     Math.min(topicScore * 0.8, MAX_TOPIC_SCORE) +
@@ -74,53 +128,10 @@ function scoreCandidate(
   );
 }
 
-function formatWords(transcript: Transcript, { startIndex, endIndex }: TokenRange): string {
-  let text = '';
-  for (const [offset, token] of transcript.tokens.slice(startIndex, endIndex).entries()) {
-    const previous = transcript.tokens[startIndex + offset - 1];
-    const gap =
-      transcript.sentenceTexts[token.sentenceIndex]?.slice(
-        previous?.endOffset,
-        token.startOffset,
-      ) ?? '';
-    const separator = /^(?:-|\. |)$/.test(gap) ? gap : ' ';
-    text +=
-      (offset === 0 ? '' : separator) +
-      formatWord(token, isSentenceStart(transcript, startIndex + offset));
-  }
-  return text;
-}
-
-function formatWord(token: Token, startsSentence: boolean): string {
-  const { word, text } = token;
-  if (word === 'i') return 'I';
-  if (/^\d{4}s?$/.test(word)) return word;
-  if (startsSentence && FUNCTION_WORDS.has(word)) return text.toLowerCase();
-  if (token.isCased || word === POSSESSIVE || FUNCTION_WORDS.has(word) || KINSHIP_TERMS.has(word))
-    return text;
-  const isName =
-    CALENDAR_WORDS.has(word) ||
-    AMBIGUOUS_NAMES.has(word) ||
-    (GIVEN_NAMES.has(word) && !isDictionaryWord(word));
-  return isName ? capitalize(text) : text;
-}
-
-function formatFirstSentence(transcript: Transcript): string {
-  const endIndex = transcript.tokens.findIndex(({ word }) => word === SENTENCE_END);
-  const range = { startIndex: 0, endIndex };
-  return transcript.tokens[0]?.isCased
-    ? getOriginalText(transcript, range)
-    : formatWords(transcript, range);
-}
-
 /** The last resort: the most repeated word, and the longer one in a tie. */
 function formatKeyword({ tokens }: Transcript, wordCounts: Map<string, number>): string {
   const scoreKeyword = (token: Token): number =>
     (wordCounts.get(getStem(token)) ?? 0) * MAX_TITLE_LENGTH + token.word.length;
   const [keyword] = tokens.toSorted((first, second) => scoreKeyword(second) - scoreKeyword(first));
   return [...(keyword?.text ?? '')].slice(0, MAX_TITLE_LENGTH).join('');
-}
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

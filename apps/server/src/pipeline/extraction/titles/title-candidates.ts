@@ -2,6 +2,7 @@ import { KINSHIP_TERMS, KINSHIP_WORD } from '../people/kinship-terms';
 import { createEndPattern, createPhrasePattern, matchAnyWord } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import { findMatches, getWord, getWordsBefore, type Transcript } from '../text/transcript';
+import { MONTH, SEASON } from '../text/vocabulary';
 import { EVENT_VERBS } from './event-verbs';
 import { readComplement, readExtendedNounPhrase } from './phrase-reader';
 
@@ -16,7 +17,7 @@ const ADVERBS = `(?:${matchAnyWord('first just then finally eventually actually 
 const EVENT_VERB = `(?<verb>${[...EVENT_VERBS.keys()].toSorted((first, second) => second.length - first.length).join('|')})`;
 const INCIDENT_VERB = `(?:${matchAnyWord(`
   died drowned emigrated disappeared proposed exploded collapsed flooded sank crashed escaped
-  arrived closed opened ended froze`)}|passed away|burne?[dt] down|caught fire|blew (?:up|away|off)|
+  arrived closed opened ended froze burst`)}|had (?:polio|measles|pneumonia|malaria|scarlet fever)|went out(?= \\.)|passed away|burne?[dt] down|caught fire|blew (?:up|away|off)|
   broke (?:down|out)|ran (?:away|off)|got (?:out|loose|lost|stuck|married|sick)|came (?:home|back|down)|
   was (?:born|killed|shot|bombed|arrested|wounded|drafted|sold|stolen))`;
 const SUBJECT = `(?:i|we|(?:my |our )?(?:\\w+ )??${KINSHIP_WORD}|(?:the|our|my) (?:\\w+ )?\\w+|(?!(?:he|she|they|it|you|that|who) )\\w+)`;
@@ -25,24 +26,32 @@ const TOPIC_PATTERN = createPhrasePattern(
   "(?:tell (?:you )?|talk |story |story (?:is|'s) |this is |this 1 (?:is|'s) )about|story of|(?<memory>never forget|(?<=i )(?:still |well |can |always )?remember)",
 );
 const OCCASION_PATTERN = createPhrasePattern(
-  `(?<!(?:by|at|all|of|about) )the (?:day|night|time|year|summer|winter|morning|christmas)(?: that| when)? ${SUBJECT} (?:(?<incident>${INCIDENT_VERB})|${EVENT_VERB})`,
+  `(?<!(?:by|at|all|of|about) )the (?:day|night|time|year|summer|winter|morning|christmas)(?: that| when)? ${SUBJECT} (?:(?<incident>${INCIDENT_VERB}|(?:fell|came|stopped|left)(?= (?:\\.|we|i|it|and)(?![^ ])))|${EVENT_VERB})`,
 );
 const TELLER_EVENT_PATTERN = createPhrasePattern(
   `(?:(?:i|we|and i) ${ADVERBS}(?<passive>was |were )??|(?<=\\. |^)(?=born))${EVENT_VERB}`,
 );
 const INCIDENT_PATTERN = createPhrasePattern(
-  `(?:(?:my |our )(?:\\w+ )??${KINSHIP_WORD}|(?:the|our|my) (?:\\w+ )?\\w+|${KINSHIP_WORD}) ${INCIDENT_VERB}`,
+  `(?:(?:my |our )(?:\\w+ )??${KINSHIP_WORD}|(?:the|our|my) (?:\\w+ )?\\w+|${KINSHIP_WORD}|i(?= had [^b])) ${INCIDENT_VERB}`,
 );
 const RELATIVE_EVENT_PATTERN = createPhrasePattern(
   `(?:my |our |(?<=\\. |^))(?:\\w+ )??${KINSHIP_WORD} ${ADVERBS}${EVENT_VERB}`,
+);
+const DATED_EVENT_PATTERN = createPhrasePattern(
+  `the (?:big |great )?(?!(?:${SEASON}|${MONTH}|end|start|beginning|middle|part|age|rest|year|day) )[a-z]+ of \\d{4}`,
 );
 const DETERMINER_PATTERN = createPhrasePattern('the|an?|my|our');
 const HYPOTHETICAL_PATTERN = createEndPattern('if|unless|wish|wished|whether');
 
 export function listTitleCandidates(transcript: Transcript): TitleCandidate[] {
-  return [findTopics, findOccasions, findTellerEvents, findOthersEvents, findNounPhrases].flatMap(
-    (findCandidates) => findCandidates(transcript),
-  );
+  return [
+    findTopics,
+    findOccasions,
+    findDatedEvents,
+    findTellerEvents,
+    findOthersEvents,
+    findNounPhrases,
+  ].flatMap((findCandidates) => findCandidates(transcript));
 }
 
 /** "Let me tell you about the flood", "I'll never forget my first job". */
@@ -64,6 +73,11 @@ function findTopics(transcript: Transcript): TitleCandidate[] {
 /** "The night the barn burned down". */
 function findOccasions(transcript: Transcript): TitleCandidate[] {
   return findMatches(transcript, OCCASION_PATTERN).flatMap((match) => {
+    if (
+      match.groups.incident === 'was born' &&
+      getWord(transcript, match.startIndex + 1) === 'time'
+    )
+      return [];
     const isComplete =
       match.groups.incident !== undefined || EVENT_VERBS.get(match.groups.verb ?? '')?.isComplete;
     const endIndex =
@@ -72,6 +86,16 @@ function findOccasions(transcript: Transcript): TitleCandidate[] {
       ? []
       : { startIndex: match.startIndex, endIndex, prefix: '', salience: 6 };
   });
+}
+
+/** "The flood of 1955". */
+function findDatedEvents(transcript: Transcript): TitleCandidate[] {
+  return findMatches(transcript, DATED_EVENT_PATTERN).map(({ startIndex, endIndex }) => ({
+    startIndex,
+    endIndex,
+    prefix: '',
+    salience: 5,
+  }));
 }
 
 /** "We moved to Athens" gives "Moving to Athens". */

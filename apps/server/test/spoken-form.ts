@@ -1,7 +1,4 @@
-import {
-  SMALL_NUMBER_WORDS,
-  TENS_WORDS,
-} from '../../apps/server/src/pipeline/extraction/text/number-words';
+import { SMALL_NUMBER_WORDS, TENS_WORDS } from '../src/pipeline/extraction/text/number-words';
 
 /** The text as a basic speech engine gives it: lower case, unpunctuated, years and ages in words. */
 export function toSpokenForm(text: string): string {

@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+import {
+  extract,
+  extractYears,
+  TEXT_FORMS,
+  withTellerBorn,
+} from '../../../../test/filing-fixtures';
+
+describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
+  it.each([
+    ['We kept hens during the war.', [1940, 1945]],
+    ['Then the war broke out.', [1939, 1939]],
+    ['We came two years after the war.', [1947, 1948]],
+    ['I remember the day Kennedy was shot.', [1963, 1963]],
+    ['I was nursing during the Vietnam War.', [1965, 1975]],
+  ])('dates "%s"', (text, expected) => {
+    expect(extractYears(form, text)).toEqual(expected);
+  });
+
+  it.each([
+    'He never talked about the war.',
+    'I was too young to serve in World War II.',
+    'I had terrible depression.',
+  ])('ignores the passing mention in "%s"', (text) => {
+    expect(extractYears(form, text)).toBeNull();
+  });
+
+  it.each([
+    [1845, 1861],
+    [1895, 1914],
+    [1925, 1940],
+  ])('takes "the war" of a teller born in %i to start in %i', (birthYear, expectedYear) => {
+    const { date } = extract(form, 'It was hard during the war.', withTellerBorn(birthYear));
+
+    expect(date?.yearStart).toBe(expectedYear);
+  });
+});
