@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@noble',
   '@sentry/react-native',
   '@shopify/flash-list',
+  'mediabunny',
   'standard-navigation',
 ];
 

@@ -5,16 +5,19 @@ import {
   type WorkerDependencies,
 } from '../../apps/server/src/application/create-worker';
 import type { ApiDependencies } from '../../apps/server/src/application/register-routes';
-import { rejectingPurchaseVerifier } from '../../apps/server/src/features/billing/purchase-verifier';
 import { systemClock } from '../../apps/server/src/infrastructure/clock';
 import { createDatabase, createPool } from '../../apps/server/src/infrastructure/database/database';
 import type { Logger } from '../../apps/server/src/infrastructure/logger';
 import { createSmtpMailer } from '../../apps/server/src/infrastructure/mail/mailer';
+import type { TaskRunner } from '../../apps/server/src/infrastructure/queue/task-runner';
 import { createDirectoryStorage } from '../../apps/server/src/infrastructure/storage/directory-storage';
+import { createRuleExtractor } from '../../apps/server/src/pipeline/extraction/rule-extractor';
+import { createGazetteerGeocoder } from '../../apps/server/src/pipeline/geocoding/gazetteer-geocoder';
 import type { Transcriber } from '../../apps/server/src/pipeline/transcription/transcriber';
-import { createFakePipeline } from '../../apps/server/test/fake-pipeline';
-import type { FastifyInstance } from 'fastify';
+import { registerFakeBillingRoutes } from './fake-billing-routes';
+import { fakePurchaseVerifier } from './fake-purchase-verifier';
 import { type ReceivedMail, startMailInbox } from './mail-inbox';
+import { registerTestLogins } from './test-logins';
 
 const DEVELOPMENT_SECRET = 'development-secret-development-secret';
 const MAIL_SENDER = 'Oftentold <hello@oftentold.example>';
@@ -30,16 +33,17 @@ export interface LocalBackendOptions {
   transcriber: Transcriber;
   logger: Logger;
   onMail(mail: ReceivedMail): void;
-  registerExtraRoutes?(app: FastifyInstance): void;
 }
 
 export interface LocalBackend {
   baseUrl: string;
   dependencies: ApiDependencies & WorkerDependencies;
+  startWorker(): Promise<void>;
+  stopWorker(): Promise<void>;
   close(): Promise<void>;
 }
 
-/** The production API and worker in one process, with a local inbox and fake store purchases. */
+/** The production API and worker in one process, with a local inbox, fake purchases and test logins. */
 export async function startLocalBackend(options: LocalBackendOptions): Promise<LocalBackend> {
   const { host, port, previewOrigin, transcriber, logger } = options;
   const inbox = await startMailInbox(options.onMail);
@@ -53,8 +57,9 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
     clock: { ...systemClock },
     storage: createDirectoryStorage(options.storageDirectory),
     mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: MAIL_SENDER }),
-    purchaseVerifier: rejectingPurchaseVerifier,
-    ...createFakePipeline(),
+    purchaseVerifier: fakePurchaseVerifier,
+    extractor: createRuleExtractor(),
+    geocoder: createGazetteerGeocoder(database),
     transcriber,
     settings: {
       secret: DEVELOPMENT_SECRET,
@@ -74,16 +79,26 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
     exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
     maxAge: 3600,
   });
-  options.registerExtraRoutes?.(app);
+  registerFakeBillingRoutes(app);
+  registerTestLogins(app);
   await app.listen({ host, port });
-  const taskRunner = await createWorker(dependencies).start({ longJobConcurrency: 1 });
+  let taskRunner: TaskRunner | undefined;
+
+  async function stopWorker(): Promise<void> {
+    await taskRunner?.stop();
+    taskRunner = undefined;
+  }
 
   return {
     baseUrl,
     dependencies,
+    async startWorker(): Promise<void> {
+      taskRunner ??= await createWorker(dependencies).start({ longJobConcurrency: 1 });
+    },
+    stopWorker,
     async close(): Promise<void> {
       app.server.closeAllConnections();
-      await Promise.all([app.close(), taskRunner.stop(), inbox.close()]);
+      await Promise.all([app.close(), stopWorker(), inbox.close()]);
       await pool.end();
     },
   };

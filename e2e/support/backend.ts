@@ -9,7 +9,7 @@ import { startLocalBackend } from '../../dev/server/local-backend';
 
 /** The real API and worker, with their own database, storage directory, inbox and port. */
 export async function startBackend(previewOrigin: string, transcriber: Transcriber) {
-  const testDatabase = await createTestDatabase();
+  const testDatabase = await createTestDatabase({ hasGazetteer: true });
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'oftentold-e2e-'));
   const signInCodes = new Map<string, string | null>();
   const backend = await startLocalBackend({
@@ -22,6 +22,7 @@ export async function startBackend(previewOrigin: string, transcriber: Transcrib
     logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
     onMail: ({ recipient, signInCode }) => signInCodes.set(recipient, signInCode),
   });
+  await backend.startWorker();
 
   return {
     ...backend,

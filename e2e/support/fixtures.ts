@@ -5,6 +5,7 @@ import {
   createFakeTranscriber,
   type FakeTranscriber,
 } from '../../apps/server/test/fake-transcriber';
+import { type DemoFamily, seedDemoFamily } from '../../dev/server/demo/seed-demo-family';
 import { type Backend, startBackend } from './backend';
 import { createPhone, type Phone } from './phone';
 import { captureScreen } from './screenshots';
@@ -21,6 +22,8 @@ interface WorkerFixtures {
   fakeTranscriber: FakeTranscriber;
   transcriber: Transcriber;
   backend: Backend;
+  /** Seeded on first use and then shared, so a test must not change it. */
+  demoFamily: DemoFamily;
 }
 
 const BACKEND_START_TIMEOUT_MS = 300_000;
@@ -44,11 +47,22 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: BACKEND_START_TIMEOUT_MS },
   ],
 
+  demoFamily: [
+    async ({ backend }, provide) => {
+      await backend.stopWorker();
+      const demoFamily = await seedDemoFamily(backend);
+      await backend.startWorker();
+      await provide(demoFamily);
+    },
+    { scope: 'worker', timeout: BACKEND_START_TIMEOUT_MS },
+  ],
+
   phone: [
     async ({ page, backend, fakeTranscriber }, provide) => {
       const { text, error, onRequest, isRoughDraft } = createFakeTranscriber();
       Object.assign(fakeTranscriber, { text, error, onRequest, isRoughDraft });
       Object.assign(backend.dependencies.clock, systemClock);
+      await backend.startWorker();
       const uncaughtErrors: string[] = [];
       page.on('pageerror', (pageError) =>
         uncaughtErrors.push(pageError.stack ?? pageError.message),

@@ -13,6 +13,7 @@ export type Device = (typeof DEVICES)[keyof typeof DEVICES];
 function installPageHooks(apiBaseUrl: string): void {
   if (window !== window.top) return;
   localStorage.setItem('apiBaseUrl', apiBaseUrl);
+  localStorage.areTestLoginsHidden ??= 'true';
   Object.defineProperty(navigator, 'onLine', { get: () => !localStorage.getItem('isOffline') });
 }
 

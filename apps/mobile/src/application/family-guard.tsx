@@ -1,9 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useAccountQuery } from '../infrastructure/session/account-queries';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { hasErrorCode } from '../infrastructure/api/api-errors';
+import { accountQueryKey, useAccountQuery } from '../infrastructure/session/account-queries';
 import { FamilyContext } from '../infrastructure/session/family-context';
 import { useSessionState } from '../infrastructure/session/session-context';
 import { ErrorState, Screen, Skeleton, SkeletonGroup } from '../shared/components';
+
+/** A removed member gets `not_found` for everything in the family. The account then omits it. */
+function useAccountRefreshOnNotFound(): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'error') return;
+        if (
+          event.query.queryKey[0] === 'families' &&
+          hasErrorCode(event.action.error, 'not_found')
+        ) {
+          void queryClient.invalidateQueries({ queryKey: accountQueryKey });
+        }
+      }),
+    [queryClient],
+  );
+}
 
 /** Provides the active family, or sends a user who has none to create or join one. */
 export function FamilyGuard({ children }: PropsWithChildren): ReactElement {
@@ -11,6 +31,7 @@ export function FamilyGuard({ children }: PropsWithChildren): ReactElement {
   const activeFamilyId = useSessionState((state) => state.activeFamilyId);
   const families = accountQuery.data?.families;
   const family = families?.find(({ id }) => id === activeFamilyId) ?? families?.[0];
+  useAccountRefreshOnNotFound();
 
   if (family) {
     // The key discards screen state that refers to the previous family.

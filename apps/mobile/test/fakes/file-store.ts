@@ -36,8 +36,11 @@ export function createFakeFileStore(fetchBytes: (url: string) => Promise<Uint8Ar
       return new Uint8Array(requireBytes(files, path).subarray(offset, offset + length));
     },
     async importFile(sourceUri: string, path: string) {
-      files.set(path, requireBytes(fileStore.temporaryFiles, sourceUri));
-      fileStore.temporaryFiles.delete(sourceUri);
+      const sourceKey = sourceUri.replace(`${fileStore.rootUri}/`, '');
+      const collection = sourceKey === sourceUri ? fileStore.temporaryFiles : files;
+      const bytes = requireBytes(collection, sourceKey);
+      collection.delete(sourceKey);
+      files.set(path, bytes);
     },
     async download(url: string, path: string) {
       files.set(path, await fetchBytes(url));
