@@ -35,14 +35,15 @@ export interface Workspace {
 }
 
 /**
- * Decodes the segments. On the first run it also corrects the charge and stores the playback copy,
- * poster and waveform. Returns null while the recorder's plan cannot cover the recording.
+ * Decodes the segments and calls `useSpeechAudio`. The first run also corrects the charge, and stores
+ * the playback copy, poster and waveform while `useSpeechAudio` runs. Returns null, without calling
+ * it, when the recorder's plan cannot cover the recording.
  */
-export async function prepareRecording(
+export async function withPreparedRecording<Result>(
   dependencies: ServerDependencies,
-  recordingId: string,
-  workspace: Workspace,
-): Promise<SpeechAudio | null> {
+  { recordingId, workspace }: { recordingId: string; workspace: Workspace },
+  useSpeechAudio: (speechAudio: SpeechAudio) => Promise<Result>,
+): Promise<Result | null> {
   const { database, storage } = dependencies;
   const recording = await getRecording(database, recordingId);
   if (await isStillAwaitingQuota(dependencies, recording)) return null;
@@ -62,7 +63,7 @@ export async function prepareRecording(
     const rejection = findMediaRejection(media);
     if (rejection && !isPrepared) await cancelCharge(dependencies, recording);
     if (rejection) throw rejection;
-    if (isPrepared) return speechAudio;
+    if (isPrepared) return useSpeechAudio(speechAudio);
 
     const mediaType = media.hasVideo ? 'video' : 'audio';
     const isCovered = await saveMeasurement(dependencies, recording, {
@@ -70,8 +71,12 @@ export async function prepareRecording(
       mediaType,
     });
     if (!isCovered) return null;
-    await storePlaybackMedia(dependencies, { recording, media, speechAudio }, workspace);
-    return speechAudio;
+    const storing = storePlaybackMedia(dependencies, { recording, media, speechAudio }, workspace);
+    const result = useSpeechAudio(speechAudio);
+    // Both run to their end, so that the failure of one does not lose the other's output.
+    await Promise.allSettled([storing, result]);
+    await storing;
+    return result;
   });
 }
 

@@ -141,6 +141,21 @@ describe('a failing stage', () => {
     expect(transcriber.requestCount).toBe(1);
   });
 
+  it('stores the playback copy on a retry without transcribing again', async () => {
+    const { getStory } = await uploadStory(server);
+    const transcriber = createFakeTranscriber();
+    const { storage } = server.dependencies;
+    const writeObject = vi.fn(storage.writeObject).mockRejectedValueOnce(new Error('Disk is full'));
+
+    await runJobsWithRetries(server, { transcriber, storage: { ...storage, writeObject } });
+
+    expect(await getStory()).toMatchObject({
+      status: 'ready',
+      media: { files: [{ contentType: 'audio/mp4' }] },
+    });
+    expect(transcriber.requestCount).toBe(1);
+  });
+
   it('fails the story when the worker was killed during the last attempt', async () => {
     const { storyId, getStory } = await uploadStory(server);
     await server.database

@@ -4,7 +4,7 @@ import { enqueueJob } from '../infrastructure/queue/jobs';
 import { withTemporaryDirectory } from '../infrastructure/temporary-directory';
 import { fileStory } from './file-story';
 import type { PipelineDependencies } from './pipeline-dependencies';
-import { prepareRecording } from './prepare-recording';
+import { withPreparedRecording } from './prepare-recording';
 import {
   findRun,
   findStory,
@@ -16,7 +16,7 @@ import {
   updateRun,
 } from './processing-repository';
 import { RejectedMediaError } from './rejected-media-error';
-import { transcribeStory } from './transcribe-story';
+import { saveTranscript, transcribeChunks } from './transcribe-story';
 
 const RETRY_DELAYS_MS = [1_000, 5_000];
 export const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;
@@ -52,21 +52,28 @@ async function runStages(
   { story, run }: { story: StoryRow; run: ProcessingRun },
   signal: AbortSignal,
 ): Promise<void> {
-  const isTranscribed =
-    run.isTranscribed ||
-    (await withTemporaryDirectory(async (directory) => {
-      const speechAudio = await prepareRecording(dependencies, story.recordingId, {
-        directory,
-        signal,
-      });
-      return speechAudio !== null && transcribeStory(dependencies, { story, speechAudio }, signal);
-    }));
-  if (isTranscribed) {
+  if (run.isTranscribed || (await runMediaStages(dependencies, story, signal))) {
     await fileStory(dependencies, story.id, { shouldMarkReady: true });
   } else {
     // The story awaits quota or was deleted. Neither is a failed attempt.
     await updateRun(dependencies.database, story.id, { attemptCount: 0 });
   }
+}
+
+/** Returns true when the playback copy and the transcript are both stored. */
+async function runMediaStages(
+  dependencies: PipelineDependencies,
+  story: StoryRow,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const hasAllChunks = await withTemporaryDirectory((directory) =>
+    withPreparedRecording(
+      dependencies,
+      { recordingId: story.recordingId, workspace: { directory, signal } },
+      (speechAudio) => transcribeChunks(dependencies, { story, speechAudio }, signal),
+    ),
+  );
+  return hasAllChunks ? saveTranscript(dependencies, story.id) : false;
 }
 
 async function resumeAfterShutdown(database: Database, storyId: string): Promise<void> {

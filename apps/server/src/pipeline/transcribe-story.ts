@@ -22,8 +22,8 @@ import { buildVocabulary } from './transcription/vocabulary';
 const START_PROGRESS_PERCENT = 10;
 const END_PROGRESS_PERCENT = 95;
 
-/** Transcribes the chunks that are not stored yet. Returns false if the story was deleted meanwhile. */
-export async function transcribeStory(
+/** Transcribes the chunks that are not stored yet. Returns false if the story is deleted first. */
+export async function transcribeChunks(
   dependencies: PipelineDependencies,
   { story, speechAudio }: { story: StoryRow; speechAudio: SpeechAudio },
   signal: AbortSignal,
@@ -60,7 +60,7 @@ export async function transcribeStory(
     await insertChunk(database, { storyId: story.id, engine, ...range, sentences });
     await updateRun(database, story.id, { attemptCount: 1 });
   }
-  return saveTranscript(dependencies, story.id);
+  return true;
 }
 
 async function loadSpeakerContext(
@@ -92,7 +92,8 @@ function convertToSentences(timedTexts: TimedText[], offsetMs: number): Sentence
     .filter((sentence) => sentence.text !== '');
 }
 
-function saveTranscript(
+/** Joins the stored chunks into a revision. Returns false if the story is deleted. */
+export function saveTranscript(
   { database, transcriber }: PipelineDependencies,
   storyId: string,
 ): Promise<boolean> {

@@ -8,7 +8,7 @@ const FIRST_VARIANT_NUMBER = 10;
 // Every variant adds false matches, and short ones add the most.
 const MAX_VARIANT_COUNT = 100;
 const MIN_PHONE_COUNT = 4;
-const MIN_DICTIONARY_WORD_PHONE_COUNT = 5;
+const MIN_DICTIONARY_WORD_PHONE_COUNT = 6;
 
 export interface NameVariant {
   /** The dictionary headword, such as "john(10)". */
