@@ -139,6 +139,12 @@ describe('fileTranscript', () => {
     expect(places).toMatchObject([{ name: 'Willow Farm', lat: null, lng: null }]);
   });
 
+  it('gives no pin to a home whose name fits several distant villages equally', async () => {
+    const { places } = await fileStory('written', 'We lived in Winnsboro.');
+
+    expect(places).toMatchObject([{ name: 'Winnsboro', lat: null, lng: null }]);
+  });
+
   it('reads an abbreviated state', async () => {
     expect(await listPlaces('written', 'We moved to Columbia, Tenn., that year.')).toEqual([
       'Columbia, Tennessee',

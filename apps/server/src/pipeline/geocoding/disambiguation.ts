@@ -1,3 +1,4 @@
+import { calculateDistanceKm } from '../../features/gazetteer/coordinates';
 import type { GazetteerMatch } from '../../features/gazetteer/gazetteer-repository';
 import {
   type DisambiguationContext,
@@ -5,6 +6,7 @@ import {
   scoreAffinity,
   scoreFamiliarity,
   scoreProminence,
+  SMALL_TOWN_POPULATION,
 } from './location-scores';
 import type { PlaceReading } from './place-readings';
 
@@ -17,11 +19,13 @@ interface ScoredCandidate {
 
 const MAX_CONTEXT_BONUS = 3;
 const MIN_CLEAR_MARGIN = 0.5;
+const MIN_DECISIVE_MARGIN = 0.3;
+const MIN_DISTINCT_DISTANCE_KM = 25;
 const DOUBTFUL_SUPPORT_FACTOR = 0.7;
 const MAX_CANDIDATES_PER_NAME = 20;
 const NEIGHBOUR_COUNT = 6;
 
-/** Chooses one location for each name, so that the story's places lie together. */
+/** Chooses one location for each name, so that the story's places lie together. Omits an undecided name. */
 export function chooseLocations(
   readings: PlaceReading[],
   context: DisambiguationContext,
@@ -45,9 +49,19 @@ export function chooseLocations(
   const rankings = addSupport(priors, addSupport(priors, priors));
   return new Map(
     [...readingByKey.keys()].flatMap((nameKey, index) => {
-      const best = rankings[index]?.[0];
-      return best ? [[nameKey, best.location] as const] : [];
+      const [best, second] = rankings[index] ?? [];
+      return best && !isUndecided(best, second) ? [[nameKey, best.location] as const] : [];
     }),
+  );
+}
+
+/** Two distant villages fit equally well. A wrong pin is worse than none. */
+function isUndecided(best: ScoredCandidate, second: ScoredCandidate | undefined): boolean {
+  return (
+    second !== undefined &&
+    best.location.population < SMALL_TOWN_POPULATION &&
+    best.score - second.score < MIN_DECISIVE_MARGIN &&
+    calculateDistanceKm(best.location, second.location) > MIN_DISTINCT_DISTANCE_KM
   );
 }
 
@@ -86,7 +100,8 @@ function rankCandidates(
     .map((location) => {
       const familiarity = scoreFamiliarity(location, context);
       const score = scoreProminence(location, candidates) + familiarity;
-      return { location, score, countryBonus: Math.min(familiarity, SAME_COUNTRY_BONUS) };
+      const countryBonus = Math.min(Math.max(familiarity, 0), SAME_COUNTRY_BONUS);
+      return { location, score, countryBonus };
     })
     .toSorted(compareScores)
     .slice(0, MAX_CANDIDATES_PER_NAME);

@@ -16,7 +16,7 @@ const ENGLISH_SPEAKING_BONUS = 0.5;
 /** GeoNames counts only the central suburb of an Australian district, not the built-up area. */
 const AUSTRALIAN_TOWN_BONUS = 0.3;
 const ALTERNATE_NAME_PENALTY = 1;
-const SMALL_TOWN_POPULATION = 10_000;
+export const SMALL_TOWN_POPULATION = 10_000;
 const SMALL_TOWN_PENALTY = 0.3;
 const MINOR_REGION_PENALTY = 0.7;
 const NAMESAKE_CITY_POPULATION = 100_000;
@@ -72,7 +72,14 @@ export function scoreFamiliarity(
       ? 0
       : scoreDistance(calculateDistanceKm(location, { lat, lng })),
   );
-  return Math.max(Math.min(hintCount * HINT_BONUS, MAX_HINT_BONUS), ...nearness);
+  const familiarity = Math.max(Math.min(hintCount * HINT_BONUS, MAX_HINT_BONUS), ...nearness);
+  // A teller who talks of dollars seldom names a market town in England.
+  const isContradicted =
+    familiarity === 0 &&
+    countryHints.length > 0 &&
+    ENGLISH_SPEAKING_COUNTRIES.has(location.countryCode) &&
+    location.population < NAMESAKE_CITY_POPULATION;
+  return isContradicted ? -ENGLISH_SPEAKING_BONUS : familiarity;
 }
 
 /** How likely two locations are to appear in one story. */

@@ -74,6 +74,7 @@ function mergeReadings(
     const isOtherNamesake =
       statedArea !== null && !candidates.some(({ id }) => id === chosenMatch?.id);
     const match = ownPlace ? undefined : isOtherNamesake ? candidates[0] : chosenMatch;
+    if (!match && !ownPlace && !mention.isCertain) continue;
     const id = match?.id ?? nameKey;
     const previous = settingById.get(id);
     const score = mention.settingScore + (statedArea ? STATED_AREA_BONUS : 0);

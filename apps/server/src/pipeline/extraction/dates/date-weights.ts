@@ -14,7 +14,7 @@ const SENTENCE_FACTORS: Record<SentenceKind, number> = {
 const PASSING_LEADS: [RegExp, number][] = [
   [
     createEndPattern(
-      `(?:built|founded|established|invented|published|written|dates|dated|dating)(?: ${skipWords(1)}back)?`,
+      `(?<!(?:i|we|he|she|they|dad|father) )(?:built|founded|established|invented|published|written|dates|dated|dating)(?: ${skipWords(1)}back)?`,
     ),
     0.4,
   ],

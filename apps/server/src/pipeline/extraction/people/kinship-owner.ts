@@ -1,7 +1,8 @@
 import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
 import {
   countWords,
-  getWordsAfter,
+  getJoinedWordsAfter,
+  getJoinedWordsBefore,
   getWordsBefore,
   type PhraseMatch,
   type Transcript,
@@ -24,6 +25,7 @@ const MODIFIERS = `(?<modifiers>(?: ${matchAnyWord(`
   sick aged elderly very present current`)}){0,3})`;
 const TELLER_PATTERN = createEndPattern(`(?:my|our|mah)${MODIFIERS}`);
 const DIALECT_TELLER_PATTERN = createEndPattern('(?:\\.|and|but|so|with|when) me');
+const IMPLIED_OWNER_PATTERN = createEndPattern('the (?:wife|missus)|both parents');
 const INTERVIEWER_PATTERN = createEndPattern(`your${MODIFIERS}`);
 const HAVING_PATTERN = createEndPattern(
   `(?<=(?:i|we|ive|weve) (?:only |also )?(?:had|have|got|have got) )(?:an?|1)${MODIFIERS}`,
@@ -63,30 +65,48 @@ export function findKinshipOwner(
   if (!isStatement) return null;
 
   const coordinatedOwner = COORDINATION_PATTERN.exec(before)?.groups?.owner;
-  if (coordinatedOwner)
+  if (coordinatedOwner) {
     return ['my', 'our'].includes(coordinatedOwner) ? createOwner('teller', null) : null;
+  }
   const isImplied =
     DIALECT_TELLER_PATTERN.test(before) ||
-    /(?:^| )the (?:wife|missus)$|(?:^| )both parents$/.test(`${before} ${match.groups.term}`) ||
-    (term.isFormOfAddress && isUsedAsName(transcript, match));
+    IMPLIED_OWNER_PATTERN.test(`${before} ${match.groups.term}`) ||
+    ((term.isFormOfAddress || isWrittenAsName(transcript, match)) &&
+      isUsedAsName(transcript, match));
   return isImplied ? createOwner('teller', null) : null;
+}
+
+/** "Sister and I", but not "Sister Agnes". */
+function isWrittenAsName({ tokens }: Transcript, match: PhraseMatch): boolean {
+  const isCapitalized = tokens[match.startIndex]?.isCapitalized === true;
+  const isTitle = tokens[match.endIndex]?.isCapitalized === true;
+  return (
+    isCapitalized && !isTitle && /^(?:wife|husband|sister|brother)$/.test(match.groups.term ?? '')
+  );
 }
 
 /** "Mother said", but not "a mother", "his mother" or "Father Brown". */
 function isUsedAsName(transcript: Transcript, match: PhraseMatch): boolean {
-  const { tokens } = transcript;
-  const next = tokens[match.endIndex];
-  const isJoinedToNext = !tokens[match.endIndex - 1]?.hasPauseAfter;
-  if (isJoinedToNext && COMMON_NOUN_TAIL_PATTERN.test(getWordsAfter(transcript, match.endIndex)))
-    return false;
-  const isClergy =
-    /^(?:father|mother)$/.test(match.groups.term ?? '') &&
-    next !== undefined &&
-    (next.isCased ? next.isCapitalized && next.word !== 'i' : !isDictionaryWord(next.word));
-  if (isJoinedToNext && isClergy) return false;
-  if (tokens[match.startIndex - 1]?.hasPauseAfter)
-    return (
-      !/^(?:ma|pa)$/.test(match.groups.term ?? '') || !tokens[match.startIndex - 1]?.isCapitalized
-    );
-  return !COMMON_NOUN_LEAD_PATTERN.test(getWordsBefore(transcript, match.startIndex));
+  return (
+    !COMMON_NOUN_LEAD_PATTERN.test(getJoinedWordsBefore(transcript, match)) &&
+    !COMMON_NOUN_TAIL_PATTERN.test(getJoinedWordsAfter(transcript, match)) &&
+    !isClericalTitle(transcript, match) &&
+    !isStateAbbreviation(transcript, match)
+  );
+}
+
+function isClericalTitle({ tokens }: Transcript, { groups, endIndex }: PhraseMatch): boolean {
+  const next = tokens[endIndex];
+  if (!next || tokens[endIndex - 1]?.hasPauseAfter) return false;
+  const isName = next.isCased
+    ? next.isCapitalized && next.word !== 'i'
+    : !isDictionaryWord(next.word);
+  return isName && (groups.term === 'father' || groups.term === 'mother');
+}
+
+/** "Erie, Pa." */
+function isStateAbbreviation({ tokens }: Transcript, { groups, startIndex }: PhraseMatch): boolean {
+  const previous = tokens[startIndex - 1];
+  if (!previous?.isCapitalized || !previous.hasPauseAfter) return false;
+  return !isDictionaryWord(previous.word) && (groups.term === 'ma' || groups.term === 'pa');
 }

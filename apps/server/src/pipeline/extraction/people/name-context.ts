@@ -1,6 +1,8 @@
 import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
-import type { TokenRange } from '../text/token';
+import { POSSESSIVE, type TokenRange } from '../text/token';
 import {
+  getJoinedWordsAfter,
+  getJoinedWordsBefore,
   getWord,
   getWords,
   getWordsAfter,
@@ -46,55 +48,64 @@ const PLACE_OR_MONTH_LEAD_PATTERN = createEndPattern(`
 const SUBJECT_PATTERN = createEndPattern(
   'i|you|we|he|she|they|it|who|that|to|my|his|her|our|their|your',
 );
-
-export function classifyNameContext(transcript: Transcript, range: TokenRange): NameContext {
-  const { tokens } = transcript;
-  const before = getWordsBefore(transcript, range.startIndex);
-  const after = getWordsAfter(transcript, range.endIndex);
-  const first = tokens[range.startIndex];
-  const isJoinedToPrevious = !tokens[range.startIndex - 1]?.hasPauseAfter;
-  const isJoinedToNext = !tokens[range.endIndex - 1]?.hasPauseAfter;
-  const isAmbiguous =
-    range.endIndex - range.startIndex === 1 && AMBIGUOUS_NAMES.has(first?.word ?? '');
-
-  if (INTRODUCTION_PATTERN.test(before)) return 'person';
-  if (isJoinedToPrevious && NOT_A_PERSON_LEAD_PATTERN.test(before)) return 'other';
-  if (isJoinedToNext && NOT_A_PERSON_TAIL_PATTERN.test(after)) return 'other';
-  if (isJoinedToPrevious && / (?:in|near)$/.test(before) && !after.startsWith("'s")) return 'other';
-  if (isAmbiguous && isJoinedToPrevious && PLACE_OR_MONTH_LEAD_PATTERN.test(before)) {
-    return after.startsWith("'s") ? 'person' : 'other';
-  }
-  if (isStormName(transcript, range) && !after.startsWith('said ')) return 'other';
-  if (isAmbiguous && isRegionAfterTown(transcript, range.startIndex)) return 'other';
-  if (CALENDAR_WORDS.has(first?.word ?? '') && /^(?:\d|the \S+(?:st|nd|rd|th)\b|of \d)/.test(after))
-    return 'other';
-  // "I will", "to mark", "my rose": a verb or a noun that is spelled like a name.
-  if (
-    !first?.isCapitalized &&
-    isJoinedToPrevious &&
-    SUBJECT_PATTERN.test(before) &&
-    !PERSON_LEAD_PATTERN.test(before)
-  ) {
-    return 'neutral';
-  }
-  if (PERSON_LEAD_PATTERN.test(before) || PERSON_TAIL_PATTERN.test(after)) return 'person';
-  return !isAmbiguous && MODAL_TAIL_PATTERN.test(after) ? 'person' : 'neutral';
-}
-
+const DAY_OR_YEAR_PATTERN = createStartPattern('(?:of )?\\d\\S*|the \\S+(?:st|nd|rd|th)');
+const LOCATIVE_PATTERN = createEndPattern('in|near');
+const TOWN_LEAD_PATTERN = createEndPattern(`
+  (?:in|at|near|from|to|of) (?!(?:the|my|our|a|and|see|visit|meet) )(?:[^ .]+ )?
+  (?!(?:and|when|where|but|so|then|with|because)$)[a-z]+`);
 const STORM_CONTEXT_WORD_COUNT = 40;
 
+export function classifyNameContext(transcript: Transcript, range: TokenRange): NameContext {
+  const before = getWordsBefore(transcript, range.startIndex);
+  const after = getWordsAfter(transcript, range.endIndex);
+  if (INTRODUCTION_PATTERN.test(before)) return 'person';
+  const otherReadings = [isInOtherName, isPlaceOrMonth, isStormName];
+  if (otherReadings.some((isReading) => isReading(transcript, range))) return 'other';
+  if (PERSON_LEAD_PATTERN.test(before)) return 'person';
+
+  // "I will", "to mark", "my rose": a verb or a noun that is spelled like a name.
+  const isCapitalized = transcript.tokens[range.startIndex]?.isCapitalized;
+  if (!isCapitalized && SUBJECT_PATTERN.test(getJoinedWordsBefore(transcript, range)))
+    return 'neutral';
+  if (PERSON_TAIL_PATTERN.test(after)) return 'person';
+  return !isAmbiguous(transcript, range) && MODAL_TAIL_PATTERN.test(after) ? 'person' : 'neutral';
+}
+
+function isAmbiguous(transcript: Transcript, range: TokenRange): boolean {
+  return AMBIGUOUS_NAMES.has(getWords(transcript, range));
+}
+
+/** "Lake Louise", "Anna Street". */
+function isInOtherName(transcript: Transcript, range: TokenRange): boolean {
+  return (
+    NOT_A_PERSON_LEAD_PATTERN.test(getJoinedWordsBefore(transcript, range)) ||
+    NOT_A_PERSON_TAIL_PATTERN.test(getJoinedWordsAfter(transcript, range))
+  );
+}
+
+/** "Moved to Georgia", "in May", "June the third", but not "in May's kitchen". */
+function isPlaceOrMonth(transcript: Transcript, range: TokenRange): boolean {
+  const before = getJoinedWordsBefore(transcript, range);
+  const after = getWordsAfter(transcript, range.endIndex);
+  if (after.startsWith(POSSESSIVE)) return false;
+  if (!isAmbiguous(transcript, range)) return LOCATIVE_PATTERN.test(before);
+  const isDate = CALENDAR_WORDS.has(getWords(transcript, range)) && DAY_OR_YEAR_PATTERN.test(after);
+  return (
+    isDate ||
+    PLACE_OR_MONTH_LEAD_PATTERN.test(before) ||
+    isRegionAfterTown(transcript, range.startIndex)
+  );
+}
+
 function isStormName(transcript: Transcript, { startIndex, endIndex }: TokenRange): boolean {
-  if (!STORM_NAMES.has(getWord(transcript, startIndex))) return false;
+  if (!STORM_NAMES.has(getWord(transcript, startIndex)) || getWord(transcript, endIndex) === 'said')
+    return false;
   const context = getWords(transcript, {
     startIndex: startIndex - STORM_CONTEXT_WORD_COUNT,
     endIndex: endIndex + STORM_CONTEXT_WORD_COUNT,
   });
   return /\b(?:hurricane|cyclone|typhoon|superstorm)s?\b/.test(context);
 }
-
-const TOWN_LEAD_PATTERN = createEndPattern(
-  '(?:in|at|near|from|to|of) (?!(?:the|my|our|a|and|see|visit|meet) )(?:[^ .]+ )?(?!(?:and|when|where|but|so|then|with|because)$)[a-z]+',
-);
 
 /** "In Athens, Georgia". */
 function isRegionAfterTown(transcript: Transcript, index: number): boolean {

@@ -4,6 +4,7 @@ import { HONORIFIC } from '../people/name-context';
 import { createEndPattern, createStartPattern } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import {
+  getJoinedWordsAfter,
   getWord,
   getWords,
   getWordsAfter,
@@ -38,8 +39,7 @@ const MIN_FACILITY_POPULATION = 8_000;
 
 /** "Penrith Hospital" is in Penrith, whereas "Oxford Street" is not in Oxford. */
 export function isLocalFacility(transcript: Transcript, range: TokenRange): boolean {
-  const isJoined = !transcript.tokens[range.endIndex - 1]?.hasPauseAfter;
-  return isJoined && LOCAL_FACILITY_PATTERN.test(getWordsAfter(transcript, range.endIndex));
+  return LOCAL_FACILITY_PATTERN.test(getJoinedWordsAfter(transcript, range));
 }
 
 /** How populous a location must be for these words to be taken as its name. */

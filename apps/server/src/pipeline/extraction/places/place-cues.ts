@@ -1,3 +1,4 @@
+import { PERSON_VERB } from '../people/name-context';
 import { createEndPattern, createStartPattern, matchAnyWord, skipWords } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import { getWords, getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
@@ -9,7 +10,7 @@ import { getWords, getWordsAfter, getWordsBefore, type Transcript } from '../tex
  */
 export type PlaceCue = 'residence' | 'setting' | 'weak' | 'none' | 'passing';
 
-const ADVERBS = `(?: ${matchAnyWord('back out up down over here there off on away right across straight home')}){0,2}`;
+const ADVERBS = `(?: ${matchAnyWord('back in out up down over here there off on away right across straight home')}){0,2}`;
 const APPROACH = `(?: (?:the|a) (?:\\w+ ){0,2}(?:town|village|city|island|state|port|suburb|place|community) (?:of|called|named)|
   [ ](?:downtown|central|northern|southern|eastern|western|rural|upstate|north|south|east|west|old)| the)?`;
 const MOTION_VERB = matchAnyWord(`
@@ -27,12 +28,13 @@ const RESIDENCE_PATTERN = createEndPattern(`
 const SETTING_PATTERN = createEndPattern(`
   (?:in|at|near|nigh|outside(?: of)?|all over|around|throughout|via|
   ${MOTION_VERB}(?: (?:me|us|him|her|them|it))?${ADVERBS} (?:to|into|through|across)|(?:and|then|there) to|
-  from ${skipWords(2)}[^ .]+ to|left ${skipWords(1)}[^ .]+ for|(?:i|we) left|
+  from ${skipWords(2)}[^ .]+ to|left ${skipWords(1)}[^ .]+ for|
+  (?:left|sailed|bound|headed|train|boat|ship|set out|set off|started) for|(?:i|we) left|
   (?:sailed|flew|drove|moved|travell?ed|walked|evacuated|graduated|boat|ship|train|ferry|set off|set out) from|
   visit|visited|visiting|reached|toured|entered|(?:harbou?r|port|streets|outskirts|town|village|city|island|heart|middle|centre|center|part) of|
   (?:site|post|posting|assignment|town|village|hometown|stop) was|(?:town|village|place|city|suburb) (?:called|named))${APPROACH}`);
 const WEAK_PATTERN = createEndPattern(
-  `(?:to|from|into|through|across|of|for|on|left|leave|leaving|toward|towards|between|about|off)${APPROACH}`,
+  `(?:to|from|into|through|across|of|for|on|below|above|beyond|left|leave|leaving|toward|towards|between|about|off)${APPROACH}`,
 );
 const PASSING_PATTERN = createEndPattern(`(?:
   (?:like|unlike|than|as|compared (?:to|with))(?: (?:it (?:was|is) )?in)?|such as|instead of|rather than|
@@ -42,7 +44,8 @@ const PASSING_PATTERN = createEndPattern(`(?:
   (?:never|hadnt|havent|didnt|not|couldnt|wouldnt) (?:ever |even |want to |get to )?(?:been|go|gone|went|get|got|seen|see|saw|visit|visited|made it)(?: back)?(?: to| in)?|
   (?:wanted|want|hoped|hoping|wished|dreamed of|dreamt of|supposed|planned|meant) (?:to )?(?:go|going|see|seeing|visit|visiting|move|live)(?: to| in)?|
   (?:heard|read|hear|reading|stories|film|movie|book|map|pictures?) (?:of|about)|named (?:after|for)|made in|
-  met|married|told|asked|(?:(?:sister|brother|son|daughter|aunt|uncle|cousin)s? living|lives|lives now|now lives?|is now|are now|is living|s living|s now)${ADVERBS} (?:in|at)|
+  met|married|told|asked|(?:worked|working|work|voted|vote) for|
+  (?:believe|believed|trust|faith|interested|interest|majored|degree|fluent) in|(?:(?:sister|brother|son|daughter|aunt|uncle|cousin)s? living|lives|lives now|now lives?|is now|are now|is living|s living|s now)${ADVERBS} (?:in|at)|
   (?:governor|king|queen|president|bank|bishop|prince|duke|government) of)(?: the)?`);
 /** Someone abroad names the country that they came from, to compare it or to end the story. */
 const HOME_COUNTRY_PATTERN = createEndPattern(
@@ -52,6 +55,10 @@ const OTHER_SUBJECT_PATTERN = createEndPattern(`
   (?:he|she|they|who|aunt|uncle|cousin|brother|sister|son|daughter|friend|grandmother|grandfather|grandparents)
   (?: (?!i |we )[^ .]+){1,6}`);
 const RELATIVE_CLAUSE_PATTERN = createEndPattern('who(?: (?!i |we |me |us )[^ .]+){1,4}');
+/** Many towns share a surname: "Jackson said", "Lincoln was elected". */
+const PERSON_TAIL_PATTERN = createStartPattern(
+  `${PERSON_VERB}|was (?:born|killed|shot|(?:re ?)?elected|president|governor|mayor|appointed|married)`,
+);
 const SETTING_TAIL_PATTERN = createStartPattern('area|district|region|where (?:i|we)');
 
 export function classifyPlaceCue(transcript: Transcript, range: TokenRange): PlaceCue {
@@ -65,5 +72,6 @@ export function classifyPlaceCue(transcript: Transcript, range: TokenRange): Pla
   const after = getWordsAfter(transcript, range.endIndex);
   const startsRoute = before.endsWith(' from') && after.startsWith('to ');
   if (startsRoute || SETTING_TAIL_PATTERN.test(after)) return 'setting';
-  return WEAK_PATTERN.test(before) ? 'weak' : 'none';
+  if (WEAK_PATTERN.test(before)) return 'weak';
+  return PERSON_TAIL_PATTERN.test(after) ? 'passing' : 'none';
 }

@@ -60,6 +60,18 @@ export function getWordsAfter(transcript: Transcript, index: number): string {
   return getWords(transcript, { startIndex: index, endIndex: index + CONTEXT_WORD_COUNT });
 }
 
+/** The words before `range`, or none when punctuation separates them from it. */
+export function getJoinedWordsBefore(transcript: Transcript, { startIndex }: TokenRange): string {
+  return transcript.tokens[startIndex - 1]?.hasPauseAfter
+    ? ''
+    : getWordsBefore(transcript, startIndex);
+}
+
+/** The words after `range`, or none when punctuation separates them from it. */
+export function getJoinedWordsAfter(transcript: Transcript, { endIndex }: TokenRange): string {
+  return transcript.tokens[endIndex - 1]?.hasPauseAfter ? '' : getWordsAfter(transcript, endIndex);
+}
+
 /** The range as it is written, up to the end of the sentence in which it starts. */
 export function getOriginalText(transcript: Transcript, range: TokenRange): string {
   const first = transcript.tokens[Math.max(range.startIndex, 0)];
