@@ -32,6 +32,8 @@ export function createFakeRecorder(
     /** The duration that has been written, by path. */
     capturedMsByPath: new Map<string, number>(),
 
+    getOpenPath: (): string | null => (recorder.isCapturing ? segment.path : null),
+
     capture(durationMs: number) {
       if (!recorder.isCapturing) return;
       segment.durationMs = Math.min(segment.durationMs + durationMs, segment.maxDurationMs);

@@ -2,8 +2,10 @@ import type { MediaType, SegmentContentType } from '@oftentold/contracts';
 import {
   ADTS,
   CustomSource,
+  EncodedPacketSink,
   FLAC,
   Input,
+  type InputAudioTrack,
   type InputFormat,
   MATROSKA,
   MP3,
@@ -14,6 +16,9 @@ import {
   WEBM,
 } from 'mediabunny';
 import type { FileStore } from '../../infrastructure/platform/core-services';
+
+const MAX_SILENT_BYTE_VALUE_COUNT = 32;
+const MAX_SILENT_PACKET_COUNT = 4;
 
 type ContentTypes = { audio: SegmentContentType; video?: SegmentContentType };
 
@@ -33,18 +38,34 @@ export interface MediaProperties {
   mediaType: MediaType;
   contentType: SegmentContentType;
   durationMs: number;
-  hasAudioTrack: boolean;
+  /** False without an audio track, and when every sample is zero. */
+  hasSound: boolean;
+}
+
+/**
+ * Needs no decoder: every codec stores digital silence as a few repeated packets of few byte values.
+ * FLAC numbers its packets, so only their byte values count. Real sound ends the scan at once.
+ */
+async function containsSound(track: InputAudioTrack): Promise<boolean> {
+  const isFlac = (await track.getCodec()) === 'flac';
+  const distinctPackets = new Set<string>();
+  for await (const { data } of new EncodedPacketSink(track).packets()) {
+    if (new Set(data).size > MAX_SILENT_BYTE_VALUE_COUNT) return true;
+    if (!isFlac && distinctPackets.add(data.join()).size > MAX_SILENT_PACKET_COUNT) return true;
+  }
+  return false;
 }
 
 async function readMediaProperties(input: Input): Promise<MediaProperties | null> {
   const contentTypes = CONTENT_TYPES_BY_FORMAT.get(await input.getFormat());
   if (!contentTypes) return null;
   const videoContentType = (await input.getVideoTracks()).length > 0 && contentTypes.video;
+  const [audioTrack] = await input.getAudioTracks();
   return {
     mediaType: videoContentType ? 'video' : 'audio',
     contentType: videoContentType || contentTypes.audio,
     durationMs: Math.round((await input.computeDuration()) * 1000),
-    hasAudioTrack: (await input.getAudioTracks()).length > 0,
+    hasSound: audioTrack !== undefined && (await containsSound(audioTrack)),
   };
 }
 

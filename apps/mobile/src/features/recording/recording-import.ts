@@ -38,7 +38,7 @@ function findMediaRefusal(media: MediaProperties, plan: PlanLimits): ImportRefus
   const minDurationSec = media.durationMs / 1000 - ENCODER_OVERSHOOT_SEC;
   const isVideo = media.mediaType === 'video';
   if (media.durationMs === 0) return 'empty';
-  if (!media.hasAudioTrack) return 'no_audio';
+  if (!media.hasSound) return 'no_audio';
   if (isVideo && !plan.video) return 'video_plan_required';
   if (isVideo && minDurationSec > MAX_VIDEO_DURATION_SEC) return 'video_too_long';
   if (minDurationSec > plan.monthlyMinutes * 60) return 'longer_than_plan';

@@ -1,0 +1,342 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAdtsBytes } from '../../../test/fakes/recording-recorder';
+import { addPerson, grantPlan } from '../../../test/in-memory-server/seed';
+import { pressButton, typeText } from '../../../test/interactions';
+import { createSignedInApp } from '../../../test/render-app';
+
+function advanceTime(durationMs = 200) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function press(name, role = 'button') {
+  await pressButton(name, role);
+  await advanceTime();
+}
+
+function createApp({ plan = 'keepsake', usedSec = 0 } = {}) {
+  const app = createSignedInApp();
+  grantPlan(app.state, app.user.id, plan, usedSec);
+  const ada = addPerson(app.state, app.familyId, { displayName: 'Ada' });
+  return {
+    ...app,
+    ada,
+    async capture(durationMs, recorder = app.services.voiceRecorder) {
+      recorder.capture(durationMs);
+      await advanceTime();
+    },
+  };
+}
+
+async function startRecording(options, path = '/record') {
+  const app = createApp(options);
+  await app.launch(path);
+  await press('Start recording');
+  return app;
+}
+
+async function recordStory(app, durationMs = 120_000) {
+  await press('Start recording');
+  await app.capture(durationMs);
+  await press('Stop');
+}
+
+async function openReview(options) {
+  const app = createApp(options);
+  await app.launch('/record');
+  await recordStory(app);
+  return app;
+}
+
+describe('Record tab', () => {
+  it('shows the plans to a user without one', async () => {
+    await createSignedInApp().launch('/record');
+
+    expect(await screen.findByText('Family Legacy')).toBeOnTheScreen();
+  });
+
+  it('adds the first teller on the spot', async () => {
+    await createSignedInApp({ plan: 'keepsake' }).launch('/record');
+
+    await press('Add a person');
+    fireEvent.changeText(screen.getByRole('searchbox'), 'Ben');
+    await press(/^Add .*Ben/);
+
+    expect(await screen.findByRole('button', { name: 'Who is telling? Ben' })).toBeOnTheScreen();
+  });
+
+  it('defaults to the last teller after a restart', async () => {
+    const app = createApp();
+    addPerson(app.state, app.familyId, { displayName: 'Ben' });
+    await app.launch('/record');
+    await press('Who is telling? Ada');
+    await press(/Ben/);
+
+    await app.launch('/record');
+
+    expect(await screen.findByRole('button', { name: 'Who is telling? Ben' })).toBeOnTheScreen();
+  });
+
+  it('offers an upgrade instead of video on a voice-only plan', async () => {
+    const app = createApp();
+    await app.launch('/record');
+
+    await press('Video, locked', 'radio');
+    await press('See plans');
+
+    expect(app.getPathname()).toBe('/plan');
+  });
+
+  it('opens Settings for a denied microphone', async () => {
+    const app = createApp();
+    app.services.microphonePermission.status = 'denied';
+    await app.launch('/record');
+
+    await press('Start recording');
+    await press('Open Settings');
+
+    expect(app.services.voiceRecorder.isCapturing).toBe(false);
+    expect(app.services.openSettings).toHaveBeenCalled();
+  });
+
+  it('explains a denied camera', async () => {
+    const app = createApp({ plan: 'legacy' });
+    app.services.cameraPermission.status = 'denied';
+    await app.launch('/record');
+
+    await press('Video', 'radio');
+
+    expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
+  });
+
+  it('disables recording when no minutes are left', async () => {
+    await createApp({ usedSec: 18_000 }).launch('/record');
+
+    expect(await screen.findByRole('button', { name: 'Start recording' })).toBeDisabled();
+  });
+
+  it('subtracts an offline recording from the minutes after a restart', async () => {
+    const app = await openReview();
+    await app.setOnline(false);
+    await press('Keep');
+
+    await app.launch('/record');
+
+    expect(await screen.findByText('298 min left this month')).toBeOnTheScreen();
+  });
+
+  it('names the cause of a refused import', async () => {
+    const app = createApp();
+    await app.launch('/record');
+
+    await press('Import a recording');
+
+    expect(await screen.findByText(/is damaged, or isn’t a recording/)).toBeOnTheScreen();
+  });
+
+  it('shows the minutes of an import before Keep', async () => {
+    const app = createApp();
+    app.services.fileStore.temporaryFiles.set('file:///cache/memo', createAdtsBytes(180_000));
+    app.services.filePickers.pickDocuments.mockResolvedValue([{ uri: 'file:///cache/memo' }]);
+    await app.launch('/record');
+
+    await press('Import a recording');
+
+    expect(await screen.findByText(/Keeping it uses 3 min/)).toBeOnTheScreen();
+  });
+});
+
+describe('live screen', () => {
+  it('starts capturing on one tap, with the screen kept awake', async () => {
+    const { services } = await startRecording();
+
+    expect(services.voiceRecorder.isCapturing).toBe(true);
+    expect(services.wakeLock.count).toBe(1);
+  });
+
+  it('does not capture when a link opens it', async () => {
+    const app = createApp();
+
+    await app.launch('/recording/live');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/record'));
+    expect(app.services.voiceRecorder.isCapturing).toBe(false);
+  });
+
+  it('shows the recorded duration and not the elapsed time', async () => {
+    const app = await startRecording();
+
+    await app.capture(65_000);
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Recorded time 01:05')).toBeOnTheScreen();
+  });
+
+  it('offers Resume after a call', async () => {
+    const app = await startRecording();
+    await app.capture(5000);
+
+    app.services.voiceRecorder.interrupt();
+    await advanceTime();
+    expect(screen.getByText('A call or another app took the microphone')).toBeOnTheScreen();
+    await press('Resume');
+
+    expect(app.services.voiceRecorder.isCapturing).toBe(true);
+  });
+
+  it.each([
+    [301_000, 'Less than 5 minutes left'],
+    [541_000, 'Less than a minute left'],
+  ])('warns after %d ms of the last 10 minutes', async (durationMs, expectedWarning) => {
+    const app = await startRecording({ usedSec: 17_400 });
+
+    await app.capture(durationMs);
+
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+  });
+
+  it('goes to Review when the minutes run out', async () => {
+    const app = await startRecording({ usedSec: 17_940 });
+
+    await app.capture(61_000);
+
+    expect(await screen.findByText(/this month’s minutes ran out/)).toBeOnTheScreen();
+    expect(app.services.wakeLock.count).toBe(0);
+  });
+
+  it('stops and keeps a video when the app leaves the foreground', async () => {
+    const app = createApp({ plan: 'legacy' });
+    await app.launch('/record');
+    await press('Video', 'radio');
+    await press('Start recording');
+    await app.capture(8000, app.services.videoRecorder);
+
+    act(() => app.services.appState.setForeground(false));
+
+    expect(await screen.findByText(/The video was interrupted/)).toBeOnTheScreen();
+  });
+});
+
+describe('Review', () => {
+  it("uploads the story with its title and question, and opens the teller's Book", async () => {
+    const app = createApp();
+    await app.launch('/record?promptText=Who%20taught%20you%3F');
+    await recordStory(app);
+
+    await typeText('Title (optional)', ' The ferry ');
+    await press('Keep');
+    await advanceTime();
+
+    expect(app.getPathname()).toBe(`/book/${app.ada.id}`);
+    expect(app.state.stories).toMatchObject([
+      { title: 'The ferry', promptText: 'Who taught you?', durationSec: 120, status: 'processing' },
+    ]);
+  });
+
+  it('changes the teller', async () => {
+    const app = createApp();
+    const ben = addPerson(app.state, app.familyId, { displayName: 'Ben' });
+    await app.launch('/record');
+    await recordStory(app);
+
+    await press('Who told it? Ada');
+    await press(/Ben/);
+    await press('Keep');
+
+    await waitFor(() => expect(app.state.stories).toMatchObject([{ tellerPersonId: ben.id }]));
+  });
+
+  it('discards after a confirmation, and charges nothing', async () => {
+    const app = await openReview();
+
+    await press('Discard');
+    await press('Discard');
+
+    expect(app.getPathname()).toBe('/record');
+    expect(await app.services.fileStore.list('captures')).toEqual([]);
+    expect(app.state.entitlementsByUserId.get(app.user.id).usedSec).toBe(0);
+  });
+
+  it('keeps the recording and its title when it is closed', async () => {
+    await openReview();
+    await typeText('Title (optional)', 'The ferry');
+
+    await press('Close');
+    await press('Review');
+
+    expect(await screen.findByDisplayValue('The ferry')).toBeOnTheScreen();
+  });
+
+  it('shows a failed Keep and keeps the recording', async () => {
+    const app = await openReview();
+    app.services.fileStore.writeText = () => Promise.reject(new Error('ENOSPC'));
+
+    await press('Keep');
+
+    expect(await screen.findByText(/it’s still here/)).toBeOnTheScreen();
+    expect(await app.services.fileStore.list('captures')).toHaveLength(1);
+  });
+
+  it('offers the recording of a killed app on the next launch', async () => {
+    const app = await startRecording();
+    await app.capture(42_000);
+
+    // A killed app writes nothing more.
+    app.services.fileStore.writeText = () => Promise.reject(new Error('Process was killed'));
+    await app.launch('/');
+
+    expect(await screen.findByText('We recovered this recording')).toBeOnTheScreen();
+    expect(screen.getByText('Voice · 42 sec')).toBeOnTheScreen();
+  });
+});
+
+describe('Uploads', () => {
+  async function openUploadAwaitingQuota() {
+    const app = await openReview();
+    grantPlan(app.state, app.user.id, 'keepsake', 18_000);
+    await press('Keep');
+    await app.launch('/uploads');
+    await screen.findByText('Waiting for minutes');
+    return app;
+  }
+
+  it('uploads a waiting recording on foreground after a renewal', async () => {
+    const app = await openUploadAwaitingQuota();
+
+    grantPlan(app.state, app.user.id, 'keepsake');
+    act(() => app.services.appState.setForeground(true));
+
+    expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+  });
+
+  it('shares a waiting recording', async () => {
+    const app = await openUploadAwaitingQuota();
+
+    await press('Share New story');
+
+    expect(app.services.sharing.shareFile.mock.calls).toEqual([[expect.any(String), 'audio/aac']]);
+  });
+
+  it('deletes a recording after a confirmation', async () => {
+    const app = await openUploadAwaitingQuota();
+
+    await press('Delete New story');
+    await press('Delete');
+
+    expect(await app.services.fileStore.list('captures')).toEqual([]);
+  });
+
+  it('waits for Wi-Fi while the switch is on', async () => {
+    const app = createApp();
+    app.services.network.setState({ isWifi: false });
+    await app.launch('/uploads');
+    await press('Upload on Wi-Fi only', 'switch');
+    await app.launch('/record');
+    await recordStory(app);
+    await press('Keep');
+    expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+
+    act(() => app.services.network.setState({ isWifi: true }));
+
+    await waitFor(() => expect(app.state.stories).toMatchObject([{ status: 'processing' }]));
+  });
+});

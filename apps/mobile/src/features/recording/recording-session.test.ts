@@ -1,0 +1,236 @@
+import { createRecordingSetup, createSessionFixture } from '../../../test/recording-fixtures';
+import { MIN_FREE_BYTES } from './recording-limits';
+
+async function startSession(options = {}) {
+  const fixture = createSessionFixture(options);
+  await fixture.session.record(fixture.recorder);
+  return fixture;
+}
+
+function failWrites(fileStore) {
+  fileStore.writeText = () => Promise.reject(new Error('ENOSPC'));
+}
+
+describe('segments', () => {
+  it('opens a new file after a pause', async () => {
+    const { session, recorder, capture, loadDraft } = await startSession();
+
+    await capture(3000);
+    await session.pause();
+    await session.record(recorder);
+    await capture(2000);
+    await session.stop();
+
+    expect((await loadDraft()).segments.map((segment) => segment.durationMs)).toEqual([3000, 2000]);
+  });
+
+  it('ignores record while a segment is open', async () => {
+    const { session, recorder, capture, loadDraft } = await startSession();
+
+    await capture(1000);
+    await session.record(recorder);
+    await capture(1000);
+
+    expect((await loadDraft()).segments).toHaveLength(1);
+  });
+
+  it('leaves no draft when nothing was captured', async () => {
+    const { session, draftStore } = await startSession();
+
+    await session.stop();
+
+    expect(await draftStore.listDrafts()).toEqual([]);
+  });
+
+  it('keeps the file of a recorder that fails to stop', async () => {
+    const { session, recorder, capture, loadDraft } = createSessionFixture();
+    await session.record({
+      prepareSegment: async (maxDurationSec) => ({
+        ...(await recorder.prepareSegment(maxDurationSec)),
+        stop: () => Promise.reject(new Error('stop failed')),
+      }),
+    });
+
+    await capture(4000);
+    await session.stop();
+
+    expect(await loadDraft()).toMatchObject({ durationSec: 4, stopReason: 'user' });
+  });
+});
+
+describe('interruptions', () => {
+  it('closes the segment and waits when a call takes the microphone', async () => {
+    const { recorder, capture, getState } = await startSession();
+    await capture(3000);
+
+    recorder.interrupt();
+    await capture(60_000);
+
+    expect(getState().status).toBe('interrupted');
+    expect(getState().durationMs).toBeCloseTo(3000, -2);
+  });
+
+  it('stops and keeps a video', async () => {
+    const setup = createRecordingSetup({ mediaType: 'video' });
+    const { session, capture, loadDraft } = await startSession({ setup });
+    await capture(3000);
+
+    await session.interrupt();
+
+    expect(await loadDraft()).toMatchObject({ durationSec: 3, stopReason: 'interruption' });
+  });
+
+  it('can resume after the microphone was unavailable', async () => {
+    const { session, recorder, getState } = createSessionFixture();
+    recorder.isAvailable = false;
+    await session.record(recorder);
+    expect(getState().status).toBe('start_failed');
+
+    recorder.isAvailable = true;
+    await session.record(recorder);
+
+    expect(getState().status).toBe('recording');
+  });
+});
+
+describe('limits', () => {
+  const limit = { maxDurationSec: 60, reason: 'quota_limit' };
+
+  it('stops and keeps the recording when the platform ends it at the limit', async () => {
+    const { capture, loadDraft } = await startSession({ limit });
+
+    await capture(90_000);
+
+    expect(await loadDraft()).toMatchObject({ durationSec: 60, stopReason: 'quota_limit' });
+  });
+
+  it('gives a later segment only the remaining duration', async () => {
+    const { session, recorder, capture, loadDraft } = await startSession({ limit });
+    await capture(45_000);
+    await session.pause();
+
+    await session.record(recorder);
+    await capture(45_000);
+
+    expect((await loadDraft()).durationSec).toBe(60);
+  });
+
+  it('warns when storage is low', async () => {
+    const { fileStore, capture, getState } = await startSession();
+
+    fileStore.freeBytes = 100 * 1024 ** 2;
+    await capture(3000);
+
+    expect(getState()).toMatchObject({ status: 'recording', isStorageLow: true });
+  });
+
+  it('stops before the disk is full', async () => {
+    const { fileStore, capture, loadDraft } = await startSession();
+
+    fileStore.freeBytes = MIN_FREE_BYTES - 1;
+    await capture(3000);
+
+    expect(await loadDraft()).toMatchObject({ durationSec: 3, stopReason: 'storage_full' });
+  });
+
+  it('keeps the recording when the manifest can no longer be written', async () => {
+    const { session, fileStore, capture, loadDraft } = await startSession();
+    await capture(3000);
+
+    failWrites(fileStore);
+    await session.stop();
+
+    expect((await loadDraft()).durationSec).toBe(3);
+  });
+
+  it('does not capture into a file that no manifest names', async () => {
+    const { session, fileStore, recorder } = createSessionFixture();
+    failWrites(fileStore);
+
+    await session.record(recorder);
+
+    expect(recorder.isCapturing).toBe(false);
+  });
+});
+
+describe('silence', () => {
+  it('warns after 15 seconds at a low level', async () => {
+    const { recorder, capture, getState } = await startSession();
+
+    recorder.levelDb = -70;
+    await capture(15_000);
+
+    expect(getState()).toMatchObject({ status: 'recording', isSilent: true });
+  });
+
+  it('clears the warning when sound returns', async () => {
+    const { recorder, capture, getState } = await startSession();
+    recorder.levelDb = -70;
+    await capture(15_000);
+
+    recorder.levelDb = -25;
+    await capture(100);
+
+    expect(getState().isSilent).toBe(false);
+  });
+
+  it('starts a new segment after 5 seconds of digital silence, then every 30 seconds', async () => {
+    const { session, recorder, capture, loadDraft } = await startSession();
+
+    recorder.levelDb = -160;
+    for (let elapsedSec = 0; elapsedSec < 40; elapsedSec++) await capture(1000);
+    await session.stop();
+
+    const durations = (await loadDraft()).segments.map((segment) => segment.durationMs);
+    expect(durations).toEqual([5000, 30_000, 5000]);
+  });
+});
+
+describe('recovery', () => {
+  it('measures the truncated segment of a killed app', async () => {
+    const { recorder, loadDraft } = await startSession();
+
+    recorder.capture(42_000);
+
+    expect(await loadDraft()).toMatchObject({ durationSec: 42, stopReason: null });
+  });
+
+  it('keeps a segment that cannot be read', async () => {
+    const { fileStore, recorder, loadDraft } = await startSession();
+    recorder.capture(1000);
+
+    fileStore.files.set([...recorder.capturedMsByPath.keys()][0], new Uint8Array(80_000));
+
+    expect((await loadDraft()).segments).toMatchObject([{ isReadable: false, durationMs: 10_000 }]);
+  });
+
+  it('reads the backup when the first copy of the manifest is damaged', async () => {
+    const { fileStore, capture, loadDraft } = await startSession();
+    await capture(3000);
+
+    const manifestPath = [...fileStore.files.keys()].find((path) => path.endsWith('manifest.json'));
+    await fileStore.writeText(manifestPath, '{"version":');
+
+    expect((await loadDraft()).durationSec).toBe(3);
+  });
+
+  it('stores no absolute path, so the document directory can move', async () => {
+    const { fileStore, session, capture } = await startSession();
+    await capture(3000);
+    await session.stop();
+
+    const manifestPath = [...fileStore.files.keys()].find((path) => path.endsWith('manifest.json'));
+
+    expect(await fileStore.readText(manifestPath)).not.toContain(fileStore.rootUri);
+  });
+
+  it('leaves no file after a discard', async () => {
+    const { session, draftStore, fileStore, capture } = await startSession();
+    await capture(3000);
+    await session.stop();
+
+    await draftStore.discardRecording(session.draft.id);
+
+    expect(fileStore.files.size).toBe(0);
+  });
+});

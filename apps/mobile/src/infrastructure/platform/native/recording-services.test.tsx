@@ -1,0 +1,222 @@
+import { render } from '@testing-library/react-native';
+import { AudioModule, requestNotificationPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+import { Camera, useVideoOutput, VisionCamera } from 'react-native-vision-camera';
+import { ServicesContext } from '../services-context';
+import { createNativeRecordingServices } from './recording-services';
+
+jest.mock('expo-audio', () => ({
+  ...jest.requireActual('expo-audio/src/RecordingConstants'),
+  AudioModule: { AudioRecorder: jest.fn() },
+  setAudioModeAsync: jest.fn(),
+  requestRecordingPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  requestNotificationPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: jest.fn(() => null),
+  CommonResolutions: { HD_16_9: { width: 720, height: 1280 } },
+  useVideoOutput: jest.fn(),
+  VisionCamera: {},
+}));
+jest.mock('../../monitoring/monitoring', () => ({ reportError: jest.fn() }));
+
+const isIos = Platform.OS === 'ios';
+const core = {
+  createId: () => 'id',
+  fileStore: { getUri: async (path) => `file:///My%20Documents/${path}` },
+};
+const services = createNativeRecordingServices(core);
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('voice recorder', () => {
+  function mockAudioRecorder() {
+    const recorder = {
+      uri: isIos
+        ? 'file:///var/mobile/Application/A1/Documents/ExpoAudio/recording-1.aac'
+        : 'file:///data/user/0/app/files/Audio/recording-1.aac',
+      isRecording: true,
+      prepareToRecordAsync: jest.fn(async () => {}),
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
+      record: jest.fn(),
+      getStatus: () => ({ isRecording: true, durationMillis: 1500, metering: -30 }),
+      stop: jest.fn(async () => {}),
+      release: jest.fn(),
+    };
+    AudioModule.AudioRecorder.mockImplementation(() => recorder);
+    return recorder;
+  }
+
+  it('records mono ADTS into the document directory', async () => {
+    mockAudioRecorder();
+
+    await services.voiceRecorder.prepareSegment(60);
+
+    expect(AudioModule.AudioRecorder.mock.calls[0][0]).toMatchObject({
+      directory: 'document',
+      extension: '.aac',
+      numberOfChannels: 1,
+      outputFormat: isIos ? 'aac ' : 'aac_adts',
+    });
+  });
+
+  it('returns a path relative to the document directory', async () => {
+    mockAudioRecorder();
+
+    const { path } = await services.voiceRecorder.prepareSegment(60);
+
+    expect(path).toBe(isIos ? 'ExpoAudio/recording-1.aac' : 'Audio/recording-1.aac');
+  });
+
+  it('passes maxDurationSec to the native timer', async () => {
+    const recorder = mockAudioRecorder();
+
+    await (await services.voiceRecorder.prepareSegment(60)).start();
+
+    expect(recorder.record).toHaveBeenCalledWith({ forDuration: 60 });
+  });
+
+  it('falls back to foreground recording when background recording is refused', async () => {
+    const recorder = mockAudioRecorder();
+    recorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('POST_NOTIFICATIONS'));
+
+    await services.voiceRecorder.prepareSegment(60);
+
+    const modes = setAudioModeAsync.mock.calls.map(([mode]) => mode.allowsBackgroundRecording);
+    expect(modes).toEqual([true, false]);
+  });
+
+  it('reports the duration and level of a running capture', async () => {
+    mockAudioRecorder();
+
+    const capture = await services.voiceRecorder.prepareSegment(60);
+
+    expect(capture.getStatus()).toEqual({ isCapturing: true, durationMs: 1500, levelDb: -30 });
+  });
+
+  it('reports an end when only the isRecording property is false', async () => {
+    const recorder = mockAudioRecorder();
+    const capture = await services.voiceRecorder.prepareSegment(60);
+
+    recorder.isRecording = false;
+
+    expect(capture.getStatus().isCapturing).toBe(false);
+  });
+
+  it('reports an end after an encoder error', async () => {
+    const recorder = mockAudioRecorder();
+    const capture = await services.voiceRecorder.prepareSegment(60);
+
+    recorder.addListener.mock.calls[0][1]({ isFinished: true, hasError: true });
+
+    expect(capture.getStatus().isCapturing).toBe(false);
+  });
+
+  it('releases the recorder when stop fails', async () => {
+    const recorder = mockAudioRecorder();
+    recorder.stop.mockRejectedValue(new Error('stop failed'));
+    const capture = await services.voiceRecorder.prepareSegment(60);
+
+    await expect(capture.stop()).rejects.toThrow('stop failed');
+
+    expect(recorder.release).toHaveBeenCalled();
+  });
+});
+
+describe('video recorder', () => {
+  async function startCapture() {
+    const recorder = {
+      recordedDuration: NaN,
+      startRecording: jest.fn(async () => {}),
+      stopRecording: jest.fn(async () => {}),
+    };
+    const createRecorder = jest.fn(async () => recorder);
+    useVideoOutput.mockReturnValue({ createRecorder });
+    const onReady = jest.fn();
+    render(
+      <ServicesContext value={core}>
+        <services.CameraPreview position="back" onReady={onReady} />
+      </ServicesContext>,
+    );
+    Camera.mock.calls[0][0].onStarted();
+    const capture = await onReady.mock.calls[0][0].prepareSegment(1800);
+    await capture.start();
+    const [finishRecording, failRecording] = recorder.startRecording.mock.calls[0];
+    return { capture, recorder, createRecorder, finishRecording, failRecording };
+  }
+
+  it('records 720p with audio', async () => {
+    await startCapture();
+
+    expect(useVideoOutput.mock.calls[0][0]).toMatchObject({
+      targetResolution: { width: 720, height: 1280 },
+      enableAudio: true,
+    });
+  });
+
+  it('writes to a file system path in the document directory, up to maxDurationSec', async () => {
+    const { createRecorder } = await startCapture();
+
+    expect(createRecorder).toHaveBeenCalledWith({
+      filePath: `/My Documents/videos/id.${isIos ? 'mov' : 'mp4'}`,
+      maxDuration: 1800,
+    });
+  });
+
+  it('reports a duration of 0 before the first frame', async () => {
+    const { capture } = await startCapture();
+
+    expect(capture.getStatus()).toEqual({ isCapturing: true, durationMs: 0, levelDb: null });
+  });
+
+  it('resolves stop only after the file is finalized', async () => {
+    const { capture, finishRecording } = await startCapture();
+    const events = [];
+
+    const stopping = capture.stop().then(() => events.push('stopped'));
+    await new Promise(setImmediate);
+    events.push('finalized');
+    finishRecording();
+    await stopping;
+
+    expect(events).toEqual(['finalized', 'stopped']);
+  });
+
+  it('does not stop a recorder that an error has ended', async () => {
+    const { capture, recorder, failRecording } = await startCapture();
+
+    failRecording(new Error('Session was interrupted'));
+    await capture.stop();
+
+    expect(recorder.stopRecording).not.toHaveBeenCalled();
+  });
+});
+
+describe('permissions', () => {
+  it('grants the microphone when notifications are refused', async () => {
+    expect(await services.microphonePermission.request()).toBe('granted');
+  });
+
+  it('asks for notifications on Android only', async () => {
+    await services.microphonePermission.request();
+
+    expect(requestNotificationPermissionsAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  });
+
+  it('treats a restricted camera as denied', async () => {
+    VisionCamera.cameraPermissionStatus = 'restricted';
+
+    expect(await services.cameraPermission.getStatus()).toBe('denied');
+  });
+});
+
+it('releases the wake lock with the tag that acquired it', () => {
+  services.acquireWakeLock()();
+
+  expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
+});
