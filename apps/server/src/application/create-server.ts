@@ -2,11 +2,8 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError, MAX_JSON_BODY_BYTES } from '@oftentold/contracts';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { sendErrorResponse } from '../infrastructure/http/error-handler';
 import { type ApiDependencies, registerRoutes } from './register-routes';
 
@@ -51,7 +48,12 @@ export async function createServer(dependencies: ApiDependencies): Promise<Fasti
   app.decorate('dependencies', dependencies);
   app.decorateRequest('actor', null);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // `parse` strips unknown keys like the type provider's `encode`, and takes a third of the time.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (body) =>
+        JSON.stringify(schema.parse(body)),
+  );
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);

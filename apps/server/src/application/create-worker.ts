@@ -7,6 +7,7 @@ import { createMediaTasks } from '../features/media/media-tasks';
 import { createPromptTasks } from '../features/prompts/prompt-tasks';
 import { createStoryTasks } from '../features/stories/story-tasks';
 import { createUploadTasks } from '../features/uploads/upload-tasks';
+import type { Task } from '../infrastructure/queue/jobs';
 import { runDueTasks, startTaskRunner, type TaskRunner } from '../infrastructure/queue/task-runner';
 import { createPipelineTasks, type PipelineDependencies } from '../pipeline/pipeline-tasks';
 
@@ -20,8 +21,8 @@ export interface Worker {
   runDueJobs(): Promise<void>;
 }
 
-export function createWorker(dependencies: WorkerDependencies): Worker {
-  const tasks = [
+export function listTasks(dependencies: PipelineDependencies): Task[] {
+  return [
     ...createAttachmentTasks(dependencies),
     ...createAuthTasks(dependencies),
     ...createBillingTasks(dependencies),
@@ -32,7 +33,14 @@ export function createWorker(dependencies: WorkerDependencies): Worker {
     ...createUploadTasks(dependencies),
     ...createPipelineTasks(dependencies),
   ];
-  const options = { tasks, pool: dependencies.pool, logger: dependencies.logger };
+}
+
+export function createWorker(dependencies: WorkerDependencies): Worker {
+  const options = {
+    tasks: listTasks(dependencies),
+    pool: dependencies.pool,
+    logger: dependencies.logger,
+  };
 
   return {
     start: ({ longJobConcurrency }) => startTaskRunner({ ...options, longJobConcurrency }),

@@ -80,16 +80,15 @@ export async function mapSameMomentTellerIds(
   database: Database,
   { familyId, personId }: PersonKey,
 ): Promise<Map<string, string[]>> {
-  const rows = await database
-    .selectFrom('sharedStoryTags')
-    .select(['storyAId', sql<string[]>`json_agg(distinct teller_b_id)`.as('tellerIds')])
-    .where('familyId', '=', familyId)
-    .where('tellerAId', '=', personId)
-    .where('tellerBId', '<>', personId)
-    .where('isSameMoment', '=', sql.lit(true))
-    .groupBy('storyAId')
-    .execute();
-  return new Map(rows.map((row) => [row.storyAId, row.tellerIds]));
+  // Two stories of the same moment start at most two years apart. Saying so allows a hash join.
+  const { rows } = await sql<{ storyId: string; tellerIds: string[] }>`
+    select story_a_id as story_id, json_agg(distinct teller_b_id) as teller_ids
+    from story_links
+    join generate_series(-2, 2) as year_offset on year_start_b = year_start_a + year_offset
+    where family_id = ${familyId} and teller_a_id = ${personId} and teller_b_id <> ${personId} and is_same_moment
+    group by story_a_id
+  `.execute(database);
+  return new Map(rows.map((row) => [row.storyId, row.tellerIds]));
 }
 
 export function listStoryLinks(

@@ -37,14 +37,11 @@ export function selectStorySummaries(
       'stories.isDateApproximate',
       'stories.chapterDecade',
       'stories.createdAt',
-      sql<StorySummary['places']>`(
-        select coalesce(json_agg(json_build_object('id', places.id, 'name', places.name) order by sort_index), '[]')
-        from story_places join places on places.id = place_id
-        where story_id = stories.id and not is_removed
-      )`.as('places'),
-      sql<string[]>`to_json(array(
-        select person_id from story_persons where story_id = stories.id and not is_removed
-      ))`.as('personIds'),
+      sql<StorySummary['places']>`to_json(array(
+        select (select json_build_object('id', id, 'name', name) from places where id = place_id)
+        from unnest(stories.place_ids) as place_id
+      ))`.as('places'),
+      sql<string[]>`to_json(stories.person_ids)`.as('personIds'),
     ]);
 }
 

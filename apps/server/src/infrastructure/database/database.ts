@@ -17,6 +17,8 @@ import type { UploadTables } from './tables/upload-tables';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 const DEFAULT_POOL_SIZE = 10;
+/** Every query covers one family. Starting JIT or parallel workers takes longer than running it. */
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 export interface Tables
   extends
@@ -49,6 +51,7 @@ export function createPool(
     max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    options: PLANNER_OPTIONS,
   });
   // Without both listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error): void =>

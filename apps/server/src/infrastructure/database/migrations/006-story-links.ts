@@ -2,77 +2,66 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- True when two year ranges overlap and each spans three calendar years at most.
-    create function is_same_period(a_start integer, a_end integer, b_start integer, b_end integer)
-    returns boolean language sql immutable parallel safe
-    return a_end - a_start <= 2 and b_end - b_start <= 2 and a_start <= b_end and b_start <= a_end;
+    -- Read-only copies of story_places and story_persons, without removed rows. They let a book or
+    -- a list of links read one row per story.
+    alter table stories
+      add column place_ids uuid[] not null default '{}',
+      add column person_ids uuid[] not null default '{}';
 
-    create view active_stories as
-    select id as story_id, family_id, teller_person_id, year_start, year_end
-    from stories
-    where deleted_at is null and status <> 'uploading';
+    create function copy_story_tags() returns trigger language plpgsql as $$
+    begin
+      -- Locking first gives the update a snapshot that includes every earlier writer.
+      perform from stories where id in (old.story_id, new.story_id) for no key update;
+      update stories set
+        place_ids = array(
+          select place_id from story_places where story_id = stories.id and not is_removed order by sort_index
+        ),
+        person_ids = array(select person_id from story_persons where story_id = stories.id and not is_removed)
+      where id in (old.story_id, new.story_id);
+      return null;
+    end $$;
+    create trigger copy_story_tags after insert or update or delete on story_places
+      for each row execute function copy_story_tags();
+    create trigger copy_story_tags after insert or update or delete on story_persons
+      for each row execute function copy_story_tags();
 
-    -- One row for each place, person and teller of a story.
-    create view story_tags as
-    select active_stories.*, 'place' as kind, place_id as tag_id
-    from active_stories join story_places using (story_id) where not is_removed
-    union all
-    select active_stories.*, 'person', person_id
-    from active_stories join story_persons using (story_id) where not is_removed
-    union all
-    select active_stories.*, 'teller', teller_person_id
-    from active_stories;
-
-    -- One row for each tag that two stories share. A teller who appears in the other story is a
-    -- shared person only within the same period: otherwise all their stories would match.
-    create view shared_story_tags as
-    select
-      a.family_id, a.story_id as story_a_id, b.story_id as story_b_id,
-      a.teller_person_id as teller_a_id, b.teller_person_id as teller_b_id,
-      a.kind = 'place' as is_place, a.tag_id,
-      is_same_period(a.year_start, a.year_end, b.year_start, b.year_end) as is_same_moment
-    from story_tags a
-    join story_tags b on b.family_id = a.family_id and b.tag_id = a.tag_id and b.story_id <> a.story_id
-    where not (a.kind = 'teller' and b.kind = 'teller')
-      and (
-        (a.kind <> 'teller' and b.kind <> 'teller')
-        or is_same_period(a.year_start, a.year_end, b.year_start, b.year_end)
-      );
-
-    -- Every link appears in both directions. Filter by family_id and story_a_id.
+    -- Every link appears in both directions. Filter by family_id and by story_a_id or teller_a_id.
     create view story_links as
     select
-      md5(story_a_id::text || story_b_id::text)::uuid as id,
-      family_id, story_a_id, story_b_id, teller_b_id,
-      case
-        when count(place_id) > 0 then 'place'
-        when count(person_id) > 0 then 'person'
-        else 'year'
-      end as reason,
+      md5(a.id::text || b.id::text)::uuid as id,
+      a.family_id,
+      a.id as story_a_id, a.teller_person_id as teller_a_id, a.year_start as year_start_a,
+      b.id as story_b_id, b.teller_person_id as teller_b_id, b.year_start as year_start_b,
+      case when shares_place then 'place' when shares_person then 'person' else 'year' end as reason,
+      is_same_period and (shares_place or shares_person) as is_same_moment,
+      100 * (is_same_period and (shares_place or shares_person))::integer
+        + 4 * shares_place::integer + 2 * shares_person::integer
+        -- Narrower ranges score higher: 1 for two stories of the same single year.
+        + case when shares_year then 1.0::float8 / (1 + a.year_end - a.year_start + b.year_end - b.year_start) else 0 end
+        as score,
+      (select id from unnest(a.place_ids) as id where id = any(b.place_ids) limit 1) as shared_place_id,
       (
-        100 * bool_or(is_same_moment)::integer + 4 * least(count(place_id), 3)
-        + 2 * least(count(person_id), 3) + sum(year_score)
-      )::double precision as score,
-      bool_or(is_same_moment) as is_same_moment,
-      min(place_id::text)::uuid as shared_place_id,
-      min(person_id::text)::uuid as shared_person_id
-    from (
+        select id from unnest(a.person_ids || a.teller_person_id) as id
+        where shares_person and id = any(b.person_ids || b.teller_person_id) limit 1
+      ) as shared_person_id
+    from stories a
+    join stories b on b.family_id = a.family_id and b.id <> a.id
+    cross join lateral (
       select
-        family_id, story_a_id, story_b_id, teller_b_id,
-        coalesce(is_same_moment, false) as is_same_moment,
-        case when is_place then tag_id end as place_id,
-        case when not is_place then tag_id end as person_id,
-        0::double precision as year_score
-      from shared_story_tags
-      union all
-      -- Narrower ranges score higher: 1 for two stories of the same single year.
-      select
-        a.family_id, a.story_id, b.story_id, b.teller_person_id, false, null, null,
-        1::double precision / (1 + a.year_end - a.year_start + b.year_end - b.year_start)
-      from active_stories a
-      join active_stories b on b.family_id = a.family_id and b.story_id <> a.story_id
-      where a.year_start <= b.year_end and b.year_start <= a.year_end
-    ) as matches
-    group by family_id, story_a_id, story_b_id, teller_b_id;
+        a.place_ids && b.place_ids as shares_place,
+        (a.year_start <= b.year_end and b.year_start <= a.year_end) is true as shares_year
+    ) as overlap
+    cross join lateral (
+      -- Both ranges span three calendar years at most.
+      select shares_year and a.year_end - a.year_start <= 2 and b.year_end - b.year_start <= 2 as is_same_period
+    ) as period
+    cross join lateral (
+      -- A teller who appears in the other story counts only within the same period. Otherwise every
+      -- story of theirs would match.
+      select a.person_ids && b.person_ids or (
+        is_same_period and (a.teller_person_id = any(b.person_ids) or b.teller_person_id = any(a.person_ids))
+      ) as shares_person
+    ) as people
+    where a.deleted_at is null and b.deleted_at is null and (shares_year or shares_place or shares_person);
   `.execute(database);
 }

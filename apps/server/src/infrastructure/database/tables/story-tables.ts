@@ -52,6 +52,9 @@ export interface StoryTables {
     dateEvidence: string | null;
     dateSource: Generated<ValueSource>;
     chapterDecade: GeneratedAlways<number | null>;
+    /** Maintained by a trigger on `story_places` and `story_persons`. */
+    placeIds: GeneratedAlways<string[]>;
+    personIds: GeneratedAlways<string[]>;
     nameSpans: JsonArray<NameSpan>;
     personSuggestions: JsonArray<PersonSuggestion>;
     dismissedSuggestionNames: Generated<string[]>;
@@ -94,15 +97,6 @@ export interface StoryTables {
     role: StoryPersonRole;
     source: ValueSource;
     isRemoved: Generated<boolean>;
-  };
-  /** A view. */
-  sharedStoryTags: {
-    familyId: string;
-    storyAId: string;
-    storyBId: string;
-    tellerAId: string;
-    tellerBId: string;
-    isSameMoment: boolean | null;
   };
   /** A view. */
   storyLinks: {
