@@ -7,6 +7,8 @@ test('a cluster opens into pins, and a pin lists its stories', async ({ page, ph
   await life.addTravels();
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
 
+  await getMapPin(page, 'Porto, Lisbon, Sintra').click();
+  await getMapPin(page, 'Porto, 1940–1957').waitFor();
   await getMapPin(page, 'Lisbon, Sintra').click();
   await getMapPin(page, 'Lisbon, 1972–1989').click();
 
@@ -47,5 +49,6 @@ test('a place without a position gets a pin where the map is centered', async ({
   await page.getByRole('button', { name: 'Put it on the map' }).click();
   await page.getByRole('button', { name: 'Put the pin here' }).click();
 
+  await expect(page.getByText('Where is Quinta da Oliveira?')).toBeHidden();
   await expect(getMapPin(page, 'Quinta da Oliveira, Lisbon')).toBeVisible();
 });

@@ -54,7 +54,7 @@ test('Atlas with several places', async ({ page, phone, backend, capture }) => {
   await page.getByRole('button', { name: 'Change years lived here' }).click();
   await page.getByLabel('Until').fill('1960');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText(/not before the first/)).toBeVisible();
+  await expect(page.getByText(/can’t be the earlier year/)).toBeVisible();
   await capture('atlas/years-invalid', { isMainScreen: true });
 
   await phone.setOffline(true);

@@ -2,7 +2,7 @@
 
 /** Tiles are cut for zoom 0 to this level. Higher levels scale them. */
 export const MAX_TILE_ZOOM = 5;
-export const MAX_ZOOM = 9;
+export const MAX_ZOOM = 10;
 /** Coordinate units along one side of a tile. */
 export const TILE_EXTENT = 4096;
 

@@ -7,9 +7,9 @@ const TOWN_MIN_ZOOMS: [minPopulation: number, minZoom: number][] = [
   [3_000_000, 3.5],
   [500_000, 4],
   [200_000, 5],
-  [80_000, 6],
-  [35_000, 7],
-  [15_000, 7.5],
+  [80_000, 5.5],
+  [35_000, 6.25],
+  [15_000, 7],
 ];
 
 /** A country is named once its largest ring covers about this many square pixels. */

@@ -15,6 +15,7 @@ export * from './prompt-library/prompt-library';
 export const MAX_QUESTION_LENGTH = 280;
 export const MAX_PROMPT_TEXT_LENGTH = 1_000;
 export const MAX_LISTED_PROMPT_COUNT = 100;
+export const MAX_MENTION_GAP_COUNT = 50;
 export const MAX_OPEN_QUESTIONS_PER_MEMBER = 100;
 
 /** A question that a member types. */
@@ -91,6 +92,7 @@ export const gapsSchema = z.object({
   isRemembrance: z.boolean(),
   /** Every decade of the person's life, in order. Empty without `birthYear`. */
   decades: z.array(lifeDecadeSchema),
+  /** Most mentioned first. At most `MAX_MENTION_GAP_COUNT`. */
   mentionGaps: z.array(mentionGapSchema),
 });
 export type Gaps = z.infer<typeof gapsSchema>;

@@ -6,6 +6,8 @@ import { type Box, getNearestLongitude, isOverlapping } from './layout';
 const MAX_COUNTRY_LABEL_ZOOM = 7;
 const LABEL_MARGIN_PX = 14;
 const LABEL_HEIGHT_PX = 18;
+/** The app draws its zoom controls over this much of the lower right corner. */
+const CONTROLS_SIZE_PX = { width: 156, height: 58 };
 
 // These sizes follow `.country` and `.town` in map-page.css.
 const COUNTRY_CHARACTER_WIDTH_PX = 9.6;
@@ -47,7 +49,13 @@ export function createLabelMarkers(
   const size = map.getSize();
   const bounds = map.getBounds();
   const centerLng = map.getCenter().lng;
-  const occupiedBoxes = [...pinBoxes];
+  const controlsBox = {
+    left: size.x - CONTROLS_SIZE_PX.width,
+    top: size.y - CONTROLS_SIZE_PX.height,
+    right: size.x,
+    bottom: size.y,
+  };
+  const occupiedBoxes = [...pinBoxes, controlsBox];
   const markers: Marker[] = [];
   const groups = [
     ['country', zoom < MAX_COUNTRY_LABEL_ZOOM ? labels.countries : []],

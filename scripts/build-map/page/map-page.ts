@@ -19,7 +19,8 @@ declare global {
 }
 
 const WORLD_CENTER = { lat: 25, lng: 10 };
-const MAX_FIT_ZOOM = 6.5;
+/** One place is shown with its surroundings. Several are shown close enough to tell them apart. */
+const MAX_FIT_ZOOMS = { onePlace: 6.5, severalPlaces: 9.5 };
 /** Leaves room for a pin's card above and the app's controls below. */
 const FIT_PADDING_PX: [number, number] = [64, 76];
 
@@ -61,7 +62,7 @@ function fitPositions(positions: MapPosition[]): void {
   const { west, east } = getLongitudeRange(positions.map((position) => position.lng));
   map.fitBounds(latLngBounds([Math.min(...latitudes), west], [Math.max(...latitudes), east]), {
     padding: FIT_PADDING_PX,
-    maxZoom: MAX_FIT_ZOOM,
+    maxZoom: positions.length === 1 ? MAX_FIT_ZOOMS.onePlace : MAX_FIT_ZOOMS.severalPlaces,
     animate,
   });
 }

@@ -7,7 +7,8 @@ import { type Box, clusterItems, getNearestLongitude } from './layout';
 const NAME_FONT = '16px Literata';
 const MIN_CARD_WIDTH_PX = 96;
 const MAX_CARD_WIDTH_PX = 160;
-const CARD_PADDING_PX = 20;
+/** Includes room for the count that follows a cluster's name. */
+const CARD_PADDING_PX = 44;
 const PIN_HEIGHT_ABOVE_PX = 60;
 const PIN_HEIGHT_BELOW_PX = 12;
 
@@ -38,7 +39,7 @@ function createPinElement(first: MapPin, pins: MapPin[]): HTMLElement {
   const yearsLabel = isCluster ? formatClusterYears(pins) : first.yearsLabel;
   const card = createTextElement('pin-card');
   card.append(
-    createTextElement('pin-name', first.name),
+    createTextElement('pin-name', isCluster ? `${first.name} +${pins.length - 1}` : first.name),
     createTextElement('pin-years', yearsLabel),
   );
 
@@ -68,8 +69,14 @@ export function createPinMarkers(
     .sort((left, right) => getPinPriority(right) - getPinPriority(left));
 
   return clusterItems(orderedPins, (pin) => getPinBox(map, pin)).map(({ first, items, box }) => {
-    const icon = divIcon({ html: createPinElement(first, items), className: '', iconSize: [0, 0] });
+    // A highlighted pin hides the dimmed pins below it instead of counting them.
+    const shownPins = items.filter((pin) => pin.isDimmed === first.isDimmed);
+    const icon = divIcon({
+      html: createPinElement(first, shownPins),
+      className: '',
+      iconSize: [0, 0],
+    });
     const pinMarker = marker(first, { icon, keyboard: false, zIndexOffset: 1_000 });
-    return { marker: pinMarker.on('click', () => onPress(items)), box };
+    return { marker: pinMarker.on('click', () => onPress(shownPins)), box };
   });
 }

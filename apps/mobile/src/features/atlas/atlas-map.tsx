@@ -133,6 +133,8 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: spacing.sm,
     flexDirection: 'row',
     gap: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.primaryContainerBorder,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...getFloatingShadow(colors),

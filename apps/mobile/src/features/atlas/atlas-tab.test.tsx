@@ -210,7 +210,7 @@ describe('years of residence', () => {
   it('refuses an end before the start', async () => {
     await submitYears('1958', '1950');
 
-    expect(await screen.findByText(/not before the first/)).toBeOnTheScreen();
+    expect(await screen.findByText(/can’t be the earlier year/)).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import type { AtlasPlace } from '@oftentold/contracts';
 import { radius, spacing } from '@oftentold/tokens';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Chip,
@@ -24,7 +24,9 @@ import { t } from './atlas-text';
 import { PlaceSheet } from './place-sheet';
 import { PlaceTimeline } from './place-timeline';
 
-const MAP_HEIGHT = 360;
+const MAX_MAP_HEIGHT = 360;
+/** The map takes every drag, so part of the screen must stay free for scrolling the page. */
+const MAX_MAP_HEIGHT_RATIO = 0.55;
 
 export function AtlasTab({ personId }: { personId: string }): ReactElement {
   const { data: atlas, error, refetch } = useAtlasQuery(personId);
@@ -43,6 +45,7 @@ function AtlasContent({
 }): ReactElement {
   // Only the state at opening counts, so that the layout does not jump when the connection changes.
   const [isMapOpen, setIsMapOpen] = useState(useIsOnline());
+  const { height: windowHeight } = useWindowDimensions();
   const [chosenDecade, setChosenDecade] = useState<number | null>(null);
   const [selectedPlaceIds, setSelectedPlaceIds] = useState<string[]>([]);
 
@@ -67,7 +70,7 @@ function AtlasContent({
           pins={createPins(places, { decade, selectedPlaceIds })}
           fittedPositions={decadePositions.length > 0 ? decadePositions : allPositions}
           onSelect={setSelectedPlaceIds}
-          style={styles.map}
+          style={{ height: Math.min(MAX_MAP_HEIGHT, windowHeight * MAX_MAP_HEIGHT_RATIO) }}
         />
       )}
       {allPositions.length > 0 && !isMapOpen && (
@@ -127,7 +130,7 @@ function EmptyAtlas({ personId }: { personId: string }): ReactElement {
 function AtlasSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
-      <Skeleton height={MAP_HEIGHT} radius={radius.card} />
+      <Skeleton height={MAX_MAP_HEIGHT} radius={radius.card} />
       <Skeleton height={96} />
       <Skeleton height={96} />
     </SkeletonGroup>
@@ -137,8 +140,5 @@ function AtlasSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   tab: {
     gap: spacing.md,
-  },
-  map: {
-    height: MAP_HEIGHT,
   },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, FormTextField, Sheet, Text } from '../../shared/components';
 import { announce, confirmDiscardChanges } from '../../shared/feedback';
 import { commonText, getErrorMessage } from '../../shared/i18n';
+import { useIsLargeText } from '../../shared/theme';
 import { useUpdateResidenceMutation } from './atlas-queries';
 import { t } from './atlas-text';
 import { createResidenceFormValues, residenceFormSchema } from './residence-form';
@@ -20,11 +21,12 @@ interface ResidenceSheetProps {
 }
 
 export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const mutation = useUpdateResidenceMutation(personId, place.id);
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
+    formState: { isDirty, errors },
   } = useForm({
     resolver: zodResolver(residenceFormSchema),
     defaultValues: createResidenceFormValues(place),
@@ -50,17 +52,19 @@ export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps
       isDismissible={!isDirty}
       onClose={handleClose}
     >
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         {YEAR_FIELD_NAMES.map((name) => (
           <FormTextField
             key={name}
             control={control}
             name={name}
             label={t(`residence.${name}`)}
-            errorText={t(`residence.${name}Invalid`)}
+            errorText={t(
+              errors[name]?.type === 'custom' ? 'residence.yearsReversed' : 'residence.yearInvalid',
+            )}
             keyboardType="number-pad"
             maxLength={4}
-            containerStyle={styles.field}
+            containerStyle={!isLargeText && styles.field}
           />
         ))}
       </View>
@@ -85,8 +89,10 @@ export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps
 
 const styles = StyleSheet.create({
   fields: {
-    flexDirection: 'row',
     gap: spacing.md,
+  },
+  row: {
+    flexDirection: 'row',
   },
   field: {
     flex: 1,

@@ -94,7 +94,11 @@ export function AskQuestionScreen(): ReactElement {
         name="text"
         label={t('ask.question')}
         placeholder={t('ask.placeholder')}
-        errorText={t('ask.questionInvalid', { maxLength: MAX_QUESTION_LENGTH })}
+        errorText={
+          formState.errors.text?.type === 'too_big'
+            ? t('ask.questionTooLong', { maxLength: MAX_QUESTION_LENGTH })
+            : t('ask.questionMissing')
+        }
         autoCapitalize="sentences"
         multiline
       />

@@ -1,17 +1,22 @@
 import type { LifeDecade } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../shared/components';
 import { createThemedStyles } from '../../shared/theme';
 import { t } from './prompt-text';
 
-/** One bar per decade: filled with its story count when told, dashed when not. */
+const LABEL_WIDTH = 32;
+
+/** One bar per decade: filled when told, dashed when not. Narrow bars skip some labels. */
 export function DecadeStrip({ decades }: { decades: LifeDecade[] }): ReactElement {
   const styles = useStyles();
+  const stripWidth = useWindowDimensions().width - 2 * (spacing.gutter + spacing.lg);
+  const labelStep = Math.ceil((LABEL_WIDTH * decades.length) / stripWidth);
+
   return (
     <View role="list" style={styles.strip}>
-      {decades.map(({ decade, storyCount }) => (
+      {decades.map(({ decade, storyCount }, index) => (
         <View
           key={decade}
           accessible
@@ -26,9 +31,11 @@ export function DecadeStrip({ decades }: { decades: LifeDecade[] }): ReactElemen
               </Text>
             )}
           </View>
-          <Text variant="mono" align="center" maxFontSizeMultiplier={1}>
-            {t('gaps.shortDecade', { digits: String(decade).slice(-2) })}
-          </Text>
+          {index % labelStep === 0 && (
+            <Text variant="mono" align="center" maxFontSizeMultiplier={1} style={styles.label}>
+              {t('gaps.shortDecade', { digits: String(decade).slice(-2) })}
+            </Text>
+          )}
         </View>
       ))}
     </View>
@@ -38,15 +45,16 @@ export function DecadeStrip({ decades }: { decades: LifeDecade[] }): ReactElemen
 const useStyles = createThemedStyles((colors) => ({
   strip: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xs + 1,
-    rowGap: spacing.md,
+    gap: spacing.xs,
   },
   decade: {
-    flexGrow: 1,
-    flexBasis: 26,
+    flex: 1,
     maxWidth: 48,
     gap: spacing.xs,
+  },
+  label: {
+    alignSelf: 'center',
+    width: LABEL_WIDTH,
   },
   bar: {
     alignItems: 'center',

@@ -35,9 +35,7 @@ export function PromptList({ title, items, onOpen }: PromptListProps): ReactElem
           {!isLargeText && <TargetAvatar personId={item.targetPersonId} size={44} />}
           <View style={styles.labels}>
             <Text variant="eyebrow">{item.eyebrow}</Text>
-            <Text variant="serifBody" numberOfLines={isLargeText ? undefined : 3}>
-              {item.text}
-            </Text>
+            <Text variant="serifBody">{item.text}</Text>
           </View>
           <Icon name="chevronRight" size={22} color="textSecondary" />
         </Touchable>

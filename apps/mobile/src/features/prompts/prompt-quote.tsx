@@ -19,6 +19,7 @@ export function PromptQuote({ quote }: { quote: string | null }): ReactElement |
 
 const useStyles = createThemedStyles((colors) => ({
   quote: {
+    marginBottom: spacing.xs,
     paddingLeft: spacing.md,
     borderLeftWidth: 2,
     borderLeftColor: colors.accent,

@@ -7,7 +7,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useFamily } from '../../infrastructure/session/family-context';
 import {
   Banner,
-  IconButton,
+  Button,
   OfflineNotice,
   Screen,
   Skeleton,
@@ -97,10 +97,12 @@ export function PromptsScreen(): ReactElement {
           eyebrow={inbox ? t('waitingCount', { count: inbox.totalCount }) : family.name}
           title={t('title')}
           actions={
-            <IconButton
-              icon="question"
+            <Button
+              label={t('ask.short')}
+              accessibilityLabel={t('ask.title')}
+              icon="add"
               variant="tonal"
-              label={t('ask.title')}
+              size="compact"
               onPress={() => router.push('/prompts-ask')}
             />
           }

@@ -1,5 +1,6 @@
 import type { AtlasPlace, AtlasStory, Place } from '@oftentold/contracts';
-import { mergeYearRanges, resolveResidence, type ResidenceRow } from './residence-rules';
+import { groupBy } from '../../infrastructure/group-by';
+import { listEffectiveRows, mergeYearRanges, type ResidenceRow } from './residence-rules';
 
 export interface AtlasInput {
   places: Place[];
@@ -15,10 +16,12 @@ function compareByLifeOrder(left: AtlasPlace, right: AtlasPlace): number {
 
 /** Omits a place that has neither a story nor years of residence. */
 export function buildAtlasPlaces({ places, stories, residenceRows }: AtlasInput): AtlasPlace[] {
+  const storiesByPlaceId = groupBy(stories, (story) => story.placeId);
+  const rowsByPlaceId = groupBy(residenceRows, (row) => row.placeId);
   return places
     .map((place): AtlasPlace => {
-      const placeStories = stories.filter((story) => story.placeId === place.id);
-      const residence = resolveResidence(residenceRows.filter((row) => row.placeId === place.id));
+      const placeStories = storiesByPlaceId.get(place.id) ?? [];
+      const residence = mergeYearRanges(listEffectiveRows(rowsByPlaceId.get(place.id) ?? []));
       const years =
         residence ??
         mergeYearRanges(

@@ -26,8 +26,8 @@ export function mergeYearRanges(ranges: Residence[]): Residence | null {
   return { yearFrom, yearTo };
 }
 
-/** Resolves the rows of one person and one place. A user's row wins over what stories said. */
-export function resolveResidence(rows: ResidenceRow[]): Residence | null {
+/** Filters the rows of one person and one place. A user's row wins over what stories said. */
+export function listEffectiveRows<Row extends ResidenceRow>(rows: Row[]): Row[] {
   const userRow = rows.find((row) => row.sourceStoryId === null);
-  return mergeYearRanges(userRow ? [userRow] : rows);
+  return userRow ? [userRow] : rows;
 }

@@ -66,6 +66,17 @@ describe('createDecadeQuestion', () => {
     expect(question).toBe('You were five in 1950. Where did you play, and with whom?');
   });
 
+  it('does not assume a residence between two stays', () => {
+    const residences = [
+      { yearFrom: 1940, yearTo: 1957, placeName: 'Porto' },
+      { yearFrom: 1995, yearTo: 2005, placeName: 'Porto' },
+    ];
+
+    expect(createQuestion(1970, { residences })).toBe(
+      'You were 30 in 1970. What did an ordinary day look like?',
+    );
+  });
+
   it('asks a different question for each decade of a life', () => {
     const decades = listLifeDecades(createLifeRecord({ birthYear: 1933 }), 2027);
     const questions = decades.map((decade) => createQuestion(decade, {}, 1933).split('. ')[1]);

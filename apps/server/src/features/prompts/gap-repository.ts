@@ -1,4 +1,4 @@
-import type { PromptState } from '@oftentold/contracts';
+import { MAX_MENTION_GAP_COUNT, type PromptState } from '@oftentold/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { GapPrompt } from './gap-rules';
@@ -101,6 +101,7 @@ export async function listUntoldMentions(
       select from stories where teller_person_id = mentions.person_id and deleted_at is null
     )
     order by mention_count desc, person_id
+    limit ${MAX_MENTION_GAP_COUNT}
   `.execute(database);
   return rows;
 }

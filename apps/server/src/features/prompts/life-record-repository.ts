@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { groupBy } from '../../infrastructure/group-by';
 import { listResidenceRows } from '../atlas/atlas-repository';
-import { resolveResidence } from '../atlas/residence-rules';
+import { listEffectiveRows } from '../atlas/residence-rules';
 import type { LifeRecord } from './life-record';
 
 /** The whole family, or only `personIds`. */
@@ -12,16 +13,6 @@ export interface PersonScope {
 
 export function isInScope(column: string, { personIds }: PersonScope): RawBuilder<boolean> {
   return personIds ? sql`${sql.ref(column)} = any(${personIds})` : sql`true`;
-}
-
-function groupBy<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(getKey(row));
-    if (group) group.push(row);
-    else groups.set(getKey(row), [row]);
-  }
-  return groups;
 }
 
 async function loadStories(
@@ -76,12 +67,9 @@ async function loadResidences(
   scope: PersonScope,
 ): Promise<Map<string, LifeRecord['residences']>> {
   const rows = await listResidenceRows(database, scope);
-  const residences = [...groupBy(rows, (row) => `${row.personId}:${row.placeId}`).values()].flatMap(
-    (placeRows) => {
-      const residence = resolveResidence(placeRows);
-      return placeRows[0] && residence ? [{ ...placeRows[0], ...residence }] : [];
-    },
-  );
+  // The rows are not merged, because two stays in one place say nothing about the years between.
+  const rowsByPlace = groupBy(rows, (row) => `${row.personId}:${row.placeId}`);
+  const residences = [...rowsByPlace.values()].flatMap(listEffectiveRows);
   return groupBy(residences, (residence) => residence.personId);
 }
 
