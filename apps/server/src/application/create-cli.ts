@@ -12,7 +12,7 @@ export function createCli(withDependencies: WithDependencies): Command {
   );
   registerBillingCommands(program, withDependencies);
   registerFamilyCommands(program, withDependencies);
-  registerGedcomCommands(program, withDependencies);
+  registerGedcomCommands(program);
   registerMediaCommands(program, withDependencies);
   registerPipelineCommands(program, withDependencies);
   return program;

@@ -1,1 +1,3 @@
-export interface GedcomTables {}
+export interface GedcomTables {
+  importedPersons: { familyId: string; importKey: string; personId: string };
+}
