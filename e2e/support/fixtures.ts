@@ -8,13 +8,13 @@ import {
 import { type DemoFamily, seedDemoFamily } from '../../dev/server/demo/seed-demo-family';
 import { type Backend, startBackend } from './backend';
 import { createPhone, type Phone } from './phone';
-import { captureScreen } from './screenshots';
+import { type CaptureOptions, captureScreen } from './screenshots';
 
 interface TestFixtures {
   phone: Phone;
   /** Opens another phone with its own storage, for a second user. */
   openSecondPhone: () => Promise<Phone>;
-  capture: (name: string, options?: { isMainScreen?: boolean }) => Promise<void>;
+  capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
 interface WorkerFixtures {

@@ -1,10 +1,12 @@
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { darkColors, lightColors } from '@oftentold/tokens';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../scripts/expo-cli';
 import { DEVICES, type Phone } from './phone';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const LARGE_TEXT_SCALE = 2;
+const COLOR_SCHEME_TIMEOUT_MS = 3_000;
 const QUIET_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT = 60;
 
@@ -26,28 +28,61 @@ async function waitForStableLayout(page: Page): Promise<void> {
   );
 }
 
-async function saveScreenshot(page: Page, fileName: string): Promise<void> {
-  await waitForStableLayout(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+/**
+ * Chromium drops the change event when a render reads the media query before the next frame. The
+ * switch is therefore repeated until the app has applied the scheme's background.
+ */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const { background } = colorScheme === 'dark' ? darkColors : lightColors;
+  const channels = [...Buffer.from(background.slice(1), 'hex')];
+  let isRetry = false;
+
+  await expect(async () => {
+    if (isRetry) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await waitForStableLayout(page);
+    }
+    isRetry = true;
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS(
+      'background-color',
+      `rgb(${channels.join(', ')})`,
+      { timeout: COLOR_SCHEME_TIMEOUT_MS },
+    );
+  }).toPass();
 }
 
-/** Saves `name` in light and dark. A main screen is also saved on a small phone and in large text. */
+export interface CaptureOptions {
+  /** Also saves the screen on a small phone and in large text. */
+  isMainScreen?: boolean;
+  /** Is scrolled into view for each picture. */
+  subject?: Locator;
+}
+
+/** Saves the current screen as `name` in light and dark. */
 export async function captureScreen(
   phone: Phone,
   name: string,
-  { isMainScreen = false } = {},
+  { isMainScreen = false, subject }: CaptureOptions = {},
 ): Promise<void> {
   const { page } = phone;
-  await saveScreenshot(page, `${name}-light`);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, `${name}-dark`);
-  await page.emulateMedia({ colorScheme: 'light' });
+
+  async function saveScreenshot(variant: string): Promise<void> {
+    await waitForStableLayout(page);
+    await subject?.scrollIntoViewIfNeeded();
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${variant}.png`) });
+  }
+
+  await saveScreenshot('light');
+  await setColorScheme(page, 'dark');
+  await saveScreenshot('dark');
+  await setColorScheme(page, 'light');
   if (!isMainScreen) return;
 
   await phone.setDevice(DEVICES.small);
-  await saveScreenshot(page, `${name}-small`);
+  await saveScreenshot('small');
   await phone.setDevice(DEVICES.standard);
   await phone.setTextScale(LARGE_TEXT_SCALE);
-  await saveScreenshot(page, `${name}-large-text`);
+  await saveScreenshot('large-text');
   await phone.setTextScale(1);
 }

@@ -11,9 +11,9 @@ export function createBrowserServices(apiBaseUrl: string): Services {
   return {
     ...core,
     ...createBrowserAccountServices(core),
-    ...createBrowserAtlasServices(core),
+    ...createBrowserAtlasServices(),
     ...createBrowserAttachmentServices(core),
-    ...createBrowserPlaybackServices(core),
+    ...createBrowserPlaybackServices(),
     ...createBrowserRecordingServices(core),
   };
 }

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
     top: -spacing.xs,
-    left: 18,
+    left: 22,
     alignItems: 'center',
     minWidth: 20,
     paddingHorizontal: spacing.xs,

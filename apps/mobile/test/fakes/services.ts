@@ -10,10 +10,10 @@ export function createFakeServices(serverAdapter: AxiosAdapter) {
   const core = createFakeCoreServices(serverAdapter);
   return {
     ...core,
-    ...createFakeAccountServices(core),
-    ...createFakeAtlasServices(core),
+    ...createFakeAccountServices(),
+    ...createFakeAtlasServices(),
     ...createFakeAttachmentServices(core),
-    ...createFakePlaybackServices(core),
+    ...createFakePlaybackServices(),
     ...createFakeRecordingServices(core),
   };
 }

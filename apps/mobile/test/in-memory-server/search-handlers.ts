@@ -46,8 +46,9 @@ export const searchHandlers: Handlers = {
     const stories = familyStories
       .filter((story) => hasEveryTerm(listSearchedTexts(state, story), terms))
       .map((story) => {
-        const sentenceIndex = findBestSentenceIndex(story.sentences, terms);
-        const text = sentenceIndex === null ? story.excerpt : story.sentences[sentenceIndex].text;
+        const sentenceTexts = story.sentences.map((sentence) => sentence.text);
+        const sentenceIndex = findBestSentenceIndex(sentenceTexts, terms);
+        const text = sentenceIndex === null ? story.excerpt : sentenceTexts[sentenceIndex];
         return { story, sentenceIndex, snippet: createSnippet(text, terms) };
       });
     return {

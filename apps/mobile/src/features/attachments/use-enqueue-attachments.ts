@@ -17,6 +17,7 @@ export function useEnqueueAttachmentsMutation(
   const familyId = useFamilyId();
   const uploadQueue = useUploadQueue();
   const idsByUriRef = useRef(new Map<string, string>());
+  const queuedUrisRef = useRef(new Set<string>());
 
   async function importFile({ uri }: PickedFile): Promise<string> {
     const importedId = idsByUriRef.current.get(uri);
@@ -30,6 +31,7 @@ export function useEnqueueAttachmentsMutation(
   return useMutation({
     async mutationFn({ kind, caption }) {
       for (const file of files) {
+        if (queuedUrisRef.current.has(file.uri)) continue;
         const id = await importFile(file);
         const { contentType, sizeBytes } = file;
         await uploadQueue.enqueueUpload({
@@ -38,6 +40,7 @@ export function useEnqueueAttachmentsMutation(
           target: { kind: 'attachment', storyId, attachmentKind: kind, caption },
           files: [{ id, path: `${FILE_DIRECTORY}/${id}`, contentType, sizeBytes }],
         });
+        queuedUrisRef.current.add(file.uri);
       }
     },
   });

@@ -2,7 +2,14 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, navigateBack, Screen, SearchField } from '../../shared/components';
+import {
+  EmptyState,
+  IconButton,
+  navigateBack,
+  Screen,
+  SearchField,
+  useIsOnline,
+} from '../../shared/components';
 import { announce } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
 import { QueryListFallback } from '../story/query-list-fallback';
@@ -13,6 +20,7 @@ import { t } from './search-text';
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const searchQuery = useSearchQuery(text);
+  const isOnline = useIsOnline();
   const isBlank = text.trim() === '';
   const results = isBlank ? undefined : searchQuery.data;
   const resultCount =
@@ -44,24 +52,22 @@ export function SearchScreen(): ReactElement {
       </Screen>
     );
   }
-  return (
-    <Screen header={header}>
-      {isBlank ? (
-        <EmptyState icon="quote" title={t('introTitle')} message={t('introMessage')} />
-      ) : (
-        <QueryListFallback
-          query={searchQuery}
-          emptyState={
-            <EmptyState
-              icon="search"
-              title={t('noResultsTitle')}
-              message={t('noResultsMessage', { text: results?.text ?? text })}
-            />
-          }
-        />
-      )}
-    </Screen>
-  );
+
+  function renderFallback(): ReactElement {
+    if (isBlank) {
+      return <EmptyState icon="quote" title={t('introTitle')} message={t('introMessage')} />;
+    }
+    if (results) {
+      const message = t('noResultsMessage', { text: results.text });
+      return <EmptyState icon="search" title={t('noResultsTitle')} message={message} />;
+    }
+    if (!isOnline) {
+      return <EmptyState icon="offline" title={t('offlineTitle')} message={t('offlineMessage')} />;
+    }
+    return <QueryListFallback query={searchQuery} />;
+  }
+
+  return <Screen header={header}>{renderFallback()}</Screen>;
 }
 
 const styles = StyleSheet.create({

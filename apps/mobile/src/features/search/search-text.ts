@@ -6,6 +6,8 @@ export const t = createTranslator({
   introMessage: 'Try a name, a town, a year, or a few words you remember.',
   noResultsTitle: 'Nothing found',
   noResultsMessage: 'No story, person or place matches “%{text}”. Try fewer or shorter words.',
+  offlineTitle: 'Search needs a connection',
+  offlineMessage: 'The books you’ve already opened can still be read.',
   people: 'People',
   places: 'Places',
   stories: 'Stories',

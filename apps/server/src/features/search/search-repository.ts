@@ -1,4 +1,4 @@
-import type { SearchResults, Sentence } from '@oftentold/contracts';
+import type { SearchResults } from '@oftentold/contracts';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
@@ -10,7 +10,7 @@ export interface SearchRequest {
 
 export interface StoryMatch {
   storyId: string;
-  sentences: Sentence[] | null;
+  sentenceTexts: string[] | null;
   totalCount: number;
 }
 
@@ -96,7 +96,8 @@ export async function searchStories(
       order by rank desc, year_start, stories.id
       limit ${limit}
     )
-    select best_stories.id as story_id, sentences, total_count
+    select best_stories.id as story_id, total_count,
+      jsonb_path_query_array(sentences, '$[*].text') as sentence_texts
     from best_stories left join transcript_revisions on transcript_revisions.id = revision_id
     order by rank desc, year_start, best_stories.id
   `.execute(database);

@@ -3,7 +3,6 @@ import {
   MAX_NAME_RESULT_COUNT,
   MAX_STORY_RESULT_COUNT,
   type SearchResults,
-  type Sentence,
   type StoryResult,
   type StorySummary,
 } from '@oftentold/contracts';
@@ -19,12 +18,12 @@ import { createSnippet, findBestSentenceIndex, listFoldedWords } from './snippet
 
 function createStoryResult(
   story: StorySummary,
-  sentences: Sentence[],
+  sentenceTexts: string[],
   terms: string[],
 ): StoryResult {
-  const sentenceIndex = findBestSentenceIndex(sentences, terms);
-  const sentence = sentenceIndex === null ? undefined : sentences[sentenceIndex];
-  return { story, sentenceIndex, snippet: createSnippet(sentence?.text ?? story.excerpt, terms) };
+  const sentenceIndex = findBestSentenceIndex(sentenceTexts, terms);
+  const sentenceText = sentenceIndex === null ? undefined : sentenceTexts[sentenceIndex];
+  return { story, sentenceIndex, snippet: createSnippet(sentenceText ?? story.excerpt, terms) };
 }
 
 export async function searchFamily(
@@ -41,9 +40,9 @@ export async function searchFamily(
   const summaries = await listStorySummaries(database, familyId, storyIds);
   const terms = listFoldedWords(text);
 
-  const stories = matches.flatMap(({ storyId, sentences }) => {
+  const stories = matches.flatMap(({ storyId, sentenceTexts }) => {
     const story = summaries.find(({ id }) => id === storyId);
-    return story ? [createStoryResult(story, sentences ?? [], terms)] : [];
+    return story ? [createStoryResult(story, sentenceTexts ?? [], terms)] : [];
   });
   return { personIds, places, stories, totalStoryCount: matches[0]?.totalCount ?? 0 };
 }

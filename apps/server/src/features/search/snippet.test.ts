@@ -2,13 +2,13 @@ import { expect, it } from 'vitest';
 import { createSnippet, findBestSentenceIndex } from './snippet';
 
 it('chooses the sentence that holds the most terms', () => {
-  const sentences = [{ text: 'The trunk.' }, { text: 'Ben took the trunk.' }, { text: 'Ben.' }];
+  const sentences = ['The trunk.', 'Ben took the trunk.', 'Ben.'];
 
   expect(findBestSentenceIndex(sentences, ['ben', 'trunk', 'hill'])).toBe(1);
 });
 
 it('chooses no sentence when a term is only inside a word', () => {
-  expect(findBestSentenceIndex([{ text: 'We left Canada.' }], ['ada'])).toBeNull();
+  expect(findBestSentenceIndex(['We left Canada.'], ['ada'])).toBeNull();
 });
 
 it('keeps a short sentence whole', () => {

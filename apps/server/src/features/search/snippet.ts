@@ -1,4 +1,4 @@
-import type { Sentence, TextPart } from '@oftentold/contracts';
+import type { TextPart } from '@oftentold/contracts';
 import { foldText } from '../gazetteer/name-key';
 
 const LEADING_CONTEXT_LENGTH = 50;
@@ -24,14 +24,15 @@ export function listFoldedWords(text: string): string[] {
 }
 
 /** Returns the first sentence that holds the most `terms`, or null when none holds any. */
-export function findBestSentenceIndex(
-  sentences: Pick<Sentence, 'text'>[],
-  terms: string[],
-): number | null {
+export function findBestSentenceIndex(sentenceTexts: string[], terms: string[]): number | null {
   let bestIndex: number | null = null;
   let bestTermCount = 0;
-  for (const [index, sentence] of sentences.entries()) {
-    const words = listFoldedWords(sentence.text);
+  for (const [index, text] of sentenceTexts.entries()) {
+    // Folding a sentence once costs far less than folding each of its words.
+    const foldedText = foldText(text);
+    if (!terms.some((term) => foldedText.includes(term))) continue;
+
+    const words = listFoldedWords(text);
     const termCount = terms.filter((term) => words.some((word) => word.startsWith(term))).length;
     if (termCount === terms.length && termCount > 0) return index;
     if (termCount > bestTermCount) [bestIndex, bestTermCount] = [index, termCount];

@@ -10,10 +10,10 @@ export function createNativeServices(apiBaseUrl: string): Services {
   const core = createNativeCoreServices(apiBaseUrl);
   return {
     ...core,
-    ...createNativeAccountServices(core),
-    ...createNativeAtlasServices(core),
+    ...createNativeAccountServices(),
+    ...createNativeAtlasServices(),
     ...createNativeAttachmentServices(core),
-    ...createNativePlaybackServices(core),
+    ...createNativePlaybackServices(),
     ...createNativeRecordingServices(core),
   };
 }

@@ -26,5 +26,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create index on stories using gin (search_vector);
     create index on persons using gin (to_name_vector(display_name, aliases));
+    create index on places using gin (to_search_vector(name));
   `.execute(database);
 }

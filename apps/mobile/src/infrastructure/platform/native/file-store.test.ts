@@ -1,0 +1,55 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { nativeFileStore } from './file-store';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+afterEach(() => jest.restoreAllMocks());
+
+it('replaces a file in a directory that it has created', async () => {
+  await nativeFileStore.writeText('replace/nested/a.json', 'first');
+
+  await nativeFileStore.writeText('replace/nested/a.json', 'second');
+
+  expect(await nativeFileStore.readText('replace/nested/a.json')).toBe('second');
+});
+
+it('returns null and an empty list for a missing path', async () => {
+  expect(await nativeFileStore.readText('missing')).toBeNull();
+  expect(await nativeFileStore.getSize('missing')).toBeNull();
+  expect(await nativeFileStore.list('missing')).toEqual([]);
+});
+
+it('reads a byte range', async () => {
+  await nativeFileStore.writeText('range.txt', 'abcdef');
+
+  expect([...(await nativeFileStore.readBytes('range.txt', 2, 3))]).toEqual([99, 100, 101]);
+});
+
+it('moves an imported file out of the cache directory', async () => {
+  const source = new File(Paths.cache, 'picked.jpg');
+  source.write('jpeg');
+
+  await nativeFileStore.importFile(source.uri, 'imported/photo');
+
+  expect(await nativeFileStore.list('imported')).toEqual(['photo']);
+  expect(new File(Paths.cache, 'picked.jpg').exists).toBe(false);
+});
+
+it('removes a directory with its contents', async () => {
+  await nativeFileStore.writeText('removed/nested/a.json', '{}');
+
+  await nativeFileStore.remove('removed');
+
+  expect(new Directory(Paths.document, 'removed').exists).toBe(false);
+});
+
+it('leaves no file at the path when a download is cut', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
+    (destination as File).write('partial');
+    throw new Error('Connection lost');
+  });
+
+  await expect(nativeFileStore.download('https://api.example/f', 'cut.m4a')).rejects.toThrow();
+
+  expect(await nativeFileStore.getSize('cut.m4a')).toBeNull();
+});
