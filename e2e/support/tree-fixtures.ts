@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RelationFields } from '@oftentold/contracts';
-import { createSyntheticFamily } from '../../apps/server/test/synthetic-family';
+import { createSyntheticTree } from '../../apps/server/test/synthetic-tree';
 import {
   addPerson,
   createFamily,
@@ -89,7 +89,7 @@ export async function createLargeFamily(
   personCount: number,
 ): Promise<TestFamily> {
   const family = await createFamily(server, { name: 'The Almeidas' });
-  const { persons, relations } = createSyntheticFamily(personCount, () => randomUUID());
+  const { persons, relations } = createSyntheticTree(personCount, () => randomUUID());
   const rows = persons.map((person, index) => ({
     ...person,
     familyId: family.familyId,

@@ -1,10 +1,4 @@
-import {
-  buildKinshipNodes,
-  type KinshipNode,
-  type LayoutInput,
-  listComponents,
-  listNeighbors,
-} from './kinship';
+import { buildKinshipNodes, type KinshipNode, type LayoutInput, listNeighbors } from './kinship';
 
 export const MAX_LAYOUT_PERSONS = 300;
 
@@ -12,6 +6,24 @@ export interface Neighborhood {
   persons: LayoutInput['persons'];
   /** For each selected person, the number of direct relatives who were left out. */
   hiddenRelativeCounts: Map<string, number>;
+}
+
+/** Searches breadth-first from the first start node, and from the next when it runs out of relatives. */
+function selectNearestNodes(startNodes: KinshipNode[]): Set<KinshipNode> {
+  const selected = new Set<KinshipNode>();
+  for (const start of startNodes) {
+    if (selected.has(start)) continue;
+    const queue = new Set([start]);
+    for (const node of queue) {
+      // Partners enter together, so that children stay connected to both parents.
+      for (const member of [node, ...node.partners.keys()]) {
+        selected.add(member);
+        if (selected.size === MAX_LAYOUT_PERSONS) return selected;
+      }
+      listNeighbors(node).forEach((neighbor) => queue.add(neighbor));
+    }
+  }
+  return selected;
 }
 
 /** Selects up to `MAX_LAYOUT_PERSONS`, the nearest relatives of `focusPersonId` first. */
@@ -22,12 +34,7 @@ export function selectNeighborhood(input: LayoutInput, focusPersonId: string | n
 
   const nodes = buildKinshipNodes(input);
   const startNodes = [...nodes.filter(({ id }) => id === focusPersonId), ...nodes];
-  const nodesByDistance = listComponents(startNodes, listNeighbors).flat();
-  // Partners enter together, so that children stay connected to both parents.
-  const nodesWithPartners = new Set(
-    nodesByDistance.flatMap((node) => [node, ...node.partners.keys()]),
-  );
-  const selected = new Set([...nodesWithPartners].slice(0, MAX_LAYOUT_PERSONS));
+  const selected = selectNearestNodes(startNodes);
 
   function countHiddenRelatives(node: KinshipNode): number {
     return listNeighbors(node).filter((neighbor) => !selected.has(neighbor)).length;

@@ -2,45 +2,57 @@ import { type Block, getBlockWidth } from './blocks';
 import { BLOCK_GAP } from './geometry';
 
 /** Lets a block without a target be pushed aside almost freely. */
-const FREE_BLOCK_WEIGHT = 0.001;
+const FREE_BLOCK_WEIGHT = 1e-6;
 
-interface Cluster {
-  entries: { block: Block; offsetX: number }[];
+/** A position that a block is drawn to. A larger `weight` wins against a neighbor. */
+export interface Target {
+  x: number;
   weight: number;
-  originX: number;
+}
+
+/** Adjacent blocks that touch, and therefore move together. */
+interface Cluster extends Target {
+  blockCount: number;
+}
+
+export function combineTargets(targets: Target[]): Target | null {
+  if (targets.length === 0) return null;
+  const weight = targets.reduce((sum, target) => sum + target.weight, 0);
+  return { weight, x: targets.reduce((sum, target) => sum + target.x * target.weight, 0) / weight };
 }
 
 /**
- * Sets `centerX` as close to `getTargetX` as the order and the gaps allow, in the least-squares sense
+ * Sets `centerX` as close to each target as the order and the gaps allow, in the least-squares sense
  * (pool-adjacent-violators). A block with a null target keeps its position unless it is pushed.
  */
-export function placeRow(row: Block[], getTargetX: (block: Block) => number | null): void {
+export function placeRow(row: Block[], getTarget: (block: Block) => Target | null): void {
   const clusters: Cluster[] = [];
+  const packedCenters: number[] = [];
   let packedWidth = 0;
 
   for (const block of row) {
-    const offsetX = packedWidth + getBlockWidth(block) / 2;
+    const packedCenter = packedWidth + getBlockWidth(block) / 2;
+    packedCenters.push(packedCenter);
     packedWidth += getBlockWidth(block) + BLOCK_GAP;
-    const targetX = getTargetX(block);
-    let cluster: Cluster = {
-      entries: [{ block, offsetX }],
-      weight: targetX === null ? FREE_BLOCK_WEIGHT : 1,
-      originX: (targetX ?? block.centerX) - offsetX,
-    };
+    const { x, weight } = getTarget(block) ?? { x: block.centerX, weight: FREE_BLOCK_WEIGHT };
+    const cluster = { x: x - packedCenter, weight, blockCount: 1 };
 
     let previous = clusters.at(-1);
-    while (previous && previous.originX > cluster.originX) {
-      const weight = previous.weight + cluster.weight;
-      const originX =
-        (previous.originX * previous.weight + cluster.originX * cluster.weight) / weight;
-      cluster = { entries: previous.entries.concat(cluster.entries), weight, originX };
+    while (previous && previous.x > cluster.x) {
+      cluster.weight += previous.weight;
+      cluster.x += ((previous.x - cluster.x) * previous.weight) / cluster.weight;
+      cluster.blockCount += previous.blockCount;
       clusters.pop();
       previous = clusters.at(-1);
     }
     clusters.push(cluster);
   }
 
-  for (const { entries, originX } of clusters) {
-    for (const { block, offsetX } of entries) block.centerX = originX + offsetX;
+  const shifts: number[] = [];
+  for (const { x, blockCount } of clusters) {
+    for (let count = 0; count < blockCount; count++) shifts.push(x);
   }
+  row.forEach(
+    (block, index) => (block.centerX = (packedCenters[index] ?? 0) + (shifts[index] ?? 0)),
+  );
 }

@@ -26,7 +26,8 @@ import {
 } from './kinship';
 import { selectNeighborhood } from './neighborhood';
 import { assignRanks } from './ranks';
-import { arrangeRows } from './row-arrangement';
+import { centerRows } from './row-centering';
+import { orderRows } from './row-ordering';
 
 const COMPONENT_ROW_GAP = 48;
 
@@ -61,7 +62,8 @@ function translateDrawing(drawing: Drawing, offset: Point): Drawing {
 function drawComponent(relatives: KinshipNode[]): Drawing {
   const { blocks, partnerships } = buildBlocks(relatives);
   const { rows, backEdges } = assignRanks(blocks);
-  arrangeRows(rows);
+  orderRows(rows);
+  centerRows(rows);
   const metrics = measureRows(rows);
 
   const nodes = rows.flat().flatMap((block) =>

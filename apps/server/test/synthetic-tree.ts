@@ -1,6 +1,6 @@
 import type { RelationFields } from '@oftentold/contracts';
 
-export interface SyntheticFamily {
+export interface SyntheticTree {
   persons: { id: string; birthYear: number }[];
   relations: RelationFields[];
 }
@@ -11,15 +11,15 @@ const GENERATION_YEARS = 24;
  * Returns `personCount` descendants of one founder and their partners, the same on every call. Every
  * 4th descendant stays single, every 7th marries twice, and every 9th partner has parents in the tree.
  */
-export function createSyntheticFamily(
+export function createSyntheticTree(
   personCount: number,
   createId = (index: number): string => `person-${index}`,
-): SyntheticFamily {
-  const family: SyntheticFamily = { persons: [], relations: [] };
+): SyntheticTree {
+  const tree: SyntheticTree = { persons: [], relations: [] };
 
-  function addPerson(birthYear: number): SyntheticFamily['persons'][number] {
-    const person = { id: createId(family.persons.length), birthYear };
-    family.persons.push(person);
+  function addPerson(birthYear: number): SyntheticTree['persons'][number] {
+    const person = { id: createId(tree.persons.length), birthYear };
+    tree.persons.push(person);
     return person;
   }
 
@@ -29,12 +29,12 @@ export function createSyntheticFamily(
     toPersonId: string,
     isFormer = false,
   ): void {
-    family.relations.push({ kind, fromPersonId, toPersonId, isFormer });
+    tree.relations.push({ kind, fromPersonId, toPersonId, isFormer });
   }
 
   const descendants = [addPerson(1800)];
   for (const [index, descendant] of descendants.entries()) {
-    if (family.persons.length >= personCount) break;
+    if (tree.persons.length >= personCount) break;
     const marriageCount = index % 4 === 3 ? 0 : index % 7 === 6 ? 2 : 1;
     for (let marriageIndex = 0; marriageIndex < marriageCount; marriageIndex++) {
       const partner = addPerson(descendant.birthYear + 1);
@@ -52,9 +52,9 @@ export function createSyntheticFamily(
     }
   }
 
-  const persons = family.persons.slice(0, personCount);
+  const persons = tree.persons.slice(0, personCount);
   const personIds = new Set(persons.map(({ id }) => id));
-  const relations = family.relations.filter(
+  const relations = tree.relations.filter(
     ({ fromPersonId, toPersonId }) => personIds.has(fromPersonId) && personIds.has(toPersonId),
   );
   return { persons, relations };
