@@ -19,7 +19,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     colorScheme: 'light',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone', 'camera'],
     launchOptions: createLaunchOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

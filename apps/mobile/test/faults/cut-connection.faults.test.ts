@@ -4,16 +4,17 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { addPerson, createFamily } from '../../../server/test/account-fixtures';
-import { useTestServer } from '../../../server/test/use-test-server';
+import { startTestServer } from '../../../server/test/test-server';
 import { createKillablePhone } from './killable-phone';
 
 const CUT_COUNT = 20;
 const BYTES_BETWEEN_CUTS = 1_100_000;
 const CONTENT = randomBytes(24_000_000);
 
-const server = useTestServer();
+const server = await startTestServer();
+afterAll(() => server.close());
 
 /** Forwards TCP to the API, and drops the connection after each `BYTES_BETWEEN_CUTS` bytes. */
 async function startCuttingProxy() {

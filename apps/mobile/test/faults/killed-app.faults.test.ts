@@ -1,9 +1,9 @@
 import axios from 'axios';
 import fc from 'fast-check';
 import { createHash } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import * as accountFixtures from '../../../server/test/account-fixtures';
-import { useTestServer } from '../../../server/test/use-test-server';
+import { startTestServer } from '../../../server/test/test-server';
 import { createAdtsBytes } from '../fakes/recording-recorder';
 import { createInMemoryServer } from '../in-memory-server/in-memory-server';
 import { addFamily, addPerson, addSession, addUser, grantPlan } from '../in-memory-server/seed';
@@ -15,7 +15,8 @@ const MAX_LOST_MS = 5000;
 /** Models what the encoder holds in memory when the process dies. */
 const UNWRITTEN_MS = 1000;
 
-const realServer = useTestServer();
+const realServer = await startTestServer();
+afterAll(() => realServer.close());
 
 const segmentPlans = fc.array(
   fc.record({

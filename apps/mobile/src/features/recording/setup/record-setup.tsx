@@ -1,16 +1,16 @@
 import type { Entitlement, MediaType, Person } from '@oftentold/contracts';
-import { spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { CameraPosition } from '../../../infrastructure/platform/recording-services';
 import { useFamilyId } from '../../../infrastructure/session/family-context';
-import { Screen, TabHeader } from '../../../shared/components';
+import { TabHeader, useIsOnline } from '../../../shared/components';
 import { showErrorToast } from '../../../shared/feedback';
 import { useIsLargeText } from '../../../shared/theme';
 import { usePlayer } from '../../playback/player-context';
 import type { RecordingSetup } from '../draft';
 import { DraftList } from '../draft-list';
+import { useDraftsQuery } from '../draft-queries';
 import { LIVE_PATH, recordingRequestStore } from '../recording-navigation';
 import { formatRemainingTime, t } from '../recording-text';
 import { TellerField } from '../teller-field';
@@ -20,6 +20,7 @@ import { ImportButton } from './import-button';
 import { MediaTypeToggle } from './media-type-toggle';
 import { PromptField } from './prompt-field';
 import { RecordButton } from './record-button';
+import { SetupLayout } from './setup-layout';
 import { SetupNotice } from './setup-notice';
 import { useCapturePermissions } from './use-capture-permissions';
 import { usePromptChoice } from './use-prompt-choice';
@@ -48,7 +49,11 @@ export function RecordSetup({
   const scrollRef = useRef<ScrollView>(null);
   const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const hasViewfinder = mediaType === 'video' && canPreviewCamera;
-  const isCompact = useIsLargeText() || isShortScreen || hasViewfinder;
+  const isOnline = useIsOnline();
+  const hasDrafts = Boolean(useDraftsQuery().data?.length);
+  const hasNotice = availableSec === 0 || deniedDevice !== null || !isOnline || hasDrafts;
+  const isSpaceLimited = useIsLargeText() || isShortScreen;
+  const isCompact = isSpaceLimited || hasViewfinder || hasNotice;
 
   const setup: RecordingSetup = {
     familyId,
@@ -73,69 +78,49 @@ export function RecordSetup({
     router.navigate(LIVE_PATH);
   }
 
+  const remaining = formatRemainingTime(availableSec);
   const header = (
     <TabHeader
-      eyebrow={t('leftThisMonth', { remaining: formatRemainingTime(availableSec) })}
+      eyebrow={isSpaceLimited ? remaining : t('leftThisMonth', { remaining })}
       title={t('title')}
       actions={<ImportButton setup={setup} entitlement={entitlement} />}
     />
   );
+  const controls = (
+    <>
+      <MediaTypeToggle
+        value={mediaType}
+        isVideoLocked={!entitlement.video}
+        onChange={changeMediaType}
+        style={isCompact ? styles.compactToggle : styles.toggle}
+      />
+      <RecordButton
+        mediaType={mediaType}
+        isCompact={isCompact}
+        isDisabled={availableSec === 0}
+        onPress={() => void startRecording().catch(showErrorToast)}
+      />
+    </>
+  );
 
   return (
-    <Screen isTab isScrollable={false} hasGutter={false} header={header} contentStyle={styles.body}>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.choices}>
-        <SetupNotice
-          availableSec={availableSec}
-          periodEnd={entitlement.periodEnd}
-          deniedDevice={deniedDevice}
-        />
-        <DraftList />
-        {hasViewfinder && (
-          <CameraViewfinder position={cameraPosition} onPositionChange={setCameraPosition} />
-        )}
-        <TellerField label={t('whoIsTelling')} teller={teller} onChange={onTellerChange} />
-        <PromptField choice={promptChoice} />
-      </ScrollView>
-      <View style={[styles.controls, isCompact && styles.compactControls]}>
-        <MediaTypeToggle
-          value={mediaType}
-          isVideoLocked={!entitlement.video}
-          onChange={changeMediaType}
-          style={isCompact ? styles.compactToggle : styles.toggle}
-        />
-        <RecordButton
-          mediaType={mediaType}
-          isCompact={isCompact}
-          isDisabled={availableSec === 0}
-          onPress={() => void startRecording().catch(showErrorToast)}
-        />
-      </View>
-    </Screen>
+    <SetupLayout header={header} controls={controls} isCompact={isCompact} scrollRef={scrollRef}>
+      <SetupNotice
+        availableSec={availableSec}
+        periodEnd={entitlement.periodEnd}
+        deniedDevice={deniedDevice}
+      />
+      <DraftList />
+      {hasViewfinder && (
+        <CameraViewfinder position={cameraPosition} onPositionChange={setCameraPosition} />
+      )}
+      <TellerField label={t('whoIsTelling')} teller={teller} onChange={onTellerChange} />
+      <PromptField choice={promptChoice} />
+    </SetupLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  body: {
-    gap: 0,
-  },
-  choices: {
-    gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-  },
-  controls: {
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-  },
-  compactControls: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingBottom: spacing.sm,
-  },
   toggle: {
     minWidth: 250,
   },
