@@ -2,6 +2,7 @@ import { accountDeletionHandlers } from './account-deletion-handlers';
 import { atlasHandlers } from './atlas-handlers';
 import { authHandlers } from './auth-handlers';
 import { billingHandlers } from './billing-handlers';
+import { exportHandlers } from './export-handlers';
 import { familyHandlers } from './family-handlers';
 import { inviteHandlers } from './invite-handlers';
 import { attachmentHandlers } from './attachment-handlers';
@@ -23,6 +24,7 @@ export const handlers: Handlers = {
   ...atlasHandlers,
   ...authHandlers,
   ...billingHandlers,
+  ...exportHandlers,
   ...familyHandlers,
   ...inviteHandlers,
   ...personHandlers,
