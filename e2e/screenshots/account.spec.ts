@@ -74,7 +74,7 @@ test('Me without a plan', async ({ page, phone, backend, capture }) => {
   await clickButton(page, 'Cancel');
   await capture('account/me-end');
 
-  await clickButton(page, 'Your name');
+  await clickButton(page, 'Change your name');
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeVisible();
   await capture('account/rename');
   await clickButton(page, 'Close');

@@ -14,7 +14,7 @@ export const t = createTranslator({
     importTree: 'Import a family tree',
     deleted: 'Recently deleted',
     account: 'Account',
-    name: 'Your name',
+    name: 'Change your name',
     families: 'Your families',
     passkeys: 'Passkeys',
     restore: 'Restore purchases',

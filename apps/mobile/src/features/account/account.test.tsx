@@ -46,7 +46,7 @@ describe('Me', () => {
   it('renames the user', async () => {
     await createSignedInApp().launch('/me');
 
-    await pressButton('Your name');
+    await pressButton('Change your name');
     await typeText('Your name', 'Clara Costa');
     await pressButton('Save');
 
@@ -131,9 +131,9 @@ describe('Delete account', () => {
 
     await pressButton(/Delete them/, 'radio');
 
-    expect(
-      await screen.findByRole('alert', { name: /would lose.*2 stories told by Ada/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('alert', { name: 'Your family would lose' })).toHaveTextContent(
+      /2 stories told by Ada/,
+    );
   });
 
   it('deletes the stories when that is chosen', async () => {

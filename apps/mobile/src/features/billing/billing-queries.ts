@@ -85,6 +85,7 @@ export function StorePurchaseSync(): null {
   const redeemPurchase = useRedeemPurchase();
   useQuery({
     queryKey: billingKeys.storePurchase,
+    staleTime: 0,
     meta: { isPersisted: false },
     async queryFn() {
       const purchase = await billing.currentEntitlement();

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { grantPlan } from '../../../test/in-memory-server/seed';
 import { pressButton } from '../../../test/interactions';
 import { createSignedInApp } from '../../../test/render-app';
 import { createUnavailableBilling } from '../../infrastructure/platform/native/account-billing';
@@ -96,8 +97,8 @@ describe('Plan', () => {
 
   it('lets a free reader pass a question to the recorders', async () => {
     const app = createSignedInApp({ role: 'member' });
-    const requestRecording = jest.fn(() => ({ hasRecorder: true }));
-    app.server.handlers.requestRecording = requestRecording;
+    grantPlan(app.state, app.owner.id, 'keepsake');
+    const requestRecording = jest.spyOn(app.server.handlers, 'requestRecording');
     await app.launch('/plan?promptText=Who%20was%20your%20best%20friend');
 
     await pressButton('Ask someone to record me');

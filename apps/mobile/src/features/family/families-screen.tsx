@@ -25,7 +25,7 @@ function RenameFamilyRow(): ReactElement {
 
   return (
     <>
-      <ListRow icon="edit" title={t('families.rename')} onPress={() => setIsRenaming(true)} />
+      <ListRow icon="edit" title={t('familyName.change')} onPress={() => setIsRenaming(true)} />
       {isRenaming && (
         <NameSheet
           field="familyName"

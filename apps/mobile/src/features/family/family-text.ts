@@ -4,11 +4,13 @@ export const t = createTranslator({
   roles: { owner: 'Owner', member: 'Member' },
   userName: {
     label: 'Your name',
+    change: 'Change your name',
     hint: 'This is how your family sees you.',
     error: 'Enter your name.',
   },
   familyName: {
     label: 'Family name',
+    change: 'Rename family',
     placeholder: 'The Costas',
     error: 'Enter a name for your family.',
   },
@@ -37,7 +39,6 @@ export const t = createTranslator({
     switched: 'You’re now in %{familyName}.',
     another: 'Another family',
     create: 'Start a new family',
-    rename: 'Rename family',
     leave: 'Leave family',
     leaveTitle: 'Leave %{familyName}?',
     leaveMessage:

@@ -48,12 +48,11 @@ export function NameSheet({
   return (
     <Sheet
       isOpen
-      title={t(`${field}.label`)}
+      title={t(`${field}.change`)}
       isDismissible={!isDirty}
       onClose={() => void closeSheet()}
     >
       <FormTextField
-        isLabelHidden
         control={control}
         name="name"
         label={t(`${field}.label`)}
