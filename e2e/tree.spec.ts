@@ -2,11 +2,25 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { createFamily } from '../apps/server/test/account-fixtures';
 import { expect, test } from './support/fixtures';
+import { createEmail, signInWithCode } from './support/sign-in';
 import { createCostaFamily, createLargeFamily } from './support/tree-fixtures';
 
 function getNodes(page: Page) {
   return page.getByRole('button', { name: /(story|stories|stories yet)(, you)?$/ });
 }
+
+test('acceptance 01: a new family starts with an empty tree', async ({ page, backend }) => {
+  await page.goto('/');
+  await signInWithCode(page, backend, createEmail());
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await page.getByLabel('Family name').fill('Test');
+  await page.getByRole('button', { name: 'Create family' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Test' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Add yourself first' })).toBeVisible();
+  await expect(getNodes(page)).toHaveCount(0);
+});
 
 test('acceptance 02: an added person appears as one node', async ({ page, phone, backend }) => {
   const family = await createFamily(backend);

@@ -16,6 +16,7 @@ test('an empty tree, then one person', async ({ page, phone, backend, capture })
 
   await page.getByRole('button', { name: 'Add myself' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Clara');
+  await capture('people/self');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: /^Clara/ })).toBeVisible();
   await capture('tree/one-person', { isMainScreen: true });

@@ -25,7 +25,6 @@ export const lightColors = {
   mapLand: '#F5F0DF',
   mapCoast: '#A9C4B5',
   mapBorder: '#C9BEA0',
-  switchThumb: '#FFFFFF',
   scrim: 'rgba(17, 23, 19, 0.48)',
   shadow: 'rgba(29, 36, 32, 0.14)',
 };
@@ -60,7 +59,6 @@ export const darkColors: Colors = {
   mapLand: '#2B352C',
   mapCoast: '#3F5A4A',
   mapBorder: '#566253',
-  switchThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.64)',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };

@@ -1,6 +1,7 @@
 import type { Person } from '@oftentold/contracts';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../shared/components';
+import { useIsLargeText } from '../../shared/theme';
 import { PersonAvatar } from './person-avatar';
 import { describePerson, formatLifeYears, formatStoryCount } from './person-labels';
 
@@ -9,12 +10,13 @@ interface PersonRowProps extends Partial<ListRowProps> {
 }
 
 export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement {
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const details = [formatLifeYears(person), formatStoryCount(person.storyCount)];
   return (
     <ListRow
       title={person.displayName}
       titleVariant="cardTitle"
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(separator)}
       accessibilityLabel={describePerson(person)}
       leading={<PersonAvatar person={person} size={48} />}
       {...rowProps}

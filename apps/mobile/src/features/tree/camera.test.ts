@@ -18,6 +18,10 @@ it('opens a tree that nearly fits at the scale that shows all of it', () => {
   expect(getOpeningScale({ width: 460, height: 400 }, viewport, 1)).toBe(0.8);
 });
 
+it('opens a wide tree at the scale that shows every generation', () => {
+  expect(getOpeningScale({ width: 9000, height: 710 }, viewport, 1)).toBe(0.8);
+});
+
 it('opens a large tree at full scale', () => {
   expect(getOpeningScale({ width: 9000, height: 1200 }, viewport, 1)).toBe(1);
 });

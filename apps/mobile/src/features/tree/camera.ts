@@ -4,6 +4,7 @@ export const MIN_SCALE = 0.25;
 export const MAX_SCALE = 2;
 
 const MIN_LEGIBLE_SCALE = 0.8;
+const MAX_OPENING_SCALE = 1.5;
 const CONTENT_MARGIN = 16;
 /** The mounted area changes in steps of this many layout points, not on every frame. */
 const MOUNT_STEP = 200;
@@ -52,13 +53,18 @@ export function getFitScale(content: Size, viewport: Size): number {
   return clampValue(Math.min(widthScale, heightScale), [MIN_SCALE, MAX_SCALE]);
 }
 
-/** Shows the whole tree when it stays legible. Text in nodes follows `fontScale` through the zoom. */
+/**
+ * Shows the whole tree, or else all of its generations, when that stays legible. Text in nodes follows
+ * `fontScale` through the zoom.
+ */
 export function getOpeningScale(content: Size, viewport: Size, fontScale: number): number {
-  const naturalScale = clampValue(fontScale, [1, 1.5]);
-  const fitScale = getFitScale(content, viewport);
-  return fitScale >= naturalScale * MIN_LEGIBLE_SCALE
-    ? Math.min(naturalScale, fitScale)
-    : naturalScale;
+  const naturalScale = clampValue(fontScale, [1, MAX_OPENING_SCALE]);
+  const fitScales = [
+    getFitScale(content, viewport),
+    getFitScale({ ...content, width: 1 }, viewport),
+  ];
+  const legibleScale = fitScales.find((scale) => scale >= naturalScale * MIN_LEGIBLE_SCALE);
+  return Math.min(naturalScale, legibleScale ?? naturalScale);
 }
 
 function calculateOffset(focus: number, contentLength: number, viewportLength: number): number {

@@ -102,7 +102,7 @@ function AddRelativeCard({ person }: { person: Person }): ReactElement {
 const styles = StyleSheet.create({
   notices: {
     gap: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
   addRelative: {

@@ -8,6 +8,7 @@ import { Chip } from '../../shared/components';
 import { useFontScale } from '../../shared/theme';
 import { getPersonsById } from '../people/person-queries';
 import { frameRectangle, getFitScale, getOpeningScale } from './camera';
+import { EdgeFade } from './edge-fade';
 import { FLOATING_BAR_INSET } from './floating-bar';
 import { listConnectorShapes } from './layout/connector-shapes';
 import { layOutTree, selectIntersecting } from './layout/tree-layout';
@@ -116,6 +117,7 @@ export function TreeGraph({
           </Animated.View>
         </View>
       </GestureDetector>
+      <EdgeFade />
       {layout.nodes.length < tree.persons.length && focusPerson && (
         <Chip
           icon="search"

@@ -2,7 +2,7 @@ import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, Icon, Skeleton, SkeletonGroup } from '../../shared/components';
-import { createThemedStyles } from '../../shared/theme';
+import { createThemedStyles, useIsHeightLimited } from '../../shared/theme';
 import { PARTNER_GAP } from './layout/geometry';
 import { openNewPerson, openTreeImport } from './tree-navigation';
 import { NODE_SHAPE } from './tree-node';
@@ -45,9 +45,10 @@ function EmptyTreeIllustration(): ReactElement {
 }
 
 export function EmptyTree(): ReactElement {
+  const isHeightLimited = useIsHeightLimited();
   return (
     <EmptyState
-      illustration={<EmptyTreeIllustration />}
+      illustration={!isHeightLimited && <EmptyTreeIllustration />}
       title={treeText('empty.title')}
       message={treeText('empty.message')}
       action={{ label: treeText('empty.action'), onPress: () => openNewPerson({ isSelf: 'true' }) }}

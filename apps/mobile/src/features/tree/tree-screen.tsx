@@ -2,7 +2,7 @@ import type { Person } from '@oftentold/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFamily } from '../../infrastructure/session/family-context';
 import { ErrorState, IconButton, Screen, TabHeader } from '../../shared/components';
 import { commonText } from '../../shared/i18n';
@@ -12,11 +12,13 @@ import { openNewPerson } from './tree-navigation';
 import { EmptyTree, TreeSkeleton } from './tree-placeholders';
 import { treeText } from './tree-text';
 
-function formatTotals(persons: Person[]): string {
+const MIN_WIDTH_FOR_STORY_TOTAL = 360;
+
+function formatTotals(persons: Person[], windowWidth: number): string {
   if (persons.length === 0) return treeText('emptyEyebrow');
   const storyCount = persons.reduce((sum, person) => sum + person.storyCount, 0);
   const personTotal = treeText('personCount', { count: persons.length });
-  return storyCount === 0
+  return storyCount === 0 || windowWidth < MIN_WIDTH_FOR_STORY_TOTAL
     ? personTotal
     : `${personTotal} · ${treeText('storyCount', { count: storyCount })}`;
 }
@@ -34,13 +36,14 @@ function useRefetchOnFocus(familyId: string): void {
 
 export function TreeScreen(): ReactElement {
   const family = useFamily();
+  const { width: windowWidth } = useWindowDimensions();
   const { data: tree, error, refetch } = useTreeQuery();
   const persons = tree?.persons ?? [];
   useRefetchOnFocus(family.id);
 
   const header = (
     <TabHeader
-      eyebrow={formatTotals(persons)}
+      eyebrow={formatTotals(persons, windowWidth)}
       title={family.name}
       actions={
         <>

@@ -1,5 +1,5 @@
 import { ApiError, MAX_PERSON_PHOTO_BYTES } from '@oftentold/contracts';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createSyntheticTree } from '../../../../server/test/synthetic-tree';
 import { getPersonClaims } from '../../../test/in-memory-server/person-handlers';
@@ -298,7 +298,8 @@ describe('Person form', () => {
     await typeText('Name', 'Ada');
 
     await pressButton('Close');
-    await pressButton('Discard changes');
+    const discardButton = await screen.findByRole('button', { name: 'Discard changes' });
+    await act(async () => fireEvent.press(discardButton));
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
   });

@@ -9,7 +9,7 @@ export const treeText = createTranslator({
   offline: 'Offline. Showing the saved tree.',
   empty: {
     title: 'Add yourself first',
-    message: 'Then add the people whose stories you want to keep. Each one gets a book.',
+    message: 'Then add the people whose stories you want to keep.',
     action: 'Add myself',
   },
   single: {

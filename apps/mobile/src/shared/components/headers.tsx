@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonText } from '../i18n';
-import { useIsLargeText } from '../theme';
+import { useIsHeightLimited } from '../theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -76,8 +76,8 @@ export function StackHeader({
   backIcon = 'back',
   onBack = navigateBack,
 }: StackHeaderProps): ReactElement {
-  // With large text, a second row would leave too little height for the content.
-  const isTitleInline = useIsLargeText();
+  // A second row would leave too little height for a form above the keyboard.
+  const isTitleInline = useIsHeightLimited();
 
   return (
     <View>

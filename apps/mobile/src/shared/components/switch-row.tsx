@@ -1,9 +1,14 @@
-import { sizes, spacing } from '@oftentold/tokens';
+import { motion, radius, sizes, spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { useTheme } from '../theme';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { createThemedStyles } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+const TRACK_INSET = 5;
 
 export interface SwitchRowProps {
   label: string;
@@ -13,7 +18,7 @@ export interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-/** The whole row is the control. The native switch only displays `value`. */
+/** The whole row is the control, and one accessibility element. */
 export function SwitchRow({
   label,
   description,
@@ -21,7 +26,10 @@ export function SwitchRow({
   onChange,
   isDisabled = false,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],
+  }));
 
   return (
     <Touchable
@@ -37,20 +45,14 @@ export function SwitchRow({
         <Text>{label}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          disabled={isDisabled}
-          trackColor={{ false: colors.controlOutline, true: colors.primary }}
-          thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.controlOutline}
-        />
+      <View style={[styles.track, value && styles.activeTrack, isDisabled && styles.disabled]}>
+        <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbPosition]} />
       </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,7 +63,28 @@ const styles = StyleSheet.create({
   labels: {
     flex: 1,
   },
-  indicator: {
-    pointerEvents: 'none',
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_INSET,
+    padding: TRACK_INSET - 1,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceMuted,
   },
-});
+  activeTrack: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  disabled: {
+    opacity: 0.45,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.controlOutline,
+  },
+  activeThumb: {
+    backgroundColor: colors.onPrimary,
+  },
+}));

@@ -34,7 +34,8 @@ export interface ActionMenuOptions {
 
 export interface ToastOptions {
   message: string;
-  tone?: 'neutral' | 'error';
+  /** `info` reports that nothing changed, so it has no check mark. */
+  tone?: 'neutral' | 'info' | 'error';
   onUndo?: () => unknown;
 }
 

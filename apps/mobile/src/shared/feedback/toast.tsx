@@ -8,6 +8,7 @@ import { commonText } from '../i18n';
 import { createThemedStyles, getFloatingShadow } from '../theme';
 import { hideToast, type ToastRequest } from './feedback-service';
 
+const TONE_ICONS = { neutral: 'checkCircle', info: 'info', error: 'error' } as const;
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 9000;
 
@@ -15,7 +16,7 @@ const LONG_DURATION_MS = 9000;
 export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { message, tone, onUndo } = toast;
+  const { message, tone = 'neutral', onUndo } = toast;
   const isError = tone === 'error';
   const durationMs = onUndo || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
@@ -31,7 +32,7 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
       style={[styles.position, { top: insets.top + sizes.button + spacing.md }]}
     >
       <View pointerEvents={onUndo ? 'auto' : 'none'} style={styles.toast}>
-        <Icon name={isError ? 'error' : 'checkCircle'} color={isError ? 'error' : 'primary'} />
+        <Icon name={TONE_ICONS[tone]} color={isError ? 'error' : 'primary'} />
         <Text
           role={isError ? 'alert' : 'status'}
           variant="secondary"

@@ -26,15 +26,15 @@ export const commonText = createTranslator({
   },
   unsavedChanges: {
     title: 'Leave without saving?',
-    message: 'What you changed here will be lost.',
+    message: 'Your changes will be lost.',
     discard: 'Discard changes',
     continueEditing: 'Keep editing',
   },
   duration: {
-    seconds: '%{count} sec',
-    minutes: '%{count} min',
-    hours: '%{count} h',
-    hoursAndMinutes: '%{hours} h %{minutes} min',
+    seconds: '%{count}\u00A0sec',
+    minutes: '%{count}\u00A0min',
+    hours: '%{count}\u00A0h',
+    hoursAndMinutes: '%{hours}\u00A0h %{minutes}\u00A0min',
   },
   fileSize: {
     kilobytes: '%{size} KB',

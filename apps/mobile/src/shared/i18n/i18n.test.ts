@@ -36,10 +36,10 @@ describe('getErrorMessage', () => {
 });
 
 it.each([
-  [45, '45 sec'],
-  [59.6, '1 min'],
-  [3599, '1 h'],
-  [7500, '2 h 5 min'],
+  [45, '45\u00A0sec'],
+  [59.6, '1\u00A0min'],
+  [3599, '1\u00A0h'],
+  [7500, '2\u00A0h 5\u00A0min'],
 ])('formats a duration of %d seconds as %s', (durationSec, expectedText) => {
   expect(formatDuration(durationSec)).toBe(expectedText);
 });

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { useWindowDimensions } from 'react-native';
 
 const LARGE_TEXT_MIN_SCALE = 1.35;
+const SHORT_WINDOW_MAX_HEIGHT = 670;
 
 const TextScaleContext = createContext(1);
 
@@ -28,4 +29,10 @@ export function useFontScale(): number {
 /** True when text is so large that side-by-side content must be stacked. */
 export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_TEXT_MIN_SCALE;
+}
+
+/** True on a short phone or with large text, where decoration must give way to content. */
+export function useIsHeightLimited(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsLargeText() || height <= SHORT_WINDOW_MAX_HEIGHT;
 }

@@ -83,6 +83,8 @@ export async function moveRowsToPerson(
         where person_id = ${duplicateId}
           and not exists (select from media_files where person_id = ${targetId})`,
     sql`update invites set person_id = ${targetId} where person_id = ${duplicateId}`,
+    sql`update imported_persons set person_id = ${targetId} where person_id = ${duplicateId}`,
+    sql`update qr_links set person_id = ${targetId} where person_id = ${duplicateId}`,
     sql`update person_claims set person_id = ${targetId} where person_id = ${duplicateId}`,
   ];
   for (const statement of statements) await statement.execute(transaction);

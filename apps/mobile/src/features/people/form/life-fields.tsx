@@ -5,10 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { FieldMessage, FormTextField, SegmentedControl, Text } from '../../../shared/components';
 import { useIsLargeText } from '../../../shared/theme';
 import { formText } from './person-form-text';
+import { isLivingUser } from './person-form-values';
 import type { PersonForm } from './use-person-form';
 
-export function YearFields({ personForm: { form } }: { personForm: PersonForm }): ReactElement {
+export function YearFields({
+  personForm: { form, values },
+}: {
+  personForm: PersonForm;
+}): ReactElement {
   const isStacked = useIsLargeText();
+  const fieldNames = isLivingUser(values)
+    ? (['birthYear'] as const)
+    : (['birthYear', 'deathYear'] as const);
 
   // Each year constrains the other year and the relatives.
   function revalidateForm(): void {
@@ -17,7 +25,7 @@ export function YearFields({ personForm: { form } }: { personForm: PersonForm })
 
   return (
     <View style={[styles.years, isStacked && styles.stacked]}>
-      {(['birthYear', 'deathYear'] as const).map((name) => (
+      {fieldNames.map((name) => (
         <FormTextField
           key={name}
           control={form.control}

@@ -21,7 +21,7 @@ export const formText = createTranslator({
   name: 'Name',
   namesake: 'There’s already someone called %{name} in the tree.',
   aliases: 'Other names',
-  aliasesHint: 'Nicknames or a birth name, with commas between.',
+  aliasesHint: 'Nicknames or a birth name, such as “Nana, Ada Silva”.',
   birthYear: 'Year of birth',
   deathYear: 'Year of death',
   isDeceased: 'Has died',
@@ -30,7 +30,7 @@ export const formText = createTranslator({
   claimNeeded: 'The family’s owner will be asked to confirm',
   gender: {
     label: 'Gender',
-    hint: 'Helps to tell who “my mother” or “my uncle” is.',
+    hint: 'Helps to tell who “my mother” means.',
     female: 'Woman',
     male: 'Man',
     other: 'Other',

@@ -79,6 +79,11 @@ export function createFormValues(person: Person, tree: Tree, userId: string): Pe
   };
 }
 
+/** True when the form describes the user, who is then not asked about their death. */
+export function isLivingUser({ isSelf, isDeceased, deathYear }: PersonFormValues): boolean {
+  return isSelf && !isDeceased && deathYear === '';
+}
+
 export function pickChangedValues(
   values: PersonFormValues,
   baseline: PersonFormValues,

@@ -4,6 +4,7 @@ import { useFamily } from '../../../infrastructure/session/family-context';
 import { useUser } from '../../../infrastructure/session/session-context';
 import { ListGroup, SwitchRow } from '../../../shared/components';
 import { formText } from './person-form-text';
+import { isLivingUser } from './person-form-values';
 import type { PersonForm } from './use-person-form';
 
 interface StatusSwitchesProps {
@@ -35,13 +36,15 @@ export function StatusSwitches({ personForm, storedPerson }: StatusSwitchesProps
           onChange={(isSelf) => setValues({ isSelf })}
         />
       )}
-      <SwitchRow
-        label={formText('isDeceased')}
-        value={values.isDeceased || values.deathYear.trim() !== ''}
-        onChange={(isDeceased) =>
-          setValues(isDeceased ? { isDeceased } : { isDeceased, deathYear: '' })
-        }
-      />
+      {!isLivingUser(values) && (
+        <SwitchRow
+          label={formText('isDeceased')}
+          value={values.isDeceased || values.deathYear.trim() !== ''}
+          onChange={(isDeceased) =>
+            setValues(isDeceased ? { isDeceased } : { isDeceased, deathYear: '' })
+          }
+        />
+      )}
     </ListGroup>
   );
 }
