@@ -6,12 +6,25 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import DocumentScanner from 'react-native-document-scanner-plugin';
 import type { FilePickers, PickedFile } from '../attachment-services';
+import type { Permission } from '../permission';
 import { cameraPermission } from './recording-permissions';
 
 // At the scanner's default of 100, a page is several times larger and no easier to read.
 const SCAN_JPEG_QUALITY = 90;
+
+const iosPhotoPermission: Permission = {
+  getStatus: async () => (await getMediaLibraryPermissionsAsync()).status,
+  request: async () => (await requestMediaLibraryPermissionsAsync()).status,
+};
+
+// Android's picker grants access to each chosen photo, so app.json blocks the storage permissions.
+const androidPhotoPermission: Permission = {
+  getStatus: async () => 'granted',
+  request: async () => 'granted',
+};
 
 /** The size is read from the file, because the pickers omit it for some providers. */
 export function describePickedFile(
@@ -30,10 +43,7 @@ export function describePickedFile(
 
 export const nativeFilePickers: FilePickers = {
   cameraPermission,
-  photoLibraryPermission: {
-    getStatus: async () => (await getMediaLibraryPermissionsAsync()).status,
-    request: async () => (await requestMediaLibraryPermissionsAsync()).status,
-  },
+  photoLibraryPermission: Platform.OS === 'ios' ? iosPhotoPermission : androidPhotoPermission,
 
   async pickPhotos({ maxCount }) {
     const { assets } = await launchImageLibraryAsync({
