@@ -1,9 +1,11 @@
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { REPOSITORY_DIRECTORY } from './expo-cli';
 
 const ENTRY_NAMES = ['main', 'worker', 'cli'];
+/** The book's templates and compiler script, which the bundle finds beside itself. */
+const TYPESETTER_PATH = 'apps/server/src/features/exports/book/typesetter';
 const WORKSPACE_SCOPE = '@oftentold/';
 
 interface PackageManifest {
@@ -42,6 +44,12 @@ export async function buildServer(outputDirectory: string): Promise<string[]> {
     sourcemap: true,
     metafile: true,
   });
+
+  await cp(
+    path.join(REPOSITORY_DIRECTORY, TYPESETTER_PATH),
+    path.join(outputDirectory, 'typesetter'),
+    { recursive: true },
+  );
 
   const manifest = { name, version, private: true, type: 'module', engines, dependencies };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));

@@ -1,0 +1,61 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { PDF_CONTENT_TYPE } from '@oftentold/contracts';
+import { openImage } from '../../../infrastructure/images/display-image';
+import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
+import type { MediaStorage } from '../../../infrastructure/storage/media-storage';
+import { withTemporaryDirectory } from '../../../infrastructure/temporary-directory';
+import type { ExportRun } from '../export-writer';
+import { buildBookDocument, PORTRAIT_FILE_NAME } from './book-document';
+import type { PrintableAttachment } from './book-repository';
+import { type BookRequest, loadBookSource } from './book-source';
+import { getAttachmentFileName } from './story-document';
+import { typesetBook } from './typeset-book';
+
+/** 300 dpi at the largest size that an image is printed in. */
+const PRINT_IMAGE_SIZE_PX = 1800;
+
+/** The progress at which each stage ends. */
+const SOURCE_PROGRESS = 0.1;
+const ATTACHMENTS_PROGRESS = 0.6;
+const TYPESETTING_PROGRESS = 0.95;
+
+async function readPrintCopy(
+  storage: MediaStorage,
+  { mediaFileId, contentType }: PrintableAttachment,
+): Promise<Buffer> {
+  const bytes = await buffer(await storage.readObject(mediaFileId));
+  if (contentType === PDF_CONTENT_TYPE) return bytes;
+  const image = await openImage(bytes);
+  return (await image.render({ maxSizePx: PRINT_IMAGE_SIZE_PX })).bytes;
+}
+
+export async function createBookExport(
+  dependencies: ServerDependencies,
+  run: ExportRun,
+  request: BookRequest,
+): Promise<Buffer> {
+  const { storage } = dependencies;
+  const source = await loadBookSource(dependencies, run, request);
+  const attachments = source.stories.flatMap((story) => story.attachments);
+
+  return withTemporaryDirectory(async (directory) => {
+    if (source.person.photo) {
+      const portrait = await storage.readObject(source.person.photo.id);
+      await writeFile(path.join(directory, PORTRAIT_FILE_NAME), portrait);
+    }
+    const progressPerAttachment = (ATTACHMENTS_PROGRESS - SOURCE_PROGRESS) / attachments.length;
+    for (const [index, attachment] of attachments.entries()) {
+      run.signal.throwIfAborted();
+      run.reportProgress(SOURCE_PROGRESS + index * progressPerAttachment);
+      const filePath = path.join(directory, getAttachmentFileName(attachment));
+      await writeFile(filePath, await readPrintCopy(storage, attachment));
+    }
+
+    run.reportProgress(ATTACHMENTS_PROGRESS);
+    const pdfPath = await typesetBook(buildBookDocument(source), directory, run.signal);
+    run.reportProgress(TYPESETTING_PROGRESS);
+    return readFile(pdfPath);
+  });
+}
