@@ -33,9 +33,10 @@ test('acceptance 11: a second account joins with a shared code and sees the same
 
 test('a passkey created at the first sign-in signs in without an address', async ({
   page,
+  phone,
   backend,
 }) => {
-  await addVirtualAuthenticator(page);
+  await addVirtualAuthenticator(phone);
   await page.goto('/');
   await signInWithCode(page, backend, createEmail());
   await page.getByRole('button', { name: 'Create a passkey' }).click();

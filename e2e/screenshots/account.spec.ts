@@ -59,7 +59,7 @@ for (const plan of planIdSchema.options) {
 }
 
 test('Me without a plan', async ({ page, phone, backend, capture }) => {
-  await addVirtualAuthenticator(page);
+  await addVirtualAuthenticator(phone);
   await phone.signIn(
     await addMember(backend, await createFamily(backend, { name: FAMILY_NAME }), {
       displayName: 'Rosa',
@@ -109,7 +109,10 @@ test('Me as a seat holder in two families', async ({ page, phone, backend, captu
   await clickButton(page, 'Back');
 
   await phone.setOffline(true);
-  await expect(page.getByText('You’re offline').last()).toBeVisible();
+  await page
+    .getByText('You’re offline')
+    .last()
+    .evaluate((notice) => notice.scrollIntoView({ block: 'end' }));
   await capture('account/me-offline');
 });
 
@@ -142,6 +145,7 @@ test('Plan', async ({ page, phone, backend, capture }) => {
   await expect(page.getByText('Purchase cancelled')).toBeVisible();
   await capture('plan/purchase-cancelled');
 
+  await expect(page.getByText('Purchase cancelled')).toBeHidden();
   await selectOutcome('Is unavailable');
   await page.getByText('Free reader').scrollIntoViewIfNeeded();
   await capture('plan/unavailable');

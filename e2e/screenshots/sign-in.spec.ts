@@ -12,7 +12,7 @@ import {
 const WRONG_CODE = '000000';
 
 test('Welcome', async ({ page, phone, capture }) => {
-  await addVirtualAuthenticator(page);
+  await addVirtualAuthenticator(phone);
   await page.goto('/');
   await expect(page.getByLabel('Your e-mail')).toBeVisible();
   await capture('sign-in/welcome', { isMainScreen: true });

@@ -26,6 +26,7 @@ export async function createPhone(page: Page, apiBaseUrl: string) {
 
   const phone = {
     page,
+    devTools,
 
     async setDevice({ viewport, insets }: Device) {
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });

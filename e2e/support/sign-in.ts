@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Backend } from './backend';
+import type { Phone } from './phone';
 
 export function createEmail(): string {
   return `rosa+${randomUUID().slice(0, 8)}@example.com`;
@@ -19,8 +20,7 @@ export async function signInWithCode(page: Page, backend: Backend, email: string
 }
 
 /** Adds a platform authenticator that verifies the user without a prompt. */
-export async function addVirtualAuthenticator(page: Page): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
+export async function addVirtualAuthenticator({ devTools }: Phone): Promise<void> {
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
     options: {

@@ -9,7 +9,6 @@ export const t = createTranslator({
     invite: { owner: 'Invite and seats', member: 'Members and seats' },
     pendingInvites: '%{count} pending',
     uploads: 'Uploads',
-    uploadCount: { zero: 'All saved', one: '1 waiting', other: '%{count} waiting' },
     export: 'Download everything',
     importTree: 'Import a family tree',
     deleted: 'Recently deleted',

@@ -19,6 +19,7 @@ import { useRenameUserMutation } from '../family/family-queries';
 import { useInvitesQuery } from '../family/invite-queries';
 import { NameSheet } from '../family/name-sheet';
 import { useUploads } from '../uploads/upload-hooks';
+import { getUploadSummaryText } from '../uploads/upload-status-text';
 import { t } from './account-text';
 
 export function PlanSection(): ReactElement {
@@ -65,7 +66,7 @@ export function FamilySection(): ReactElement {
       <ListRow
         icon="cloudUpload"
         title={t('me.uploads')}
-        value={t('me.uploadCount', { count: uploadCount })}
+        value={getUploadSummaryText(uploadCount)}
         onPress={() => router.push('/uploads')}
       />
       <ListRow icon="download" title={t('me.export')} onPress={() => router.push('/export')} />

@@ -13,10 +13,10 @@ export function useCreatePasskey(onCreated?: () => void): {
       createMutation.mutate(undefined, {
         onError: (error) => showToast({ message: getPasskeyErrorMessage(error), tone: 'error' }),
         onSuccess(status) {
-          showToast({
-            message: t(status === 'completed' ? 'passkeys.created' : 'passkeys.cancelled'),
-          });
-          if (status === 'completed') onCreated?.();
+          if (status === 'cancelled')
+            return showToast({ message: t('passkeys.cancelled'), tone: 'info' });
+          showToast({ message: t('passkeys.created') });
+          onCreated?.();
         },
       }),
   };

@@ -5,11 +5,21 @@ import { getErrorMessage } from '../../shared/i18n';
 import { useRestoreMutation } from './billing-queries';
 import { PURCHASE_ERROR_MESSAGES, t } from './billing-text';
 
+const RESTORE_TONES = {
+  restored: 'neutral',
+  not_found: 'info',
+  unavailable: 'info',
+  failed: 'error',
+} as const;
+
 export function showPurchaseStatus(status: PurchaseResult['status']): void {
   if (status === 'purchased') triggerHaptic('success');
 
   if (status === 'purchased' || status === 'cancelled') {
-    showToast({ message: t(`purchase.${status}`) });
+    showToast({
+      message: t(`purchase.${status}`),
+      tone: status === 'cancelled' ? 'info' : 'neutral',
+    });
   } else if (status === 'unavailable') {
     void showAlert({ title: t('unavailable.title'), message: t('unavailable.message') });
   } else {
@@ -36,7 +46,7 @@ export function useRestorePurchases(): { restorePurchases: () => void; isRestori
         onSuccess: (status) =>
           showToast({
             message: t(`restore.${status}`),
-            tone: status === 'failed' ? 'error' : 'neutral',
+            tone: RESTORE_TONES[status],
           }),
         onError: (error) => showErrorToast(error, PURCHASE_ERROR_MESSAGES),
       }),

@@ -1,6 +1,7 @@
 import { createTranslator, type ErrorMessageOverrides } from '../../shared/i18n';
 
 export const t = createTranslator({
+  eyebrow: 'Time to record',
   title: 'Plans',
   planNames: {
     keepsake: 'Keepsake',
@@ -21,9 +22,11 @@ export const t = createTranslator({
   free: {
     eyebrow: 'Free reader',
     title: 'Reading and listening are always free',
-    message: 'Only the person who records needs a plan.',
+    message: 'Only recording needs a plan.',
   },
   request: {
+    eyebrow: 'A story to tell',
+    message: 'A relative with a plan can record you, or you can choose a plan below.',
     action: 'Ask someone to record me',
     sent: 'We’ve asked your family. It’s now in the Prompts of everyone who can record.',
     waiting: 'Nobody in the family can record yet. They’ll see your request once they have a plan.',
@@ -39,6 +42,7 @@ export const t = createTranslator({
     voice: 'Voice',
     voiceAndVideo: 'Voice and video',
     choose: 'Choose %{planName}',
+    stay: 'Stay on %{planName}',
     current: 'Your plan',
     currentSeat: 'You have a seat',
     next: 'Starts %{date}',

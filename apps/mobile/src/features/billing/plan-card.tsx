@@ -88,7 +88,9 @@ export function PlanCard({
       {canPurchase && localizedPrice && !isSubscribed && (
         <Button
           variant="tonal"
-          label={t('offers.choose', { planName })}
+          label={t(isCurrent && entitlement.pendingPlan ? 'offers.stay' : 'offers.choose', {
+            planName,
+          })}
           isBusy={purchasingPlanId === planId}
           isDisabled={purchasingPlanId !== null && purchasingPlanId !== planId}
           onPress={() => onPurchase(planId)}

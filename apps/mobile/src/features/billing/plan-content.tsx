@@ -3,7 +3,7 @@ import { useServices } from '../../infrastructure/platform/services-context';
 import { ErrorState, OfflineNotice, Skeleton, SkeletonGroup } from '../../shared/components';
 import { useEntitlementQuery } from './billing-queries';
 import { PlanOffers } from './plan-offers';
-import { RecordingRequest, type RecordingRequestProps } from './recording-request';
+import { RecordingRequestCard, type RequestedPrompt } from './recording-request-card';
 import { UsageCard } from './usage-card';
 
 function PlanSkeleton(): ReactElement {
@@ -18,7 +18,7 @@ function PlanSkeleton(): ReactElement {
 }
 
 /** The body of the Plan screen. The Record tab shows it to a user without a plan. */
-export function PlanContent({ promptId, promptText }: RecordingRequestProps): ReactElement {
+export function PlanContent({ promptId, promptText }: RequestedPrompt): ReactElement {
   const { PlanFooter } = useServices();
   const entitlementQuery = useEntitlementQuery();
   const entitlement = entitlementQuery.data;
@@ -34,15 +34,15 @@ export function PlanContent({ promptId, promptText }: RecordingRequestProps): Re
   return (
     <>
       <OfflineNotice />
-      <UsageCard entitlement={entitlement}>
-        {canRequestRecording && (
-          <RecordingRequest
-            key={promptId ?? promptText}
-            promptId={promptId}
-            promptText={promptText}
-          />
-        )}
-      </UsageCard>
+      {canRequestRecording ? (
+        <RecordingRequestCard
+          key={promptId ?? promptText}
+          promptId={promptId}
+          promptText={promptText}
+        />
+      ) : (
+        <UsageCard entitlement={entitlement} />
+      )}
       <PlanOffers entitlement={entitlement} />
       {PlanFooter && <PlanFooter />}
     </>

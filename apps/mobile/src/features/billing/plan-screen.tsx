@@ -13,7 +13,10 @@ export function PlanScreen(): ReactElement {
   const entitlementQuery = useEntitlementQuery();
 
   return (
-    <Screen header={<StackHeader title={t('title')} />} onRefresh={entitlementQuery.refetch}>
+    <Screen
+      header={<StackHeader eyebrow={t('eyebrow')} title={t('title')} />}
+      onRefresh={entitlementQuery.refetch}
+    >
       <PlanContent promptId={promptId} promptText={promptText} />
     </Screen>
   );

@@ -4,14 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useAccountQuery } from '../../infrastructure/session/account-queries';
 import { useFamily } from '../../infrastructure/session/family-context';
 import { useSessionActions } from '../../infrastructure/session/session-context';
-import {
-  Avatar,
-  ListGroup,
-  ListRow,
-  OfflineNotice,
-  Screen,
-  StackHeader,
-} from '../../shared/components';
+import { ListGroup, ListRow, OfflineNotice, Screen, StackHeader } from '../../shared/components';
 import { showConfirmation } from '../../shared/feedback';
 import { showChangeResult } from './family-feedback';
 import { useLeaveFamilyMutation, useRenameFamilyMutation } from './family-queries';
@@ -85,7 +78,7 @@ export function FamiliesScreen(): ReactElement {
         {accountQuery.data?.families.map((family) => (
           <ListRow
             key={family.id}
-            leading={<Avatar id={family.id} name={family.name} />}
+            icon="family"
             title={family.name}
             titleVariant="cardTitle"
             subtitle={t(`roles.${family.role}`)}

@@ -49,7 +49,7 @@ export const t = createTranslator({
     title: 'Invite and seats',
     memberTitle: 'Members and seats',
     introTitle: 'Invite a relative',
-    introMessage: 'They can read, listen and add photos for free.',
+    introMessage: 'They can read and listen for free.',
     create: 'Create invite code',
     createAnother: 'Invite someone else',
     createForPerson: 'Invite a person in the tree',

@@ -90,10 +90,6 @@ export async function deleteRecordedStories(
   return deletedStories.length;
 }
 
-export async function deleteExportFiles(database: Database, familyId: string): Promise<void> {
-  await database
-    .deleteFrom('mediaFiles')
-    .where('familyId', '=', familyId)
-    .where('role', '=', 'export')
-    .execute();
+export async function deleteExports(database: Database, familyId: string): Promise<void> {
+  await database.deleteFrom('exports').where('familyId', '=', familyId).execute();
 }

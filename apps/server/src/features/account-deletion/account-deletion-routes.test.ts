@@ -115,6 +115,32 @@ describe('deleteAccount by a member', () => {
     expect(await getObjectSizes()).toEqual([5, 5]);
   });
 
+  it("deletes another member's archive, which holds the deleted stories", async () => {
+    const { family, member } = await createFamilyWithMemberStory();
+    const { familyId, owner } = family;
+    const now = server.clock.getNow();
+    await server.database
+      .insertInto('exports')
+      .values({
+        familyId,
+        createdBy: owner.userId,
+        kind: 'archive',
+        createdAt: now,
+        expiresAt: now,
+      })
+      .execute();
+
+    await deleteAccount(member, { storyDisposition: 'delete' });
+
+    expect(
+      await server.database
+        .selectFrom('exports')
+        .select('id')
+        .where('familyId', '=', familyId)
+        .execute(),
+    ).toEqual([]);
+  });
+
   it('deletes the stories that they told in a family they have left', async () => {
     const { family, member } = await createFamilyWithMemberStory();
     await member.callRoute(routes.leaveFamily, { params: { familyId: family.familyId } });

@@ -19,7 +19,7 @@ import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import {
   type AffectedFamily,
   countStoriesByTeller,
-  deleteExportFiles,
+  deleteExports,
   deleteRecordedStories,
   listAffectedFamilies,
 } from './account-deletion-repository';
@@ -81,7 +81,7 @@ async function removeUserFromFamily(
   } else {
     const deletedStoryCount = await deleteRecordedStories(transaction, membership);
     // Archives and printed books hold copies of the deleted stories.
-    if (deletedStoryCount > 0) await deleteExportFiles(transaction, familyId);
+    if (deletedStoryCount > 0) await deleteExports(transaction, familyId);
   }
   await enqueueGapDetection(transaction, familyId);
 }

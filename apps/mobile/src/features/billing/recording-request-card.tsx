@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Banner, Button, Text } from '../../shared/components';
+import { Banner, Button, HeroCard, Text } from '../../shared/components';
 import { announce, showErrorToast } from '../../shared/feedback';
 import { useRequestRecordingMutation } from '../prompts/prompt-queries';
 import { t } from './billing-text';
 
-export interface RecordingRequestProps {
+export interface RequestedPrompt {
   promptId?: string;
   promptText?: string;
 }
@@ -14,7 +14,7 @@ function getConfirmationText({ hasRecorder }: { hasRecorder: boolean }): string 
 }
 
 /** Lets a user who cannot record pass a question to the members who can. */
-export function RecordingRequest({ promptId, promptText }: RecordingRequestProps): ReactElement {
+export function RecordingRequestCard({ promptId, promptText }: RequestedPrompt): ReactElement {
   const requestMutation = useRequestRecordingMutation();
 
   function sendRequest(): void {
@@ -28,17 +28,21 @@ export function RecordingRequest({ promptId, promptText }: RecordingRequestProps
   }
 
   return (
-    <>
-      {promptText ? <Text variant="quote">{promptText}</Text> : null}
+    <HeroCard>
+      <Text variant="eyebrow">{t('request.eyebrow')}</Text>
+      {promptText ? <Text variant="section">{promptText}</Text> : null}
       {requestMutation.data ? (
         <Banner icon="checkCircle" message={getConfirmationText(requestMutation.data)} />
       ) : (
-        <Button
-          label={t('request.action')}
-          isBusy={requestMutation.isPending}
-          onPress={sendRequest}
-        />
+        <>
+          <Text variant="secondary">{t('request.message')}</Text>
+          <Button
+            label={t('request.action')}
+            isBusy={requestMutation.isPending}
+            onPress={sendRequest}
+          />
+        </>
       )}
-    </>
+    </HeroCard>
   );
 }
