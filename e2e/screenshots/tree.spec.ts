@@ -63,7 +63,7 @@ test('unrelated people with names in several scripts', async ({
   capture,
 }) => {
   const family = await createFamily(backend, { name: 'Friends of the family' });
-  for (const displayName of ['Maria da Conceição Ferreira', '王秀英', 'Наталья', 'فاطمة']) {
+  for (const displayName of ['Maria da Conceição Ferreira', 'Ελένη', 'Наталья', 'فاطمة']) {
     await addPerson(backend, family, { displayName, birthYear: 1948 });
   }
   await phone.signIn(family.owner);

@@ -31,6 +31,7 @@ export function PageTitle({ eyebrow, title, numberOfLines }: PageTitleProps): Re
       <Text
         role="heading"
         variant="title"
+        style={styles.pageTitle}
         numberOfLines={numberOfLines}
         maxFontSizeMultiplier={MAX_HEADER_SCALE}
       >
@@ -102,6 +103,11 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
+  // Literata's descenders reach below the line box.
+  pageTitle: {
+    marginBottom: -3,
+    paddingBottom: 3,
+  },
   tabHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -64,24 +64,31 @@ export function addEdge(source: SourcePort, target: Port, birthYear: number): vo
   target.block.inEdges.push(edge);
 }
 
-/** Walks depth-first from an end of the chain of partners, so that most partners are adjacent. */
-function orderPartners(members: KinshipNode[]): KinshipNode[] {
-  function listByPartnerCount(nodes: Iterable<KinshipNode>): KinshipNode[] {
-    const countFormer = (node: KinshipNode): number =>
-      [...node.partners.values()].filter(({ isFormer }) => isFormer).length;
-    return [...nodes].sort(
-      (first, second) =>
-        first.partners.size - second.partners.size || countFormer(second) - countFormer(first),
-    );
-  }
+function countFormerPartners({ partners }: KinshipNode): number {
+  return [...partners.values()].filter(({ isFormer }) => isFormer).length;
+}
 
+/**
+ * Walks depth-first from an end of the chain of partners, so that most partners are adjacent. The walk
+ * starts at a former partner, and a current partner comes before further former ones.
+ */
+function orderPartners(members: KinshipNode[]): KinshipNode[] {
   const ordered = new Set<KinshipNode>();
   function visitMember(member: KinshipNode): void {
     if (ordered.has(member)) return;
     ordered.add(member);
-    listByPartnerCount(member.partners.keys()).forEach(visitMember);
+    [...member.partners]
+      .sort(([, first], [, second]) => Number(first.isFormer) - Number(second.isFormer))
+      .forEach(([partner]) => visitMember(partner));
   }
-  listByPartnerCount(members).forEach(visitMember);
+
+  [...members]
+    .sort(
+      (first, second) =>
+        first.partners.size - second.partners.size ||
+        countFormerPartners(second) - countFormerPartners(first),
+    )
+    .forEach(visitMember);
   return [...ordered];
 }
 

@@ -28,10 +28,14 @@ function assignLanes(row: Block[]): { port: SourcePort; laneIndex: number }[] {
       const portX = getPortX(port);
       const xValues = [portX, ...port.edges.map(({ target }) => getPortX(target))];
       const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
-      const isRightward = left + right > 2 * portX;
-      return { port, left, right, sortKey: isRightward ? -portX : portX, laneIndex: 0 };
+      const isTwoSided = left < portX && portX < right;
+      const sortKey = right > portX ? -portX : portX;
+      return { port, left, right, isTwoSided, sortKey, laneIndex: 0 };
     })
-    .sort((first, second) => first.sortKey - second.sortKey);
+    .sort(
+      (first, second) =>
+        Number(first.isTwoSided) - Number(second.isTwoSided) || first.sortKey - second.sortKey,
+    );
 
   spans.forEach((span, index) => {
     const overlappingSpans = spans

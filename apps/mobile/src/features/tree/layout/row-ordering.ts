@@ -38,7 +38,7 @@ function orientBlock(block: Block): void {
   if (Math.abs(agreement) > 1) block.direction = agreement > 0 ? 1 : -1;
 }
 
-/** Sorts by target, then by birth. Blocks without a target are merged in by their position. */
+/** Sorts by target, then by birth. A block without a target keeps its index. */
 function orderRow(row: Block[], getTarget: (block: Block) => Target | null): void {
   const attachedBlocks = row
     .flatMap((block) => {
@@ -47,9 +47,10 @@ function orderRow(row: Block[], getTarget: (block: Block) => Target | null): voi
     })
     .sort((first, second) => first.x - second.x || first.birthYear - second.birthYear)
     .map(({ block }) => block);
-  placeRow(attachedBlocks, getTarget);
-  row.sort((first, second) => first.centerX - second.centerX);
-  placeRow(row, () => null);
+  row.forEach((block, index) => {
+    if (getTarget(block)) row[index] = attachedBlocks.shift() ?? block;
+  });
+  placeRow(row, getTarget);
 }
 
 /** Sorts each row in place by the barycenter heuristic, which avoids most crossings. */

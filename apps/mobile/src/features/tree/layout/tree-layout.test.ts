@@ -138,6 +138,19 @@ describe('layOutTree', () => {
     },
   );
 
+  it('keeps the current spouse adjacent when there are two former ones', () => {
+    const layout = layOutRelations([
+      marry('otto', 'greta', true),
+      marry('otto', 'irene', true),
+      marry('otto', 'maud'),
+    ]);
+
+    const personIds = layout.nodes
+      .sort((first, second) => first.x - second.x)
+      .map(({ personId }) => personId);
+    expect(personIds).toEqual(['greta', 'otto', 'maud', 'irene']);
+  });
+
   it('joins unmarried parents of one child', () => {
     const layout = layOutRelations(addChild('rosa', 'ada', 'ben'));
 
