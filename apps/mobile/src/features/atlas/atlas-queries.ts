@@ -3,12 +3,11 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../../infrastructure/api/api-context';
 import { useFamilyId } from '../../infrastructure/session/family-context';
-import { invalidateStoryQueries } from '../story/story-queries';
+import { useInvalidateStoryQueries } from '../story/story-queries';
 
 export function useAtlasQuery(personId: string): UseQueryResult<Atlas> {
   const { callRoute } = useApi();
@@ -25,11 +24,11 @@ export function useUpdateResidenceMutation(
 ): UseMutationResult<unknown, Error, Residence> {
   const { callRoute } = useApi();
   const familyId = useFamilyId();
-  const queryClient = useQueryClient();
+  const invalidateStoryQueries = useInvalidateStoryQueries();
   return useMutation({
     mutationFn: (body: Residence) =>
       callRoute(routes.updateResidence, { params: { familyId, personId, placeId }, body }),
-    onSuccess: () => invalidateStoryQueries(queryClient, familyId),
+    onSuccess: invalidateStoryQueries,
   });
 }
 
@@ -38,10 +37,10 @@ export function useUpdatePositionMutation(
 ): UseMutationResult<unknown, Error, Position> {
   const { callRoute } = useApi();
   const familyId = useFamilyId();
-  const queryClient = useQueryClient();
+  const invalidateStoryQueries = useInvalidateStoryQueries();
   return useMutation({
     mutationFn: (body: Position) =>
       callRoute(routes.updatePlacePosition, { params: { familyId, placeId }, body }),
-    onSuccess: () => invalidateStoryQueries(queryClient, familyId),
+    onSuccess: invalidateStoryQueries,
   });
 }

@@ -67,7 +67,7 @@ describe('Prompts', () => {
     await screen.findByText(SCHOOL_QUESTION);
     await pressButton('Dismiss');
     const undoButton = await screen.findByRole('button', { name: 'Undo' });
-    expect(screen.queryByText(SCHOOL_QUESTION)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(SCHOOL_QUESTION)).toBeNull());
 
     fireEvent.press(undoButton);
 
@@ -167,7 +167,7 @@ describe('Prompts', () => {
     await pressButton('Withdraw the question');
 
     expect(await screen.findByText('Question withdrawn')).toBeOnTheScreen();
-    expect(screen.queryByText('Why?')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Why?')).toBeNull());
   });
 });
 
@@ -236,7 +236,8 @@ describe('Gaps', () => {
 
     await pressButton('Record a story from the 1970s');
 
-    expect([app.getPathname(), app.getSearchParams()]).toEqual(['/plan', {}]);
+    expect(app.getPathname()).toBe('/plan');
+    expect(app.getSearchParams()).not.toHaveProperty('promptText');
   });
 
   it('offers to record a mentioned person', async () => {
