@@ -34,7 +34,6 @@ export async function createBookFixture(backend: Backend, fields: Partial<StoryF
     places: [LISBON],
     mentionedPersonIds: [benId],
     sentenceTexts: TRUNK_SENTENCES,
-    nameSpans: JSON.stringify([{ sentenceIndex: 1, startIndex: 0, endIndex: 3, personId: benId }]),
     durationSec: 15,
     audio: createSilentWav(15),
     ...fields,
@@ -42,6 +41,18 @@ export async function createBookFixture(backend: Backend, fields: Partial<StoryF
   await backend.database
     .updateTable('recordings')
     .set({ waveform: WAVEFORM })
+    .where('id', '=', storyId)
+    .execute();
+
+  // Inserting a revision clears these columns, so they are set afterwards.
+  await backend.database
+    .updateTable('stories')
+    .set({
+      nameSpans: JSON.stringify([
+        { sentenceIndex: 1, startIndex: 0, endIndex: 3, personId: benId },
+      ]),
+      splitSentenceIndexes: fields.splitSentenceIndexes ?? [],
+    })
     .where('id', '=', storyId)
     .execute();
 

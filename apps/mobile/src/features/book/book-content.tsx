@@ -15,6 +15,7 @@ import { GapsTab } from '../prompts/gaps-tab';
 import { QueryListFallback } from '../story/query-list-fallback';
 import { ScreenList } from '../story/screen-list';
 import { useInvalidateStoryQueries } from '../story/story-queries';
+import { useIsScrolled } from '../story/use-is-scrolled';
 import { useRefreshAfterProcessing } from '../story/use-refresh-after-processing';
 import { BookActions } from './book-actions';
 import { BookHeading } from './book-heading';
@@ -44,6 +45,7 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
   const items = useBookItems(teller, book, grouping);
   const download = useBookDownload(teller.id, book);
   const refreshControl = useRefreshControl(useInvalidateStoryQueries());
+  const { isScrolled, onScroll } = useIsScrolled();
   useRefreshAfterProcessing(stories);
   useOfflineTranscripts(teller.id, book);
 
@@ -74,7 +76,12 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader actions={<BookActions teller={teller} download={download} />} />}
+      header={
+        <StackHeader
+          barTitle={isScrolled ? teller.displayName : undefined}
+          actions={<BookActions teller={teller} download={download} />}
+        />
+      }
       isScrollable={false}
       hasGutter={false}
     >
@@ -88,6 +95,7 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
         ListHeaderComponent={header}
         ListFooterComponent={tab === 'stories' ? <QueryListFallback query={bookQuery} /> : null}
         refreshControl={refreshControl}
+        onScroll={onScroll}
       />
     </Screen>
   );

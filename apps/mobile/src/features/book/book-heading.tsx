@@ -6,7 +6,7 @@ import { BookCover, Text } from '../../shared/components';
 import { formatDuration } from '../../shared/i18n';
 import { useIsLargeText } from '../../shared/theme';
 import { formatStoryCount } from '../people/person-labels';
-import { joinLabels, type LifeYears } from '../story/story-labels';
+import type { LifeYears } from '../story/story-labels';
 import { isStoryPlayable } from '../story/use-story-track';
 import { t } from './book-text';
 import { ListenButton } from './listen-button';
@@ -32,17 +32,15 @@ export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
   const summary = book && (
     <View style={styles.summary}>
       {stories.length > 0 && <ListenButton tellerPersonId={teller.id} stories={stories} />}
-      <Text variant="secondary">
-        {joinLabels([
-          formatStoryCount(stories.length),
-          durationSec > 0 && formatDuration(durationSec),
-        ])}
-      </Text>
+      <View accessible>
+        <Text variant="secondary">{formatStoryCount(stories.length)}</Text>
+        {durationSec > 0 && <Text variant="mono">{formatDuration(durationSec)}</Text>}
+      </View>
     </View>
   );
 
   return (
-    <View>
+    <View style={styles.heading}>
       <View style={styles.row}>
         <BookCover id={teller.id} name={teller.displayName} width={COVER_WIDTH} />
         <View style={styles.titles}>
@@ -59,6 +57,9 @@ export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    gap: spacing.md,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
 });

@@ -6,7 +6,7 @@ import { LabelledRule } from '../../shared/components';
 import { GapCard } from '../prompts/gap-card';
 import { useAnswerPrompt } from '../prompts/use-answer-prompt';
 import { StoryCard } from '../story/story-card';
-import { formatDecade } from '../story/story-labels';
+import { formatDecade, formatStoryDate } from '../story/story-labels';
 import type { BookItem } from './book-items';
 import { t } from './book-text';
 import type { Gap } from './chapters';
@@ -41,17 +41,16 @@ export function BookRow({ item, teller }: { item: BookItem; teller: Person }): R
 
 function StoryRow(props: { story: BookStory; showTeller?: boolean }): ReactElement {
   const { story } = props;
-  const hasExactYear = story.yearStart === story.yearEnd && !story.isDateApproximate;
-  const isYearOnRail = useHasYearColumn() && hasExactYear;
+  const isDateOnRail = useHasYearColumn() && story.yearStart !== null;
 
   return (
     <TimelineRow
-      year={isYearOnRail ? story.yearStart : null}
+      dateLabel={isDateOnRail ? formatStoryDate(story) : undefined}
       isMarkerFilled={story.status === 'ready'}
     >
       <StoryCard
         {...props}
-        hasDate={!isYearOnRail}
+        hasDate={!isDateOnRail}
         sameMomentTellerIds={story.sameMomentTellerIds}
       />
     </TimelineRow>

@@ -63,7 +63,7 @@ describe('BookScreen', () => {
   it('offers to record each decade of an empty book', async () => {
     await createFixture().openBook();
 
-    expect(await screen.findByRole('button', { name: 'Record the first story' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Record a story' })).toBeVisible();
     expect(await screen.findByRole('button', { name: /about the 2020s/ })).toBeVisible();
   });
 

@@ -19,6 +19,7 @@ export const t = createTranslator({
     year: 'By year',
     place: 'By place',
     person: 'By person',
+    selected: '%{label}, selected',
   },
   chapters: {
     recent: 'Just recorded',
@@ -32,7 +33,7 @@ export const t = createTranslator({
   empty: {
     title: 'Every book begins with one story',
     message: 'Record a memory, and it is dated, placed and filed here.',
-    action: 'Record the first story',
+    action: 'Record a story',
   },
   missing: {
     title: 'This book is not here',

@@ -17,16 +17,21 @@ interface GroupingChipsProps {
 export function GroupingChips({ grouping, onChange }: GroupingChipsProps): ReactElement {
   return (
     <View style={styles.chips}>
-      {GROUPINGS.map((option) => (
-        <Chip
-          key={option}
-          size="small"
-          tone="muted"
-          label={t(`grouping.${option}`)}
-          isSelected={option === grouping}
-          onPress={() => onChange(option)}
-        />
-      ))}
+      {GROUPINGS.map((option) => {
+        const label = t(`grouping.${option}`);
+        const isSelected = option === grouping;
+        return (
+          <Chip
+            key={option}
+            size="small"
+            tone={isSelected ? 'tonal' : 'muted'}
+            icon={isSelected ? 'check' : undefined}
+            label={label}
+            accessibilityLabel={isSelected ? t('grouping.selected', { label }) : label}
+            onPress={() => onChange(option)}
+          />
+        );
+      })}
     </View>
   );
 }

@@ -2,25 +2,31 @@ import { radius, spacing } from '@oftentold/tokens';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../shared/components';
-import { createThemedStyles, useIsLargeText } from '../../shared/theme';
+import { createThemedStyles, useFontScale } from '../../shared/theme';
 
-const YEAR_WIDTH = 42;
+const YEAR_WIDTH = 46;
 const MARKER_SIZE = 11;
 const MARKER_TOP = 25;
 const MIN_WIDTH_FOR_YEARS = 360;
+/** Up to this scale, five characters such as "1960s" fit `YEAR_WIDTH`. */
+const MAX_FONT_SCALE_FOR_YEARS = 1.05;
 
 /** On a narrow screen or with large text the rail has no years, and the cards show the date. */
 export function useHasYearColumn(): boolean {
   const { width } = useWindowDimensions();
-  return !useIsLargeText() && width >= MIN_WIDTH_FOR_YEARS;
+  return useFontScale() <= MAX_FONT_SCALE_FOR_YEARS && width >= MIN_WIDTH_FOR_YEARS;
 }
 
 interface TimelineRowProps extends PropsWithChildren {
-  year?: number | null;
+  dateLabel?: string;
   isMarkerFilled?: boolean;
 }
 
-export function TimelineRow({ year, isMarkerFilled, children }: TimelineRowProps): ReactElement {
+export function TimelineRow({
+  dateLabel,
+  isMarkerFilled,
+  children,
+}: TimelineRowProps): ReactElement {
   const styles = useStyles();
   const hasYearColumn = useHasYearColumn();
 
@@ -28,9 +34,7 @@ export function TimelineRow({ year, isMarkerFilled, children }: TimelineRowProps
     <View style={styles.row}>
       {hasYearColumn && (
         <View style={styles.year}>
-          <Text variant="mono" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-            {year}
-          </Text>
+          <Text variant="mono">{dateLabel}</Text>
         </View>
       )}
       <View style={styles.rail}>

@@ -7,14 +7,16 @@ import { usePlayerState } from './player-context';
 
 /**
  * Docks the mini player below a stack of screens, and hands it their bottom inset. The tab layout
- * has its own above the tab bar, and the screens of the loaded story have their own controls.
+ * has its own above the tab bar, and the loaded story's page and the comparison have controls.
  */
 export function MiniPlayerLayout({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const segments: string[] = useSegments();
   const pathname = usePathname();
   const storyId = usePlayerState((state) => state.track?.storyId ?? null);
-  const isVisible = storyId !== null && !segments.includes('(tabs)') && !pathname.includes(storyId);
+  const hasOwnControls =
+    segments.includes('(tabs)') || segments.includes('compare') || pathname === `/story/${storyId}`;
+  const isVisible = storyId !== null && !hasOwnControls;
   const contentInsets = useMemo(
     () => (isVisible ? { ...insets, bottom: 0 } : insets),
     [insets, isVisible],

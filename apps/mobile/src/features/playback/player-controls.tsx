@@ -29,7 +29,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
   return (
     <View>
       {hasError && (
-        <Text role="alert" variant="secondary" color="error" align="center">
+        <Text role="alert" variant="secondary" color="error" align="center" style={styles.error}>
           {t(isOnline || track.storyId === null ? 'failed' : 'offline')}
         </Text>
       )}
@@ -84,6 +84,9 @@ function RateButton(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  error: {
+    paddingTop: spacing.sm,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,7 @@ import type { Track } from './track';
 interface VideoFrameProps {
   track: Track;
   waveform: number[];
-  posterSource?: ImageSource;
+  posterSource?: ImageSource | null;
 }
 
 /** The picture of a video track, with a full-screen mode. It is dark in both colour schemes. */
@@ -63,7 +63,7 @@ function VideoFrameContent({ track, waveform, posterSource }: VideoFrameProps): 
 
 interface VideoPictureProps {
   trackId: string;
-  posterSource?: ImageSource;
+  posterSource?: ImageSource | null;
 }
 
 function VideoPicture({ trackId, posterSource }: VideoPictureProps): ReactElement {

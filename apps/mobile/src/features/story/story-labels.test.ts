@@ -18,7 +18,7 @@ describe('formatAgeRange', () => {
   it.each([
     [1960, 1940, null, 'age 20–29'],
     [1940, 1945, null, 'age 0–4'],
-    [1980, 1940, 1980, 'age 40'],
+    [1980, 1940, 1980, 'age\u00a040'],
     [2020, 1940, null, 'age 80–86'],
     [1990, 1940, 1980, undefined],
     [1960, null, null, undefined],

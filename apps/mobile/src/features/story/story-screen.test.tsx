@@ -225,7 +225,7 @@ describe('correcting the transcript', () => {
     await openStory('/transcript');
 
     await pressButtons(/We came down/);
-    fireEvent(screen.getByRole('switch', { name: /Ignore for filing/ }), 'valueChange', true);
+    await pressButton('Ignore for filing', 'switch');
     await pressButtons('Save');
 
     await waitFor(() => expect(story.sentences[0]?.isExcluded).toBe(true));

@@ -2,9 +2,9 @@ import type { Story } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApi } from '../../infrastructure/api/api-context';
 import { IconButton, Screen, StackHeader } from '../../shared/components';
 import { AttachmentPickerSheet } from '../attachments/attachment-picker-sheet';
+import { useImageSource } from '../attachments/use-image-source';
 import { PlayerControls } from '../playback/player-controls';
 import { VideoFrame } from '../playback/video-frame';
 import { type StoryEditorName, StoryEditors } from './editing/story-editors';
@@ -13,6 +13,7 @@ import { EditMenuButton, StoryMenuButton } from './reader/story-menus';
 import { StoryReader } from './reader/story-reader';
 import { StoryLoader } from './story-loader';
 import { t } from './story-text';
+import { useIsScrolled } from './use-is-scrolled';
 import { useRefreshAfterProcessing } from './use-refresh-after-processing';
 import { isStoryPlayable, useStoryTrack } from './use-story-track';
 
@@ -21,11 +22,12 @@ export function StoryScreen(): ReactElement {
 }
 
 function StoryContent({ story }: { story: Story }): ReactElement {
-  const { resolveMediaUrl } = useApi();
   const track = useStoryTrack(story);
   const [openEditorName, setOpenEditorName] = useState<StoryEditorName | null>(null);
   const [isAttaching, setIsAttaching] = useState(false);
+  const { isScrolled, onScroll } = useIsScrolled();
   const { waveform, poster } = story.media;
+  const posterSource = useImageSource(poster);
   const openAttachmentPicker = (): void => setIsAttaching(true);
   useRefreshAfterProcessing(useMemo(() => [story], [story]));
 
@@ -38,23 +40,22 @@ function StoryContent({ story }: { story: Story }): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader actions={actions} />}
+      header={<StackHeader barTitle={isScrolled ? track.title : undefined} actions={actions} />}
       isScrollable={false}
       hasGutter={false}
       contentStyle={styles.content}
     >
       {story.mediaType === 'video' && isStoryPlayable(story) && (
         <View style={styles.video}>
-          <VideoFrame
-            track={track}
-            waveform={waveform}
-            posterSource={
-              poster ? { uri: resolveMediaUrl(poster.url), cacheKey: poster.id } : undefined
-            }
-          />
+          <VideoFrame track={track} waveform={waveform} posterSource={posterSource} />
         </View>
       )}
-      <StoryReader story={story} onEdit={setOpenEditorName} onAttach={openAttachmentPicker} />
+      <StoryReader
+        story={story}
+        onEdit={setOpenEditorName}
+        onAttach={openAttachmentPicker}
+        onScroll={onScroll}
+      />
       {isStoryPlayable(story) && (
         <PlayerDock>
           <PlayerControls

@@ -9,7 +9,7 @@ export const t = createTranslator({
   approximateDate: 'about %{date}',
   unknownPerson: 'A relative',
   toldBy: 'Told by %{name}',
-  age: 'age %{age}',
+  age: 'age\u00a0%{age}',
   ageRange: 'age %{firstAge}–%{lastAge}',
   video: 'Video',
   alsoToldBy: {

@@ -59,6 +59,8 @@ export function TabHeader({ eyebrow, title, actions }: TabHeaderProps): ReactEle
 }
 
 export interface StackHeaderProps extends Partial<TabHeaderProps> {
+  /** Repeats, inside the bar, a heading that has scrolled out of view. */
+  barTitle?: string;
   backIcon?: 'back' | 'close';
   /** Defaults to `navigateBack`. */
   onBack?: () => void;
@@ -74,6 +76,7 @@ export function StackHeader({
   eyebrow,
   title,
   actions,
+  barTitle,
   backIcon = 'back',
   onBack = navigateBack,
 }: StackHeaderProps): ReactElement {
@@ -85,6 +88,11 @@ export function StackHeader({
       <View style={styles.bar}>
         <IconButton icon={backIcon} label={commonText(backIcon)} onPress={onBack} />
         <View style={styles.flexibleTitle}>
+          {barTitle ? (
+            <Text aria-hidden variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {barTitle}
+            </Text>
+          ) : null}
           {title && isTitleInline ? (
             <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.2}>
               {title}

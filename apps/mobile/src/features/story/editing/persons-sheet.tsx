@@ -98,6 +98,7 @@ function StoryPersonRow(props: StoryPersonRowProps): ReactElement {
       </Touchable>
       <Chip
         size="small"
+        style={styles.role}
         icon={isPresent ? 'check' : undefined}
         tone={isPresent ? 'tonal' : 'muted'}
         label={t(`persons.${role}`)}
@@ -123,6 +124,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.target,
+  },
+  role: {
+    alignSelf: 'center',
   },
   name: {
     flexShrink: 1,

@@ -22,11 +22,15 @@ import { t } from '../story-text';
 const MIN_TWO_COLUMN_WIDTH = 340;
 const AVATAR_SIZE = 48;
 
+function useIsStacked(): boolean {
+  return useWindowDimensions().width / useFontScale() < MIN_TWO_COLUMN_WIDTH;
+}
+
 export function CompareScreen(): ReactElement {
   const styles = useStyles();
   const params = useLocalSearchParams<{ storyId: string; otherStoryId: string }>();
   const story = useStoryQuery(params.storyId).data;
-  const isStacked = useWindowDimensions().width / useFontScale() < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = useIsStacked();
   const header = (
     <StackHeader
       eyebrow={t('links.sameMoment')}
@@ -66,6 +70,7 @@ function AccountReader({ story }: { story: Story }): ReactElement {
   const router = useRouter();
   const teller = usePerson(story.tellerPersonId);
   const name = getPersonName(teller);
+  const isStacked = useIsStacked();
   const { track, spokenSentenceIndex, playSentence } = useTranscriptPlayback(story);
   const paragraphs = useMemo(() => groupIntoParagraphs(story.sentences, story.nameSpans), [story]);
   const { listProps } = useFollowPlayback(findParagraphIndex(paragraphs, spokenSentenceIndex));
@@ -76,7 +81,7 @@ function AccountReader({ story }: { story: Story }): ReactElement {
       style={styles.titles}
       onPress={() => router.push(`/story/${story.id}`)}
     >
-      <Text variant="eyebrow">{name}</Text>
+      {!isStacked && <Text variant="eyebrow">{name}</Text>}
       <Text variant="cardTitle">{getStoryTitle(story)}</Text>
     </Touchable>
   );
@@ -85,6 +90,9 @@ function AccountReader({ story }: { story: Story }): ReactElement {
     <View style={styles.account}>
       <View style={styles.controls}>
         {teller && <PersonAvatar person={teller} size={AVATAR_SIZE} />}
+        <Text variant="eyebrow" numberOfLines={1} style={styles.name}>
+          {isStacked && name}
+        </Text>
         <PlayButton track={track} />
       </View>
       <ScreenList
@@ -130,9 +138,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   controls: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.md + spacing.xs,
+  },
+  name: {
+    flex: 1,
   },
   titles: {
     gap: spacing.xs,

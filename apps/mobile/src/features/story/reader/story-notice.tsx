@@ -19,7 +19,7 @@ export function StoryNotice({ story }: { story: Story }): ReactElement | null {
 
   const statusLabel = formatStoryStatus(story) ?? '';
   return (
-    <HeroCard>
+    <HeroCard style={styles.progress}>
       <Text variant="cardTitle">{statusLabel}</Text>
       {story.status === 'processing' && (
         <ProgressBar progress={story.progressPercent / 100} label={statusLabel} />
@@ -94,6 +94,9 @@ function TranscriptNotice({ story }: { story: Story }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  progress: {
+    marginTop: spacing.sm,
+  },
   failure: {
     gap: spacing.md,
   },

@@ -10,6 +10,7 @@ import { SameMomentStrip } from '../links/same-moment-strip';
 import { ScreenList } from '../screen-list';
 import { useInvalidateStoryQueries } from '../story-queries';
 import { t } from '../story-text';
+import type { ScrollHandler } from '../use-is-scrolled';
 import { isStoryPlayable } from '../use-story-track';
 import { findParagraphIndex, groupIntoParagraphs } from './paragraphs';
 import { StoryHeading } from './story-heading';
@@ -21,10 +22,11 @@ interface StoryReaderProps {
   story: Story;
   onEdit(editorName: StoryEditorName): void;
   onAttach(): void;
+  onScroll: ScrollHandler;
 }
 
 /** Only the visible paragraphs are mounted, so a transcript's length does not affect scrolling. */
-export function StoryReader({ story, onEdit, onAttach }: StoryReaderProps): ReactElement {
+export function StoryReader({ story, onEdit, onAttach, onScroll }: StoryReaderProps): ReactElement {
   const params = useLocalSearchParams<{ sentenceIndex?: string }>();
   const refreshControl = useRefreshControl(useInvalidateStoryQueries());
   const { sentences, nameSpans } = story;
@@ -62,6 +64,7 @@ export function StoryReader({ story, onEdit, onAttach }: StoryReaderProps): Reac
           </View>
         }
         refreshControl={refreshControl}
+        onScroll={onScroll}
       />
       {canFollow && (
         <Button

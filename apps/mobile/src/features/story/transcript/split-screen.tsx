@@ -69,7 +69,7 @@ function SplitEditor({ story }: { story: Story }): ReactElement {
               label={t('split.here')}
               accessibilityLabel={t('split.hereLabel', { time })}
               isBusy={splitMutation.isPending}
-              onPress={() => splitAt(index, item)}
+              onPress={() => void splitAt(index, item)}
             />
           </Card>
         )}
