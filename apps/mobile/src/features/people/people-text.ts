@@ -11,6 +11,7 @@ export const peopleText = createTranslator({
   picker: {
     search: 'Search by name',
     searchOrAdd: 'Search or add a name',
+    searchOrAddPlaceholder: 'Search or add',
     add: 'Add “%{name}” to the tree',
     empty: 'Type a name to add the first person.',
     nobodyElse: 'There’s nobody else in the tree yet.',

@@ -69,6 +69,7 @@ function OpenPersonPicker({
     <Sheet isOpen size="tall" title={title} onClose={onClose}>
       <SearchField
         label={peopleText(canAddPerson ? 'picker.searchOrAdd' : 'picker.search')}
+        placeholder={peopleText(canAddPerson ? 'picker.searchOrAddPlaceholder' : 'picker.search')}
         autoCapitalize="words"
         value={query}
         onChangeText={setQuery}

@@ -1,117 +1,14 @@
-import { ApiError, MAX_PERSON_PHOTO_BYTES } from '@oftentold/contracts';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
-import { createSyntheticTree } from '../../../../server/test/synthetic-tree';
-import { getPersonClaims } from '../../../test/in-memory-server/person-handlers';
+import { MAX_PERSON_PHOTO_BYTES } from '@oftentold/contracts';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addPerson, addRelation, addStory } from '../../../test/in-memory-server/seed';
+import { pressButton, typeText } from '../../../test/interactions';
+import { createAppWithAda } from '../../../test/person-fixtures';
 import { createSignedInApp, type SignedInApp } from '../../../test/render-app';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function saveAndReturn(app: SignedInApp) {
   await pressButton('Save');
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 }
-
-function createAppWithAda(options?: Parameters<typeof createSignedInApp>[0]) {
-  const app = createSignedInApp(options);
-  const ada = addPerson(app.state, app.familyId, { displayName: 'Ada', birthYear: 1940 });
-  return { app, ada, editPath: `/person/${ada.id}/edit` };
-}
-
-describe('Tree screen', () => {
-  it('links the user to the person added from the empty state', async () => {
-    const app = createSignedInApp();
-    await app.launch();
-
-    await pressButton('Add myself');
-    await typeText('Name', 'Clara');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('button', { name: 'Clara, No stories yet, you' })).toBeVisible();
-  });
-
-  it('opens the book of a pressed node', async () => {
-    const { app, ada } = createAppWithAda();
-    addStory(app.state, app.familyId, { tellerPersonId: ada.id });
-    await app.launch();
-
-    await pressButton('Ada, born 1940, 1 story');
-
-    expect(app.getPathname()).toBe(`/book/${ada.id}`);
-  });
-
-  it('mounts only the nodes near the viewport', async () => {
-    const app = createSignedInApp();
-    const { persons, relations } = createSyntheticTree(300, () => randomUUID());
-    persons.forEach((person) => addPerson(app.state, app.familyId, person));
-    relations.forEach((relation) => addRelation(app.state, app.familyId, relation));
-    await app.launch();
-
-    const nodes = await screen.findAllByLabelText(/^Ada, born/);
-
-    expect(nodes.length).toBeLessThan(60);
-  });
-
-  it('finds a person in the list by an alias without its accents', async () => {
-    const { app } = createAppWithAda();
-    addPerson(app.state, app.familyId, { displayName: 'Rosa', aliases: ['Mamã'] });
-    await app.launch();
-
-    await pressButton('Show as a list');
-    await typeText('Find a person', 'mama');
-
-    expect(await screen.findByRole('button', { name: 'Show Rosa in the tree' })).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Show Ada in the tree' })).toBeNull();
-  });
-
-  it('shows the stored tree after a restart without a network', async () => {
-    const { app } = createAppWithAda();
-    await app.launch();
-    await screen.findByRole('button', { name: /^Ada/ });
-
-    await app.setOnline(false);
-    await app.launch();
-
-    expect(await screen.findByRole('button', { name: /^Ada/ })).toBeVisible();
-  });
-
-  it('loads the tree on retry after a failure', async () => {
-    const { app } = createAppWithAda();
-    const { getTree } = app.server.handlers;
-    app.server.handlers.getTree = () =>
-      Promise.reject(new ApiError('rate_limited', 'Test failure'));
-    await app.launch();
-    await screen.findByText('This didn’t load');
-
-    app.server.handlers.getTree = getTree;
-    await pressButton('Try again');
-
-    expect(await screen.findByRole('button', { name: /^Ada/ })).toBeVisible();
-  });
-
-  it('links the claimant when the owner confirms a claim', async () => {
-    const { app, ada } = createAppWithAda();
-    const userId = randomUUID();
-    getPersonClaims(app.state).add({
-      familyId: app.familyId,
-      personId: ada.id,
-      userId,
-      userDisplayName: 'Adelaide',
-    });
-    await app.launch();
-
-    await pressButton('Confirm');
-
-    await waitFor(() => expect(ada.linkedUserId).toBe(userId));
-  });
-});
 
 describe('Person form', () => {
   it('stores every field of a new person', async () => {
@@ -123,7 +20,7 @@ describe('Person form', () => {
     await typeText('Year of death', '2019');
     await typeText('Other names', 'Nana, Shiv,');
     await typeText('Name sounds like', 'Shivawn');
-    fireEvent.press(screen.getByRole('radio', { name: 'Woman' }));
+    await pressButton('Woman', 'radio');
     await pressButton(/^Speaks/);
     await pressButton('English');
     await saveAndReturn(app);
@@ -164,7 +61,7 @@ describe('Person form', () => {
 
     await pressButton('Add a relative');
     await typeText('Name', 'Rosa');
-    fireEvent.press(screen.getByRole('radio', { name: 'Child' }));
+    await pressButton('Child', 'radio');
     await saveAndReturn(app);
 
     expect(app.state.relations).toMatchObject([{ kind: 'parent', fromPersonId: ada.id }]);
@@ -298,8 +195,7 @@ describe('Person form', () => {
     await typeText('Name', 'Ada');
 
     await pressButton('Close');
-    const discardButton = await screen.findByRole('button', { name: 'Discard changes' });
-    await act(async () => fireEvent.press(discardButton));
+    await pressButton('Discard changes');
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
   });
@@ -309,7 +205,7 @@ describe('Person form', () => {
     addStory(app.state, app.familyId, { tellerPersonId: ada.id });
     await app.launch(editPath);
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'This is me' }));
+    await pressButton('This is me', 'switch');
     await pressButton('Save');
 
     expect(await screen.findByText(/owner will confirm that this is you/)).toBeOnTheScreen();
