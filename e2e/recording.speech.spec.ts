@@ -13,7 +13,6 @@ const test = baseTest.extend<{ clipName: string }>({
   clipName: ['', { option: true }],
 
   transcriber: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const transcriber = await findInstalledTranscriber();
       if (!transcriber) throw new Error('No speech engine is installed. See docs/speech.md.');

@@ -19,6 +19,10 @@ export async function buildApp(outputDirectory: string): Promise<string[]> {
   if (!canCompileBytecode)
     console.log(`No Hermes compiler for ${process.arch}: writing JavaScript`);
 
+  if (!process.env.EXPO_PUBLIC_API_URL) {
+    console.log('EXPO_PUBLIC_API_URL is not set: the app bundles will build but cannot start');
+  }
+
   await exportExpoProject('apps/mobile', [
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory, '--source-maps'],

@@ -32,7 +32,6 @@ function getPreviewOrigin(): string {
   return new URL(process.env.PREVIEW_URL!).origin;
 }
 
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   baseURL: ({}, provide) => provide(getPreviewOrigin()),
   fakeTranscriber: [({}, provide) => provide(createFakeTranscriber()), { scope: 'worker' }],
