@@ -68,7 +68,7 @@ test('a second family becomes the active one and Me switches back', async ({
   await page.getByRole('button', { name: 'Your families' }).click();
   await page.getByRole('button', { name: 'The Costas' }).click();
 
-  await expect(page.getByRole('button', { name: /Add yourself/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add myself' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'The Costas', exact: true })).toBeVisible();
 });
 

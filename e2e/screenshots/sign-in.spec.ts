@@ -2,6 +2,7 @@ import { routes } from '@oftentold/contracts';
 import { addPerson, createFamily, createUser } from '../../apps/server/test/account-fixtures';
 import { createSignInCodeMail } from '../../apps/server/src/features/auth/sign-in-code-mail';
 import { expect, test } from '../support/fixtures';
+import { captureDocument } from '../support/screenshots';
 import {
   addVirtualAuthenticator,
   createEmail,
@@ -117,12 +118,12 @@ test('Join', async ({ page, phone, backend, capture }) => {
   }
 
   await page.goto(`${backend.baseUrl}/join${new URL(url).search}`);
-  await capture('sign-in/invite-landing-page');
+  await captureDocument(page, 'sign-in/invite-landing-page');
 });
 
-test('the sign-in e-mail', async ({ page, capture }) => {
+test('the sign-in e-mail', async ({ page }) => {
   await page.setContent(createSignInCodeMail('clara@example.com', '482913').html);
 
   await expect(page.getByText('482913')).toBeVisible();
-  await capture('sign-in/mail');
+  await captureDocument(page, 'sign-in/mail');
 });

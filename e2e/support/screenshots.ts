@@ -52,6 +52,11 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promis
   }).toPass();
 }
 
+/** Saves a page that the server renders, which has no dark scheme. */
+export async function captureDocument(page: Page, name: string): Promise<void> {
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
+
 export interface CaptureOptions {
   /** Also saves the screen on a small phone and in large text. */
   isMainScreen?: boolean;

@@ -8,7 +8,8 @@ export const aboutText = createTranslator({
   privacy: {
     family: {
       title: 'Only your family can see it',
-      detail: 'Your tree, stories and photos open only for the people your family’s owner invites.',
+      detail:
+        'Your tree, stories and photos open only for the people your family’s owner invites. The QR codes in a printed book play its stories for whoever holds it.',
     },
     server: {
       title: 'Kept on your family’s server',

@@ -25,7 +25,7 @@ export const t = createTranslator({
     incomplete: 'Enter all 6 digits.',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendCountdown: 'Send a new code in %{time}',
+    resendCountdown: 'You can ask for a new code in %{time}',
     resent: 'A new code is on its way. Use the newest one.',
     hint: 'Nothing yet? Look in your junk folder.',
   },
@@ -48,7 +48,7 @@ export const t = createTranslator({
     removed: 'Passkey removed.',
   },
   errors: {
-    code_invalid: 'That code isn’t right. Check the newest e-mail and try again.',
+    code_invalid: 'That code isn’t right. Use the one in our newest message.',
     code_expired: 'That code has expired. Send a new one below.',
     sign_in_locked: 'Too many wrong codes. You can try again at %{time}, or use a passkey.',
     mail_delivery_failed: 'We couldn’t send the e-mail. Check the address and try again.',

@@ -1,6 +1,8 @@
 import { emailSchema, signInCodeSchema } from '@oftentold/contracts';
+import { spacing } from '@oftentold/tokens';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../infrastructure/api/api-errors';
 import { Banner, Button, Screen, StackHeader, Text } from '../../shared/components';
 import { showToast } from '../../shared/feedback';
@@ -64,7 +66,10 @@ function CodeForm({ email }: { email: string }): ReactElement {
   return (
     <Screen header={<StackHeader eyebrow={t('code.eyebrow')} title={t('code.title')} />}>
       <Text color="textSecondary">
-        {t('code.instruction')} <Text variant="bodyStrong">{email}</Text>
+        {t('code.instruction')}{' '}
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+          {email}
+        </Text>
       </Text>
       <CodeField value={code} error={codeError} onChangeCode={handleCodeChange} />
       {requestError && <Banner tone="error" message={getSignInErrorMessage(requestError)} />}
@@ -73,17 +78,18 @@ function CodeForm({ email }: { email: string }): ReactElement {
         isBusy={verifyMutation.isPending}
         onPress={() => submitCode(code)}
       />
-      <Button
-        variant="text"
-        label={
-          remainingSec > 0
-            ? t('code.resendCountdown', { time: formatTimer(remainingSec) })
-            : t('code.resend')
-        }
-        isDisabled={remainingSec > 0}
-        isBusy={resendMutation.isPending}
-        onPress={resendCode}
-      />
+      {remainingSec > 0 ? (
+        <Text variant="secondary" align="center" style={styles.countdown}>
+          {t('code.resendCountdown', { time: formatTimer(remainingSec) })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('code.resend')}
+          isBusy={resendMutation.isPending}
+          onPress={resendCode}
+        />
+      )}
       <Text variant="secondary" align="center">
         {t('code.hint')}
       </Text>
@@ -95,3 +101,9 @@ export function CodeScreen(): ReactElement {
   const email = emailSchema.safeParse(useLocalSearchParams().email).data;
   return email ? <CodeForm email={email} /> : <Redirect href="/welcome" />;
 }
+
+const styles = StyleSheet.create({
+  countdown: {
+    paddingVertical: spacing.md + spacing.xs,
+  },
+});

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
   },
   sideCover: {
     position: 'absolute',

@@ -4,7 +4,7 @@ import { spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { Banner, Button, FormTextField, IconButton, Screen, Text } from '../../shared/components';
 import { useRequestCodeMutation } from './auth-queries';
@@ -12,6 +12,9 @@ import { getPasskeyErrorMessage, getSignInErrorMessage, t } from './auth-text';
 import { usePasskeySignInMutation } from './passkey-queries';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { WelcomeBooks } from './welcome-books';
+
+// On a narrower window the headline would wrap and push the buttons off the screen.
+const MIN_TITLE_WINDOW_WIDTH = 375;
 
 function SignInForm(): ReactElement {
   const { passkeys } = useServices();
@@ -79,6 +82,7 @@ function SignInForm(): ReactElement {
 export function WelcomeScreen(): ReactElement {
   const { WelcomeFooter } = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
 
   return (
     <Screen>
@@ -92,7 +96,7 @@ export function WelcomeScreen(): ReactElement {
         />
       </View>
       {!isKeyboardVisible && <WelcomeBooks />}
-      <Text role="heading" variant="title" style={styles.headline}>
+      <Text role="heading" variant={isNarrow ? 'section' : 'title'} style={styles.headline}>
         {t('welcome.headline')}
         {'\n'}
         <Text isItalic color="primary">
