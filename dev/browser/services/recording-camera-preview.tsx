@@ -37,6 +37,7 @@ export function BrowserCameraPreview({
 
 const videoStyle: CSSProperties = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'cover',

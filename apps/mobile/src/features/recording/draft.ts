@@ -41,6 +41,8 @@ export const draftSchema = z.object({
   /** Null during the recording, and after the app was killed during it. */
   stopReason: stopReasonSchema.nullable(),
   segments: z.array(segmentSchema),
+  /** Peaks from 0 to 100. Empty for a video, an import and a recovered recording. */
+  waveform: z.array(z.int()),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -59,6 +61,7 @@ export function createDraft(id: string, setup: RecordingSetup): Draft {
     createdAt: new Date().toISOString(),
     stopReason: null,
     segments: [],
+    waveform: [],
   };
 }
 

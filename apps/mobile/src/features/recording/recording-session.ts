@@ -9,6 +9,7 @@ import { type Draft, type RecordingSegment, type StopReason, sumDurationMs } fro
 import type { DraftStore } from './draft-store';
 import { type DurationLimit, LOW_STORAGE_BYTES, MIN_FREE_BYTES } from './recording-limits';
 import { SilenceDetector } from './silence-detector';
+import { WaveformBuilder } from './waveform';
 
 const STORAGE_CHECK_INTERVAL_MS = 2000;
 /** A file that the platform ended at the limit can measure slightly less than the limit. */
@@ -52,6 +53,7 @@ export class RecordingSession {
   }));
 
   private readonly silenceDetector = new SilenceDetector();
+  private readonly waveformBuilder = new WaveformBuilder();
   private readonly closedSegments: RecordingSegment[] = [];
   private openSegment: OpenSegment | null = null;
   private nextStorageCheckAtMs = 0;
@@ -101,6 +103,7 @@ export class RecordingSession {
       if (!isCapturing) return this.handleCaptureEnd();
 
       const durationMs = sumDurationMs(this.closedSegments) + segmentDurationMs;
+      if (levelDb !== null) this.waveformBuilder.addLevel(durationMs, levelDb);
       const silence = levelDb === null ? null : this.silenceDetector.addLevel(durationMs, levelDb);
       this.store.setState({ durationMs, levelDb, isSilent: silence?.isSilent ?? false });
 
@@ -189,7 +192,8 @@ export class RecordingSession {
   /** A failure loses nothing, because the previous manifest already names every file. */
   private async updateManifest(stopReason: StopReason | null): Promise<void> {
     const { draftStore, reportError } = this.dependencies;
-    const draft = { ...this.draft, stopReason, segments: this.closedSegments };
+    const waveform = this.waveformBuilder.peaks;
+    const draft = { ...this.draft, stopReason, waveform, segments: this.closedSegments };
     await draftStore.writeDraft(draft).catch(reportError);
   }
 

@@ -11,6 +11,7 @@ interface StoredRecordingPlayerProps {
   title: string;
   mediaType: MediaType;
   segments: { path: string; durationMs?: number }[];
+  waveform?: number[];
 }
 
 /** Plays the segments of a recording that is in the `FileStore`, one after another. */

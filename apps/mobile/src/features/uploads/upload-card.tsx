@@ -93,7 +93,7 @@ export function UploadCard({ upload, tellerName, hasFamily }: UploadCardProps): 
       )}
 
       <View style={styles.actions}>
-        {hasFamily && <UploadRemedy upload={upload} />}
+        <View>{hasFamily && <UploadRemedy upload={upload} />}</View>
         <View style={styles.fileActions}>
           {recording && hasFiles && hasFamily && (
             <IconButton

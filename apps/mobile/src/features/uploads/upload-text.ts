@@ -7,7 +7,7 @@ export const t = createTranslator({
   emptyTitle: 'Everything is saved',
   emptyMessage: 'Recordings and attachments wait here until they are safely in the book.',
   wifiOnly: 'Upload on Wi-Fi only',
-  wifiOnlyDescription: 'Videos can use a lot of mobile data.',
+  wifiOnlyDescription: 'Saves mobile data.',
   newStory: 'New story',
   attachment: { photo: 'Photo', letter: 'Letter', keepsake: 'Keepsake' },
   status: {

@@ -4,16 +4,10 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../../shared/theme';
 import type { RecordingSession } from '../recording-session';
 import { t } from '../recording-text';
+import { convertLevelToPercent } from '../waveform';
 
 const BAR_COUNT = 47;
 const BAR_WIDTH = 3;
-const FLOOR_LEVEL_DB = -55;
-const CEILING_LEVEL_DB = -10;
-
-function convertToPercent(levelDb: number): number {
-  const ratio = (levelDb - FLOOR_LEVEL_DB) / (CEILING_LEVEL_DB - FLOOR_LEVEL_DB);
-  return 100 * Math.min(1, Math.max(0, ratio)) ** 1.5;
-}
 
 interface LevelBarsProps {
   session: RecordingSession;
@@ -30,7 +24,7 @@ export function LevelBars({ session, isActive, height }: LevelBarsProps): ReactE
     () =>
       session.store.subscribe(({ levelDb, durationMs }, previousState) => {
         if (levelDb === null || durationMs === previousState.durationMs) return;
-        setPercents((previous) => [...previous.slice(1), convertToPercent(levelDb)]);
+        setPercents((previous) => [...previous.slice(1), convertLevelToPercent(levelDb)]);
       }),
     [session],
   );

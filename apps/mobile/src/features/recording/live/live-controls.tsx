@@ -1,7 +1,7 @@
 import { radius, sizes, spacing } from '@oftentold/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../shared/components';
+import { Icon, type IconName, Text, Touchable } from '../../../shared/components';
 import { createThemedStyles } from '../../../shared/theme';
 import type { SessionState } from '../recording-session';
 import { t } from '../recording-text';
@@ -35,6 +35,7 @@ function Control({ label, isDisabled, onPress, children }: ControlProps): ReactE
 
 interface LiveControlsProps {
   status: SessionState['status'];
+  resumeIcon: IconName;
   onPause(): void;
   onResume(): void;
   onStop(): void;
@@ -42,6 +43,7 @@ interface LiveControlsProps {
 
 export function LiveControls({
   status,
+  resumeIcon,
   onPause,
   onResume,
   onStop,
@@ -57,7 +59,7 @@ export function LiveControls({
       >
         <View style={[styles.disc, styles.pauseDisc, canResume && styles.resumeDisc]}>
           <Icon
-            name={canResume ? 'microphone' : 'pause'}
+            name={canResume ? resumeIcon : 'pause'}
             size={34}
             color={canResume ? 'onPrimary' : 'primary'}
           />

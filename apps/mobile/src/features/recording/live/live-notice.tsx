@@ -5,10 +5,10 @@ import { type DurationLimit, getWarningMinutes } from '../recording-limits';
 import type { SessionState } from '../recording-session';
 import { t } from '../recording-text';
 
-type Notice = Pick<BannerProps, 'tone' | 'icon' | 'title' | 'message'>;
+export type Notice = Pick<BannerProps, 'tone' | 'icon' | 'title' | 'message'>;
 
 /** Returns the most urgent notice, because the teller is reading the same screen. */
-function findNotice(state: SessionState, limit: DurationLimit): Notice | null {
+export function findNotice(state: SessionState, limit: DurationLimit): Notice | null {
   if (state.status === 'start_failed') {
     return {
       tone: 'error',
@@ -41,18 +41,10 @@ function findNotice(state: SessionState, limit: DurationLimit): Notice | null {
   return null;
 }
 
-interface LiveNoticeProps {
-  state: SessionState;
-  limit: DurationLimit;
-}
-
-export function LiveNotice({ state, limit }: LiveNoticeProps): ReactElement | null {
-  const notice = findNotice(state, limit);
-  const title = notice?.title;
-
+export function LiveNotice({ notice }: { notice: Notice }): ReactElement {
   useEffect(() => {
-    if (title) triggerHaptic('warning');
-  }, [title]);
+    triggerHaptic('warning');
+  }, [notice.title]);
 
-  return notice && <Banner tone="warning" {...notice} />;
+  return <Banner tone="warning" {...notice} />;
 }

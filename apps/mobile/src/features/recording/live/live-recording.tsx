@@ -1,26 +1,24 @@
 import { spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SegmentRecorder } from '../../../infrastructure/platform/recording-services';
 import { useServices } from '../../../infrastructure/platform/services-context';
 import { navigateBack, Screen, Text, useBackHandler } from '../../../shared/components';
 import { announce, showToast } from '../../../shared/feedback';
 import { triggerHaptic } from '../../../shared/haptics';
-import { useIsLargeText } from '../../../shared/theme';
+import { useIsHeightLimited } from '../../../shared/theme';
 import { PersonAvatar } from '../../people/person-avatar';
 import { usePerson } from '../../people/person-queries';
 import { getReviewHref, type RecordingRequest } from '../recording-navigation';
 import type { RecordingSession } from '../recording-session';
 import { t } from '../recording-text';
 import { LiveControls } from './live-controls';
-import { LiveNotice } from './live-notice';
+import { findNotice } from './live-notice';
 import { VideoStage, VoiceStage } from './live-stage';
 import { LiveTimer } from './live-timer';
 import { useRecordingSession } from './use-recording-session';
-
-const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 function leaveStoppedSession(session: RecordingSession): void {
   const { durationMs, stopReason } = session.store.getState();
@@ -36,11 +34,11 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
   const session = useRecordingSession(request);
   const state = useStore(session.store);
   const { status } = state;
+  const notice = findNotice(state, session.limit);
   const teller = usePerson(request.setup.tellerPersonId);
   const isVideo = request.setup.mediaType === 'video';
   const recorderRef = useRef<SegmentRecorder | null>(isVideo ? null : voiceRecorder);
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
-  const isCompact = useIsLargeText() || isShortScreen;
+  const isCompact = useIsHeightLimited();
 
   function resumeRecording(): void {
     if (recorderRef.current) void session.record(recorderRef.current);
@@ -81,16 +79,17 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
         <VideoStage
           session={session}
           status={status}
+          notice={notice}
           initialPosition={request.cameraPosition}
           onReady={handleCameraReady}
         />
       ) : (
-        <VoiceStage session={session} status={status} isCompact={isCompact} />
+        <VoiceStage session={session} status={status} notice={notice} isCompact={isCompact} />
       )}
-      <LiveNotice state={state} limit={session.limit} />
       <LiveTimer state={state} limit={session.limit} />
       <LiveControls
         status={status}
+        resumeIcon={isVideo ? 'video' : 'microphone'}
         onPause={() => void session.pause()}
         onResume={resumeRecording}
         onStop={() => void session.stop()}

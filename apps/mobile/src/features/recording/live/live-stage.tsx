@@ -12,16 +12,18 @@ import { getOppositePosition } from '../camera-position';
 import type { RecordingSession, SessionState } from '../recording-session';
 import { t } from '../recording-text';
 import { LevelBars } from './level-bars';
+import { LiveNotice, type Notice } from './live-notice';
 
 const MAX_TITLE_SIZE_QUESTION_LENGTH = 110;
 
 interface VoiceStageProps {
   session: RecordingSession;
   status: SessionState['status'];
+  notice: Notice | null;
   isCompact: boolean;
 }
 
-export function VoiceStage({ session, status, isCompact }: VoiceStageProps): ReactElement {
+export function VoiceStage({ session, status, notice, isCompact }: VoiceStageProps): ReactElement {
   const styles = useStyles();
   const { promptText } = session.draft;
   const text = promptText ?? t('live.noQuestion');
@@ -29,6 +31,7 @@ export function VoiceStage({ session, status, isCompact }: VoiceStageProps): Rea
   return (
     <>
       <ScrollView contentContainerStyle={styles.question}>
+        {notice && <LiveNotice notice={notice} />}
         <Text
           variant={isTitleSize ? 'title' : 'section'}
           color={promptText ? 'textPrimary' : 'textSecondary'}
@@ -38,11 +41,13 @@ export function VoiceStage({ session, status, isCompact }: VoiceStageProps): Rea
           {text}
         </Text>
       </ScrollView>
-      <LevelBars
-        session={session}
-        isActive={status === 'recording'}
-        height={isCompact ? 44 : 108}
-      />
+      {!(notice && isCompact) && (
+        <LevelBars
+          session={session}
+          isActive={status === 'recording'}
+          height={notice || isCompact ? 44 : 108}
+        />
+      )}
     </>
   );
 }
@@ -50,6 +55,7 @@ export function VoiceStage({ session, status, isCompact }: VoiceStageProps): Rea
 interface VideoStageProps {
   session: RecordingSession;
   status: SessionState['status'];
+  notice: Notice | null;
   initialPosition: CameraPosition;
   onReady(recorder: SegmentRecorder): void;
 }
@@ -57,6 +63,7 @@ interface VideoStageProps {
 export function VideoStage({
   session,
   status,
+  notice,
   initialPosition,
   onReady,
 }: VideoStageProps): ReactElement {
@@ -83,7 +90,12 @@ export function VideoStage({
           style={styles.flipButton}
         />
       )}
-      {promptText !== null && (
+      {notice && (
+        <ScrollView style={styles.notice}>
+          <LiveNotice notice={notice} />
+        </ScrollView>
+      )}
+      {promptText !== null && !notice && (
         <View style={styles.caption}>
           <Text variant="cardTitle" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
             {promptText}
@@ -98,6 +110,11 @@ const useStyles = createThemedStyles((colors) => ({
   question: {
     flexGrow: 1,
     justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  notice: {
+    flexGrow: 0,
+    margin: spacing.sm,
   },
   frame: {
     flex: 1,

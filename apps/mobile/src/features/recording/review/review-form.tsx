@@ -129,6 +129,7 @@ export function ReviewForm({ draft, header }: ReviewFormProps): ReactElement {
           title={t('review.newStory')}
           mediaType={draft.mediaType}
           segments={draft.segments}
+          waveform={draft.waveform}
         />
       </HeroCard>
       <UsageNotice durationSec={draft.durationSec} />

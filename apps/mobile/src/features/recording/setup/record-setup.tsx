@@ -1,12 +1,12 @@
 import type { Entitlement, MediaType, Person } from '@oftentold/contracts';
 import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import type { CameraPosition } from '../../../infrastructure/platform/recording-services';
 import { useFamilyId } from '../../../infrastructure/session/family-context';
 import { TabHeader, useIsOnline } from '../../../shared/components';
 import { showErrorToast } from '../../../shared/feedback';
-import { useIsLargeText } from '../../../shared/theme';
+import { useIsHeightLimited } from '../../../shared/theme';
 import { usePlayer } from '../../playback/player-context';
 import type { RecordingSetup } from '../draft';
 import { DraftList } from '../draft-list';
@@ -24,8 +24,6 @@ import { SetupLayout } from './setup-layout';
 import { SetupNotice } from './setup-notice';
 import { useCapturePermissions } from './use-capture-permissions';
 import { usePromptChoice } from './use-prompt-choice';
-
-const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 interface RecordSetupProps {
   entitlement: Entitlement;
@@ -47,13 +45,12 @@ export function RecordSetup({
   const mediaType = entitlement.video ? chosenMediaType : 'audio';
   const { deniedDevice, canPreviewCamera, requestPermissions } = useCapturePermissions(mediaType);
   const scrollRef = useRef<ScrollView>(null);
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const hasViewfinder = mediaType === 'video' && canPreviewCamera;
   const isOnline = useIsOnline();
   const hasDrafts = Boolean(useDraftsQuery().data?.length);
   const hasNotice = availableSec === 0 || deniedDevice !== null || !isOnline || hasDrafts;
-  const isSpaceLimited = useIsLargeText() || isShortScreen;
-  const isCompact = isSpaceLimited || hasViewfinder || hasNotice;
+  const isHeightLimited = useIsHeightLimited();
+  const isCompact = isHeightLimited || hasViewfinder || hasNotice;
 
   const setup: RecordingSetup = {
     familyId,
@@ -81,7 +78,7 @@ export function RecordSetup({
   const remaining = formatRemainingTime(availableSec);
   const header = (
     <TabHeader
-      eyebrow={isSpaceLimited ? remaining : t('leftThisMonth', { remaining })}
+      eyebrow={isHeightLimited ? remaining : t('leftThisMonth', { remaining })}
       title={t('title')}
       actions={<ImportButton setup={setup} entitlement={entitlement} />}
     />
