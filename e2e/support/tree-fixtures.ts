@@ -94,7 +94,7 @@ export async function createLargeFamily(
     ...person,
     familyId: family.familyId,
     displayName: `${GIVEN_NAMES[index % GIVEN_NAMES.length]}`,
-    linkedUserId: index === Math.floor(personCount / 10) ? family.owner.userId : null,
+    linkedUserId: index === Math.floor(personCount / 2) ? family.owner.userId : null,
   }));
   await server.dependencies.database.insertInto('persons').values(rows).execute();
   await addRelations(server, family, relations);

@@ -18,7 +18,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null default 1,
       created_at timestamptz not null default clock_timestamp(),
       unique (family_id, id),
-      unique (family_id, linked_user_id),
+      -- With family_id first, the planner can pick this index for lookups by (family_id, id).
+      unique (linked_user_id, family_id),
       foreign key (family_id, linked_user_id) references memberships (family_id, user_id)
         on delete set null (linked_user_id)
     );
