@@ -4,6 +4,7 @@ import { authHandlers } from './auth-handlers';
 import { billingHandlers } from './billing-handlers';
 import { exportHandlers } from './export-handlers';
 import { familyHandlers } from './family-handlers';
+import { gedcomHandlers } from './gedcom-handlers';
 import { inviteHandlers } from './invite-handlers';
 import { attachmentHandlers } from './attachment-handlers';
 import { searchHandlers } from './search-handlers';
@@ -26,6 +27,7 @@ export const handlers: Handlers = {
   ...billingHandlers,
   ...exportHandlers,
   ...familyHandlers,
+  ...gedcomHandlers,
   ...inviteHandlers,
   ...personHandlers,
   ...promptHandlers,

@@ -1,0 +1,1 @@
+export { ImportTreeScreen as default } from '../../src/features/tree-import/import-tree-screen';
