@@ -5,6 +5,7 @@ import { LISBON, PORTO } from '../../../server/test/story-fixtures';
 import { createApiClient } from '../../src/infrastructure/api/api-client';
 import { createInMemoryServer } from '../in-memory-server/in-memory-server';
 import * as seed from '../in-memory-server/seed';
+import { finishExports } from '../in-memory-server/export-handlers';
 import type { ContractServer } from './contract-server';
 
 const PLACES = { Lisbon: { ...LISBON, id: randomUUID() }, Porto: { ...PORTO, id: randomUUID() } };
@@ -48,8 +49,8 @@ export async function startInMemoryContractServer(): Promise<ContractServer> {
     },
     getSignInCode: (email) => state.sentSignInCodes.get(email)!,
     advanceClock: clock.advance,
-    // The in-memory server finishes its work within each request.
-    runJobs: async () => {},
+    // The in-memory server finishes all other work within each request.
+    runJobs: async () => finishExports(state),
     close: async () => {},
   };
 }

@@ -50,6 +50,7 @@ export async function createCanaryFamily(
     body: { targetPersonId: personId, text: `Where was ${canary}?` },
   });
   await owner.callRoute(routes.assignSeat, { params: { familyId, userId: member.userId } });
+  const archive = await owner.callRoute(routes.createArchiveExport, { params });
   await server.runJobs();
 
   const story = await owner.callRoute(routes.getStory, { params: { familyId, storyId } });
@@ -58,6 +59,10 @@ export async function createCanaryFamily(
     .select('id')
     .where('familyId', '=', familyId)
     .executeTakeFirstOrThrow();
+  await server.database
+    .insertInto('qrLinks')
+    .values({ token: randomUUID(), familyId, createdBy: owner.userId, personId, storyId })
+    .execute();
   const passkeyId = randomUUID();
   await server.database
     .insertInto('passkeys')
@@ -86,6 +91,7 @@ export async function createCanaryFamily(
       inviteId: invite.id,
       promptId: prompt.id,
       passkeyId,
+      exportId: archive.id,
     },
   };
 }

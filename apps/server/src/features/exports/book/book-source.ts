@@ -41,7 +41,7 @@ export interface BookSource {
 
 export async function loadBookSource(
   dependencies: ServerDependencies,
-  run: ExportRun,
+  run: Pick<ExportRun, 'exportId' | 'familyId'>,
   { personId, options }: BookRequest,
 ): Promise<BookSource> {
   const { database, clock } = dependencies;

@@ -2,6 +2,8 @@
 
 #let marker-radius = 1.2mm
 #let rail-gap = 6mm
+// What fits below the opener of the index, with room for entries that wrap.
+#let index-lines-per-column = 16
 
 // A filled marker is a place of residence.
 #let render-place(entry) = {
@@ -65,5 +67,7 @@
   render-opener("Index")
   set text(size: 9pt)
   set par(leading: 0.62em, spacing: 0.85em)
-  columns(2, gutter: 7mm, sections.map(section => render-index-section(..section)).join(colbreak()))
+  let has-column-per-section = book.personIndex.len() <= index-lines-per-column
+  let separator = if has-column-per-section { colbreak() }
+  columns(2, gutter: 7mm, sections.map(section => render-index-section(..section)).join(separator))
 }

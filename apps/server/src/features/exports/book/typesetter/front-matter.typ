@@ -47,11 +47,13 @@
 
 #let render-contents-entry(entry) = {
   let is-chapter = entry.level == 1
+  // A chapter of stories needs no page number, because its first story has the same one.
+  let has-stories = is-chapter and book.chapters.any(chapter => [#chapter.title] == entry.element.body)
   set par(leading: 0.55em)
   block(
-    above: if is-chapter { 2em } else { 0.85em },
+    above: if is-chapter { 1.6em } else { 0.85em },
     inset: (left: if is-chapter { 0mm } else { 5mm }),
-    sticky: is-chapter and book.chapters.any(chapter => [#chapter.title] == entry.element.body),
+    sticky: is-chapter,
     link(entry.element.location(), grid(
       columns: (1fr, 12mm),
       align: (left, right + bottom),
@@ -60,7 +62,7 @@
       } else {
         text(size: 0.95em, entry.body())
       },
-      if not is-chapter or book.chapters.all(chapter => [#chapter.title] != entry.element.body) {
+      if not has-stories {
         text(size: 0.95em, fill: colors.textSecondary, entry.page())
       },
     )),

@@ -49,22 +49,25 @@
   }
 }
 
+#let render-caption(caption) = block(width: text-width * 0.86, above: 3.5mm, {
+  set par(leading: 0.6em)
+  render-aside(caption)
+})
+
 #let render-figure(body, caption) = block(width: 100%, above: 7mm, below: 7mm, breakable: false, {
   set align(center)
   body
-  if caption != "" {
-    set par(leading: 0.6em)
-    block(width: 86%, above: 3.5mm, render-aside(caption))
-  }
+  if caption != "" { render-caption(caption) }
 })
 
 // A letter is printed as large as the page allows, so that its handwriting can be read.
 #let render-image(attachment, page-number: 1) = context {
   let is-letter = attachment.kind == "letter" or attachment.isPdf
   let size = measure(image(attachment.fileName, page: page-number))
+  let caption-height = measure(render-caption(attachment.caption)).height
   let scale = calc.min(
     text-width / size.width,
-    text-height * (if is-letter { 0.8 } else { 0.5 }) / size.height,
+    (if is-letter { text-height * 0.86 - caption-height } else { text-height * 0.5 }) / size.height,
     if attachment.isPdf { 1 } else { max-image-scale },
   )
   block(
@@ -101,7 +104,7 @@
   stroke: (left: 1.2pt + colors.accent),
   breakable: false,
   {
-    set text(font: sans, size: 8pt, fill: colors.textSecondary, number-type: "lining")
+    set text(font: sans, size: 8.5pt, fill: colors.textSecondary, number-type: "lining")
     set par(leading: 0.7em, spacing: 1em)
     par(render-eyebrow(size: 6.5pt)[Same moment])
     notes.map(render-note).join()

@@ -1,0 +1,1 @@
+export { PrintScreen as default } from '../../../src/features/export/print/print-screen';
