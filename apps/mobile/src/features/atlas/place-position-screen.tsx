@@ -78,6 +78,7 @@ function PositionEditor({
   return (
     <Screen
       isScrollable={false}
+      contentStyle={styles.content}
       header={
         <StackHeader
           title={t('position.title', { name: place.name })}
@@ -123,6 +124,9 @@ function PositionEditor({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: {
+    paddingTop: spacing.sm,
+  },
   map: {
     flex: 1,
     marginBottom: spacing.sm,

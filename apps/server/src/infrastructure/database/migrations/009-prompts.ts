@@ -23,8 +23,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       text text not null check (text <> ''),
       life_stage text check ((life_stage is not null) = (kind = 'library')),
       decade integer check ((decade is not null) = (kind = 'gap_decade')),
-      -- Without family_id: before persons has statistics, a two-column check scans the whole family.
-      target_person_id uuid references persons on delete cascade,
+      target_person_id uuid,
       -- The target has died, so a story by any teller answers the prompt.
       is_remembrance boolean not null default false,
       source_story_id uuid references stories on delete cascade,
@@ -33,13 +32,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null default now(),
       check ((family_id is null) = (kind = 'library')),
       check (target_person_id is not null or kind in ('library', 'member_question')),
+      foreign key (family_id, target_person_id) references persons (family_id, id) on delete cascade,
       foreign key (family_id, asked_by_user_id) references memberships (family_id, user_id)
         on delete cascade,
       foreign key (family_id, recording_requested_by_user_id) references memberships (family_id, user_id)
         on delete set null (recording_requested_by_user_id)
     );
-    create index on prompts (family_id);
-    create index on prompts (target_person_id);
+    create index on prompts (family_id, target_person_id);
     create index on prompts (source_story_id) where source_story_id is not null;
     create unique index prompts_one_row_per_gap on prompts (target_person_id, kind, decade)
       nulls not distinct where kind in ('gap_decade', 'gap_mention');
