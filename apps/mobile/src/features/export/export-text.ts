@@ -20,7 +20,7 @@ export const exportText = createTranslator({
     a5: 'A5',
     '6x9': '6 × 9 in',
   },
-  retention: 'Made on %{createdDate}. Kept here until %{expiryDate}.',
+  retention: 'Made on %{createdDate}.\nKept here until %{expiryDate}.',
   share: 'Save or share',
   delete: 'Delete this copy',
   downloading: 'Downloading %{received} of %{size}',

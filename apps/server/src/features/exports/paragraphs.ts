@@ -4,9 +4,11 @@ const MIN_PARAGRAPH_LENGTH = 240;
 const MAX_PARAGRAPH_LENGTH = 720;
 const PARAGRAPH_PAUSE_MS = 1_200;
 
+type TimedSentence = Pick<Sentence, 'text' | 'startMs' | 'endMs'>;
+
 /** Starts a paragraph after a long pause, or when the previous one would exceed its length. */
-export function groupIntoParagraphs(sentences: Sentence[]): string[] {
-  const paragraphs: Sentence[][] = [];
+export function splitIntoParagraphs<Item extends TimedSentence>(sentences: Item[]): Item[][] {
+  const paragraphs: Item[][] = [];
   let paragraphLength = 0;
   let previousEndMs = 0;
 
@@ -22,5 +24,9 @@ export function groupIntoParagraphs(sentences: Sentence[]): string[] {
     paragraphLength += sentence.text.length;
     previousEndMs = sentence.endMs;
   }
-  return paragraphs.map(joinSentences);
+  return paragraphs;
+}
+
+export function groupIntoParagraphs(sentences: TimedSentence[]): string[] {
+  return splitIntoParagraphs(sentences).map(joinSentences);
 }

@@ -10,8 +10,8 @@ export const t = createTranslator({
   printingHint: 'Any print shop can print and bind this file. Ask for both sides, at actual size.',
   pageSize: {
     title: 'Page size',
-    a5: 'A5',
-    a5Detail: '148 × 210 mm, usual in most countries',
+    a5: 'A5 (148 × 210 mm)',
+    a5Detail: 'Usual in most countries',
     '6x9': '6 × 9 inches',
     '6x9Detail': 'Usual in the US and Canada',
   },
@@ -28,7 +28,7 @@ export const t = createTranslator({
   qrCodes: {
     title: 'Their voice',
     label: 'Add QR codes',
-    detail: 'A code beside each story plays its recording. Anyone who holds the book can listen.',
+    detail: 'A code beside each story plays its voice or video, for anyone who holds the book.',
     revoke: 'Switch off printed codes',
     revokeDetail: { one: '1 code plays now', other: '%{count} codes play now' },
     confirmTitle: 'Switch off the printed codes?',

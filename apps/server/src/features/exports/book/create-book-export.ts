@@ -15,6 +15,8 @@ import { typesetBook } from './typeset-book';
 
 /** 300 dpi at the largest size that an image is printed in. */
 const PRINT_IMAGE_SIZE_PX = 1800;
+/** Leaves one of libuv's four threads for the worker's other jobs. */
+const ATTACHMENT_BATCH_SIZE = 3;
 
 /** The progress at which each stage ends. */
 const SOURCE_PROGRESS = 0.1;
@@ -31,6 +33,26 @@ async function readPrintCopy(
   return (await image.render({ maxSizePx: PRINT_IMAGE_SIZE_PX })).bytes;
 }
 
+async function writePrintCopies(
+  storage: MediaStorage,
+  { signal, reportProgress }: ExportRun,
+  attachments: PrintableAttachment[],
+  outputDirectory: string,
+): Promise<void> {
+  for (let index = 0; index < attachments.length; index += ATTACHMENT_BATCH_SIZE) {
+    signal.throwIfAborted();
+    reportProgress(
+      SOURCE_PROGRESS + ((ATTACHMENTS_PROGRESS - SOURCE_PROGRESS) * index) / attachments.length,
+    );
+    await Promise.all(
+      attachments.slice(index, index + ATTACHMENT_BATCH_SIZE).map(async (attachment) => {
+        const filePath = path.join(outputDirectory, getAttachmentFileName(attachment));
+        await writeFile(filePath, await readPrintCopy(storage, attachment));
+      }),
+    );
+  }
+}
+
 export async function createBookExport(
   dependencies: ServerDependencies,
   run: ExportRun,
@@ -45,13 +67,7 @@ export async function createBookExport(
       const portrait = await storage.readObject(source.person.photo.id);
       await writeFile(path.join(directory, PORTRAIT_FILE_NAME), portrait);
     }
-    const progressPerAttachment = (ATTACHMENTS_PROGRESS - SOURCE_PROGRESS) / attachments.length;
-    for (const [index, attachment] of attachments.entries()) {
-      run.signal.throwIfAborted();
-      run.reportProgress(SOURCE_PROGRESS + index * progressPerAttachment);
-      const filePath = path.join(directory, getAttachmentFileName(attachment));
-      await writeFile(filePath, await readPrintCopy(storage, attachment));
-    }
+    await writePrintCopies(storage, run, attachments, directory);
 
     run.reportProgress(ATTACHMENTS_PROGRESS);
     const pdfPath = await typesetBook(buildBookDocument(source), directory, run.signal);
