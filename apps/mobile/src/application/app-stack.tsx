@@ -1,19 +1,19 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SheetProvider } from '../shared/components';
 
 /**
- * Each screen draws its own header. A sheet renders at the nearest `BottomSheetModalProvider`, so
+ * Each screen draws its own header. A sheet renders at the nearest `SheetProvider`, so
  * each stack has one, below the contexts that its layout provides.
  */
 export function AppStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }

@@ -22,6 +22,7 @@ export * from './screen';
 export * from './search-field';
 export * from './segmented-control';
 export * from './sheet';
+export { SheetProvider } from './sheet-provider';
 export * from './skeleton';
 export * from './switch-row';
 export * from './text';

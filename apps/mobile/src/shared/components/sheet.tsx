@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n';
 import { createThemedStyles } from '../theme';
 import { IconButton } from './icon-button';
+import { SheetContainer } from './sheet-provider';
 import { Text } from './text';
 import { useBackHandler } from './use-back-handler';
 
@@ -75,7 +76,7 @@ function PresentedSheet({
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       backdropComponent={isDismissible ? DismissingBackdrop : StaticBackdrop}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
       onDismiss={handleDismiss}
@@ -100,16 +101,6 @@ function PresentedSheet({
   );
 }
 
-/** Keeps VoiceOver's focus inside the sheet. */
-function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 function DismissingBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
@@ -126,10 +117,6 @@ function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    position: 'absolute',
-    inset: 0,
-  },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
