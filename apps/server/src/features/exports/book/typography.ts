@@ -1,7 +1,7 @@
 const IN_WORD_APOSTROPHE = /(?<=\p{L})'(?=\p{L})/gu;
 const QUOTATION = /(?<=^|\s)"([^"]+)"(?=$|[\s.,;:!?])/g;
-/** Typst does not break a long word, so one such as a URL would run off the page. */
-const UNBREAKABLE_RUN = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}!-~]{36,}/gu;
+/** Typst does not break a long word, so it would run off the page. */
+const UNBREAKABLE_RUN = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\d]{32,}/gu;
 const ZERO_WIDTH_SPACE = '\u200B';
 const RIGHT_TO_LEFT_START = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 

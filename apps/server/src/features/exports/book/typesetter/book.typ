@@ -48,12 +48,12 @@
 #show heading.where(level: 2): set text(size: geometry.body-size * 1.5)
 
 #render-front-cover()
-#break-to-page("odd")
+#break-to-recto()
 #render-title-page()
 #render-colophon()
 #render-contents()
 
-#break-to-page("odd")
+#break-to-recto()
 #set page(numbering: "1", header: render-running-head(), footer: render-page-number())
 #counter(page).update(1)
 
@@ -64,5 +64,7 @@
 #render-places()
 #render-index()
 
-#break-to-page("even")
+// The back cover is a sheet of its own, with a blank inside.
+#break-to-recto()
+#page(header: none, footer: none, numbering: none)[]
 #render-back-cover()

@@ -55,13 +55,13 @@
 #let get-story-page(story-id) = counter(page).at(get-story-label(story-id)).first()
 
 // The page rule keeps an inserted blank page free of a running head and a page number.
-#let break-to-page(parity) = {
+#let break-to-recto() = {
   set page(header: none, footer: none)
-  pagebreak(weak: true, to: parity)
+  pagebreak(weak: true, to: "odd")
 }
 
 #let render-opener(title, caption: none, is-outlined: true) = {
-  break-to-page("odd")
+  break-to-recto()
   v(text-height * 0.13)
   block(width: 100%, below: 15mm, sticky: true, {
     set align(center)
