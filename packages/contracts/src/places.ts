@@ -41,6 +41,8 @@ export const placeRoutes = {
     response: z.object({
       familyPlaces: z.array(placeSchema),
       gazetteerLocations: z.array(locationSchema),
+      /** By `countryCode`. Hermes has no `Intl.DisplayNames`. */
+      countryNames: z.record(z.string(), z.string()),
     }),
   }),
 };

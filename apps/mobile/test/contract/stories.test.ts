@@ -169,7 +169,10 @@ describeContract('stories', (server) => {
 
     const suggestions = await callRoute(routes.searchPlaces, { params, query: { text: 'lis' } });
 
-    expect(suggestions.familyPlaces).toMatchObject([{ name: 'Lisbon' }]);
+    expect(suggestions).toMatchObject({
+      familyPlaces: [{ name: 'Lisbon' }],
+      countryNames: { PT: 'Portugal' },
+    });
   });
 
   it('keeps the automatic revision beside a correction', async () => {

@@ -48,6 +48,7 @@ export const placeHandlers: Handlers = {
     return {
       familyPlaces: listFamilyPlaces(state, params.familyId).filter(isMatch),
       gazetteerLocations: GAZETTEER.filter(isMatch),
+      countryNames: { PT: 'Portugal' },
     };
   },
 };

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { Banner, ListGroup, ListRow, SearchField, Sheet, Text } from '../../shared/components';
 import { getErrorMessage } from '../../shared/i18n';
 import { usePlaceSuggestionsQuery } from '../story/editing/place-suggestions';
-import { joinLabels } from '../story/story-labels';
 import { listPositions } from './atlas-rules';
 import { t } from './atlas-text';
 
@@ -15,8 +14,8 @@ interface TownSearchSheetProps {
 export function TownSearchSheet({ onSelect, onClose }: TownSearchSheetProps): ReactElement {
   const [text, setText] = useState('');
   const { data: suggestions, error } = usePlaceSuggestionsQuery(text);
-  const towns = suggestions?.flatMap(({ location }) =>
-    listPositions([location]).map((position) => ({ location, position })),
+  const towns = suggestions?.flatMap(({ location, description }) =>
+    listPositions([location]).map((position) => ({ location, description, position })),
   );
 
   return (
@@ -31,12 +30,12 @@ export function TownSearchSheet({ onSelect, onClose }: TownSearchSheetProps): Re
       {towns?.length === 0 && <Text variant="secondary">{t('position.noMatch')}</Text>}
       {towns && towns.length > 0 && (
         <ListGroup>
-          {towns.map(({ location, position }) => (
+          {towns.map(({ location, description, position }) => (
             <ListRow
               key={`${location.name}:${position.lat}:${position.lng}`}
               icon="place"
               title={location.name}
-              subtitle={joinLabels([location.regionName, location.countryCode])}
+              subtitle={description}
               onPress={() => {
                 onClose();
                 onSelect(position);

@@ -15,6 +15,8 @@ import { calculateBarHeights } from './waveform-bars';
 const BAR_WIDTH = 3;
 const BAR_PITCH = 6;
 const MAX_BAR_LENGTH = 32;
+/** Without a step, the slider has only 128 positions on Android. */
+const SEEK_STEP_MS = 1_000;
 
 interface SeekBarProps {
   track: Track;
@@ -63,6 +65,7 @@ export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
             style={styles.slider}
             value={positionMs}
             maximumValue={track.durationMs}
+            step={SEEK_STEP_MS}
             tapToSeek
             minimumTrackTintColor="transparent"
             maximumTrackTintColor="transparent"

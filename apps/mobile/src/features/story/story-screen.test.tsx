@@ -1,31 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { addPerson, addStory, createSentences } from '../../../test/in-memory-server/seed';
-import type { StoredStory } from '../../../test/in-memory-server/state';
+import { createSentences } from '../../../test/in-memory-server/seed';
 import { pressButton, typeText } from '../../../test/interactions';
-import { createSignedInApp } from '../../../test/render-app';
-
-function createFixture(fields: Partial<StoredStory> = {}) {
-  const app = createSignedInApp();
-  const ada = addPerson(app.state, app.familyId, { birthYear: 1940 });
-  const ben = addPerson(app.state, app.familyId, { displayName: 'Ben' });
-  const story = addStory(app.state, app.familyId, {
-    tellerPersonId: ada.id,
-    title: 'The trunk',
-    yearStart: 1962,
-    sentences: createSentences(['We came down in the summer.', 'Then Bem carried the trunk.']),
-    ...fields,
-  });
-  return {
-    app,
-    ben,
-    story,
-    addBenStory: (storyFields: Partial<StoredStory>) =>
-      addStory(app.state, app.familyId, { tellerPersonId: ben.id, ...storyFields }),
-    openStory: (subpath = '') => app.launch(`/story/${story.id}${subpath}`),
-    getMediaPlayer: () => app.services.mediaPlayers.at(-1)!,
-  };
-}
+import { createStoryFixture } from '../../../test/story-fixture';
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) await pressButton(name);
@@ -38,7 +15,7 @@ async function correctSecondSentence(text: string) {
 
 describe('reading a story', () => {
   it('plays from a pressed sentence', async () => {
-    const { openStory, getMediaPlayer } = createFixture();
+    const { openStory, getMediaPlayer } = createStoryFixture();
     await openStory();
 
     fireEvent.press(await screen.findByText('Then Bem carried the trunk.'));
@@ -49,7 +26,7 @@ describe('reading a story', () => {
   });
 
   it('restores the position after a restart', async () => {
-    const { openStory, getMediaPlayer } = createFixture();
+    const { openStory, getMediaPlayer } = createStoryFixture();
     await openStory();
     await pressButtons('Play');
     await waitFor(() => expect(getMediaPlayer().isPlaying).toBe(true));
@@ -63,7 +40,7 @@ describe('reading a story', () => {
   });
 
   it("opens a person's book from their name", async () => {
-    const { app, ben, story, openStory } = createFixture();
+    const { app, ben, story, openStory } = createStoryFixture();
     story.nameSpans = [{ sentenceIndex: 1, startIndex: 5, endIndex: 8, personId: ben.id }];
     await openStory();
 
@@ -73,7 +50,10 @@ describe('reading a story', () => {
   });
 
   it('retries a failed story', async () => {
-    const { story, openStory } = createFixture({ status: 'failed', failureCode: 'filing_failed' });
+    const { story, openStory } = createStoryFixture({
+      status: 'failed',
+      failureCode: 'filing_failed',
+    });
     await openStory();
 
     await pressButtons('Retry');
@@ -82,7 +62,7 @@ describe('reading a story', () => {
   });
 
   it('plays the other account in the side-by-side view', async () => {
-    const { story, addBenStory, openStory, getMediaPlayer } = createFixture();
+    const { story, addBenStory, openStory, getMediaPlayer } = createStoryFixture();
     const persons = [{ personId: story.tellerPersonId, role: 'present' as const }];
     addBenStory({ title: 'The hill', yearStart: 1962, persons });
     await openStory();
@@ -93,7 +73,7 @@ describe('reading a story', () => {
   });
 
   it('lists all links when there are more than ten', async () => {
-    const { addBenStory, openStory } = createFixture();
+    const { addBenStory, openStory } = createStoryFixture();
     for (let index = 0; index < 11; index += 1) addBenStory({ yearStart: 1962 });
     await openStory();
 
@@ -104,7 +84,7 @@ describe('reading a story', () => {
   });
 
   it('asks a mentioned person for their version', async () => {
-    const { ben, story, openStory } = createFixture();
+    const { ben, story, openStory } = createStoryFixture();
     story.persons = [{ personId: ben.id, role: 'mentioned' }];
     await openStory();
 
@@ -114,7 +94,7 @@ describe('reading a story', () => {
   });
 
   it('shares the text with its title and teller', async () => {
-    const { app, openStory } = createFixture();
+    const { app, openStory } = createStoryFixture();
     await openStory();
     await screen.findByText(/Told by Ada/);
 
@@ -126,7 +106,7 @@ describe('reading a story', () => {
   });
 
   it('shares the audio under a file name without path characters', async () => {
-    const { app, openStory } = createFixture({ title: '../Avó: 100%?' });
+    const { app, openStory } = createStoryFixture({ title: '../Avó: 100%?' });
     await openStory();
 
     await pressButtons('More', 'Share the recording');
@@ -142,7 +122,7 @@ describe('reading a story', () => {
 
 describe('correcting the details', () => {
   it('saves a new year', async () => {
-    await createFixture().openStory();
+    await createStoryFixture().openStory();
 
     await pressButtons('Date: 1962');
     await typeText('Year', '1965');
@@ -152,7 +132,7 @@ describe('correcting the details', () => {
   });
 
   it('refuses a two-digit year', async () => {
-    await createFixture().openStory();
+    await createStoryFixture().openStory();
 
     await pressButtons('Date: 1962');
     await typeText('Year', '65');
@@ -162,7 +142,7 @@ describe('correcting the details', () => {
   });
 
   it('keeps a typed title through a conflict and saves it on the second attempt', async () => {
-    const { story, openStory } = createFixture();
+    const { story, openStory } = createStoryFixture();
     await openStory();
     await pressButtons('Correct this story', 'Title');
     await typeText('Title', 'My title');
@@ -179,7 +159,7 @@ describe('correcting the details', () => {
     ['Por', /^Porto/, '2735943'],
     ['Quinta da Avó', /Add “Quinta da Avó”/, null],
   ])('adds a place found by typing %s', async (text, buttonName, expectedGazetteerId) => {
-    const { story, openStory } = createFixture();
+    const { story, openStory } = createStoryFixture();
     await openStory();
 
     await pressButtons('Add a place');
@@ -190,7 +170,7 @@ describe('correcting the details', () => {
   });
 
   it('removes a person', async () => {
-    const { ben, story, openStory } = createFixture();
+    const { ben, story, openStory } = createStoryFixture();
     story.persons = [{ personId: ben.id, role: 'mentioned' }];
     await openStory();
 
@@ -200,7 +180,7 @@ describe('correcting the details', () => {
   });
 
   it('moves the story to another teller', async () => {
-    await createFixture().openStory();
+    await createStoryFixture().openStory();
 
     await pressButtons('Correct this story', 'Who told it', /^Ben/);
 
@@ -208,7 +188,7 @@ describe('correcting the details', () => {
   });
 
   it('resolves an ambiguous name to the chosen person', async () => {
-    const { ben, story, openStory } = createFixture();
+    const { ben, story, openStory } = createStoryFixture();
     story.personSuggestions = [{ name: 'Bem', candidatePersonIds: [ben.id] }];
     await openStory();
     await screen.findByText(/Told by Ada/);
@@ -221,7 +201,7 @@ describe('correcting the details', () => {
 
 describe('correcting the transcript', () => {
   it('saves an excluded sentence', async () => {
-    const { story, openStory } = createFixture();
+    const { story, openStory } = createStoryFixture();
     await openStory('/transcript');
 
     await pressButtons(/We came down/);
@@ -232,7 +212,7 @@ describe('correcting the transcript', () => {
   });
 
   it('saves typed words for a story without speech', async () => {
-    const { story, openStory } = createFixture({ sentences: [] });
+    const { story, openStory } = createStoryFixture({ sentences: [] });
     await openStory();
 
     await pressButtons('Type the words');
@@ -243,7 +223,7 @@ describe('correcting the transcript', () => {
   });
 
   it("keeps both members' edits after a conflict", async () => {
-    const { story, openStory } = createFixture();
+    const { story, openStory } = createStoryFixture();
     await openStory('/transcript');
     await correctSecondSentence('Then it rained.');
     story.sentences = createSentences(['We came in June.', 'Then Bem carried the trunk.']);
@@ -262,7 +242,7 @@ describe('correcting the transcript', () => {
   });
 
   it('keeps the typed text when saving fails offline', async () => {
-    const { app, openStory } = createFixture();
+    const { app, openStory } = createStoryFixture();
     await openStory('/transcript');
     await correctSecondSentence('Then it rained.');
     await app.setOnline(false);
@@ -274,7 +254,7 @@ describe('correcting the transcript', () => {
   });
 
   it('applies a corrected name to another story', async () => {
-    const { addBenStory, openStory } = createFixture();
+    const { addBenStory, openStory } = createStoryFixture();
     const otherStory = addBenStory({ sentences: createSentences(['They called me Bem.']) });
     await openStory('/transcript');
     await correctSecondSentence('Then Ben carried the trunk.');
@@ -285,7 +265,7 @@ describe('correcting the transcript', () => {
   });
 
   it('restores an earlier revision', async () => {
-    const { app, story, openStory } = createFixture();
+    const { app, story, openStory } = createStoryFixture();
     await openStory();
     await pressButtons('Correct this story', 'Words');
     await correctSecondSentence('Then it rained.');
@@ -298,7 +278,7 @@ describe('correcting the transcript', () => {
   });
 
   it('splits at a suggested sentence and opens the new story', async () => {
-    const { app, openStory } = createFixture({ splitSentenceIndexes: [1] });
+    const { app, openStory } = createStoryFixture({ splitSentenceIndexes: [1] });
     await openStory();
 
     await pressButtons('See where to split', 'Split here, at 0:05', 'Split');
@@ -309,7 +289,7 @@ describe('correcting the transcript', () => {
 
 describe('deleting a story', () => {
   it('stops playback of the deleted story', async () => {
-    const { story, openStory, getMediaPlayer } = createFixture();
+    const { story, openStory, getMediaPlayer } = createStoryFixture();
     await openStory();
 
     await pressButtons('Play', 'More', 'Delete story', 'Delete');
@@ -319,7 +299,7 @@ describe('deleting a story', () => {
   });
 
   it('restores a story from Recently deleted', async () => {
-    const { app, story } = createFixture({ deletedAt: new Date().toISOString() });
+    const { app, story } = createStoryFixture({ deletedAt: new Date().toISOString() });
     await app.launch('/deleted');
 
     await pressButtons('Restore The trunk');

@@ -11,6 +11,7 @@ import { foldText } from '../gazetteer/name-key';
 import { findMatchingPlace } from './place-matching';
 import { hasPlace, insertPlace, listFamilyPlaces, lockFamilyPlaces } from './place-repository';
 
+const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 const MAX_FAMILY_PLACE_SUGGESTION_COUNT = 5;
 
 /** Returns the place's id. In a transaction, concurrent calls for one location create one place. */
@@ -67,8 +68,14 @@ export async function searchPlaces(
   const familyPlaces = places
     .filter((place) => foldText(place.name).startsWith(foldedText))
     .slice(0, MAX_FAMILY_PLACE_SUGGESTION_COUNT);
+  const countryCodes = [...familyPlaces, ...locations].flatMap(
+    ({ countryCode }) => countryCode ?? [],
+  );
   return {
     familyPlaces,
+    countryNames: Object.fromEntries(
+      countryCodes.map((code) => [code, COUNTRY_NAMES.of(code) ?? code]),
+    ),
     gazetteerLocations: locations.filter((location) => !findMatchingPlace(familyPlaces, location)),
   };
 }

@@ -8,19 +8,23 @@ import {
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../../infrastructure/api/api-context';
 import { useFamilyId } from '../../../infrastructure/session/family-context';
+import { joinLabels } from '../story-labels';
 
 export interface PlaceSuggestion {
   location: Location;
   reference: PlaceReference;
+  /** The region and country, which tell locations of the same name apart. */
+  description: string;
 }
 
 /** The family's places come first, and hide the gazetteer entries that they were made from. */
 function listSuggestions({
   familyPlaces,
   gazetteerLocations,
+  countryNames,
 }: RouteResponse<typeof routes.searchPlaces>): PlaceSuggestion[] {
   const usedGazetteerIds = new Set(familyPlaces.map((place) => place.gazetteerId));
-  return [
+  const suggestions: Omit<PlaceSuggestion, 'description'>[] = [
     ...familyPlaces.map((place) => ({ location: place, reference: { placeId: place.id } })),
     ...gazetteerLocations.flatMap((location) => {
       const { gazetteerId } = location;
@@ -28,6 +32,10 @@ function listSuggestions({
       return isNew ? [{ location, reference: { gazetteerId } }] : [];
     }),
   ];
+  return suggestions.map(({ location, reference }) => {
+    const countryName = countryNames[location.countryCode ?? ''];
+    return { location, reference, description: joinLabels([location.regionName, countryName]) };
+  });
 }
 
 export function usePlaceSuggestionsQuery(text: string): UseQueryResult<PlaceSuggestion[]> {

@@ -1,14 +1,10 @@
-import { type Location, placeNameSchema, type PlaceReference } from '@oftentold/contracts';
+import { placeNameSchema, type PlaceReference } from '@oftentold/contracts';
 import { type ReactElement, useState } from 'react';
 import { IconButton, ListGroup, ListRow, Sheet, Text, TextField } from '../../../shared/components';
 import { t } from './editing-text';
 import { usePlaceSuggestionsQuery } from './place-suggestions';
 import { SaveErrorBanner } from './save-error-banner';
 import { type StoryEditorProps, useStoryEditor } from './use-story-editor';
-
-function formatRegion({ regionName, countryCode }: Location): string | undefined {
-  return [regionName, countryCode].filter(Boolean).join(', ') || undefined;
-}
 
 export function PlacesSheet(props: StoryEditorProps): ReactElement {
   const { story, isOpen } = props;
@@ -35,12 +31,12 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
       />
       {typedName !== '' && (
         <ListGroup>
-          {suggestionsQuery.data?.map(({ location, reference }) => (
+          {suggestionsQuery.data?.map(({ location, reference, description }) => (
             <ListRow
               key={JSON.stringify(reference)}
               icon="place"
               title={location.name}
-              subtitle={formatRegion(location)}
+              subtitle={description}
               hasChevron={false}
               onPress={() => addPlace(reference)}
             />
@@ -66,7 +62,7 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
               key={place.id}
               icon="place"
               title={place.name}
-              subtitle={formatRegion(place)}
+              subtitle={place.regionName ?? undefined}
               trailing={
                 <IconButton
                   icon="close"

@@ -67,6 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   link: {
     textDecorationLine: 'underline',
-    textDecorationColor: colors.primaryContainerBorder,
+    textDecorationColor: colors.controlOutline,
   },
 }));

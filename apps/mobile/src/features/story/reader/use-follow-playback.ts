@@ -16,6 +16,20 @@ export interface FollowPlayback {
   };
 }
 
+async function scrollToParagraph(
+  list: FlashListRef<Paragraph>,
+  index: number,
+  animated: boolean,
+  signal: AbortSignal,
+): Promise<void> {
+  if (index === 0) return list.scrollToOffset({ offset: 0, animated });
+  const target = { index, viewPosition: VIEW_POSITION };
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  // A distant offset is an estimate. The first jump makes the list measure the rows around it.
+  if (index < startIndex - 1 || index > endIndex + 1) await list.scrollToIndex(target);
+  if (!signal.aborted) await list.scrollToIndex({ ...target, animated });
+}
+
 /** Keeps `paragraphIndex` in view until the user scrolls. */
 export function useFollowPlayback(paragraphIndex: number | null): FollowPlayback {
   const listRef = useRef<FlashListRef<Paragraph>>(null);
@@ -26,8 +40,9 @@ export function useFollowPlayback(paragraphIndex: number | null): FollowPlayback
   useEffect(() => {
     const list = listRef.current;
     if (!list || !isLoaded || !isFollowing || paragraphIndex === null) return;
-    if (paragraphIndex === 0) list.scrollToOffset({ offset: 0, animated });
-    else void list.scrollToIndex({ index: paragraphIndex, viewPosition: VIEW_POSITION, animated });
+    const controller = new AbortController();
+    void scrollToParagraph(list, paragraphIndex, animated, controller.signal);
+    return () => controller.abort();
   }, [paragraphIndex, isLoaded, isFollowing, animated]);
 
   return {

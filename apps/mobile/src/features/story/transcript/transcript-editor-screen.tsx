@@ -1,8 +1,8 @@
 import type { NameCorrection, Story } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Banner, Button, navigateBack, Screen, StackHeader } from '../../../shared/components';
 import { showToast, useUnsavedChangesGuard } from '../../../shared/feedback';
 import { commonText } from '../../../shared/i18n';
@@ -33,11 +33,15 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
   const [nameCorrections, setNameCorrections] = useState<NameCorrection[]>([]);
   const [nameCorrection] = nameCorrections;
 
-  function selectSentence(index: number): void {
-    setSelectedIndex(index);
-    // At the top of the list, the field stays above the keyboard.
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0, animated: true });
-  }
+  // The keyboard shortens the list. At the top of it, the selected field stays visible.
+  useEffect(() => {
+    if (selectedIndex === null) return;
+    const scrollToField = (): void =>
+      void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
+    scrollToField();
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
+    return () => subscription.remove();
+  }, [selectedIndex]);
 
   function offerCorrectionsOrLeave(corrections: NameCorrection[]): void {
     setNameCorrections(corrections);
@@ -48,7 +52,7 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
 
   async function save(): Promise<void> {
     const invalidIndex = editor.sentences.findIndex(isSentenceTooLong);
-    if (invalidIndex !== -1) return selectSentence(invalidIndex);
+    if (invalidIndex !== -1) return setSelectedIndex(invalidIndex);
     setSelectedIndex(null);
     const corrections = await editor.save();
     if (corrections === null) return;
@@ -59,7 +63,9 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
   function renderSentence({ item, index }: ListRenderItemInfo<DraftSentence>): ReactElement {
     const time = formatSentenceTime(story, item);
     if (index !== selectedIndex) {
-      return <DraftSentenceRow sentence={item} time={time} onPress={() => selectSentence(index)} />;
+      return (
+        <DraftSentenceRow sentence={item} time={time} onPress={() => setSelectedIndex(index)} />
+      );
     }
     return (
       <SentenceField

@@ -1,10 +1,11 @@
-import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 import {
   type MediaPlayer,
   type MediaPlayerListener,
   type PendingMediaLoad,
   PROGRESS_INTERVAL_MS,
 } from '../playback-services';
+import { setPlaybackAudioMode } from './playback-audio-mode';
 
 export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPlayer {
   // One native player serves every file. Android cannot start a new foreground service, and iOS
@@ -39,13 +40,7 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
 
   return {
     async load({ uri, title, artist }) {
-      // The recorder changes the shared audio mode. Lock-screen controls need `doNotMix`.
-      await setAudioModeAsync({
-        allowsRecording: false,
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'doNotMix',
-      });
+      await setPlaybackAudioMode();
       return new Promise((resolve, reject) => {
         pendingLoad = { resolve, reject };
         player.pause();
@@ -59,8 +54,12 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
     },
     play: () => player.play(),
     pause: () => player.pause(),
-    // The default tolerance on iOS is unlimited, which can miss the start of a sentence.
-    seek: (positionMs) => player.seekTo(positionMs / 1000, 0, 0),
+    async seek(positionMs) {
+      // On Android any seek in an ADTS file goes to its start, so resuming must not seek.
+      if (Math.abs(positionMs - player.currentTime * 1000) <= PROGRESS_INTERVAL_MS) return;
+      // The default tolerance on iOS is unlimited, which can miss the start of a sentence.
+      await player.seekTo(positionMs / 1000, 0, 0);
+    },
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
     release() {
       subscription.remove();

@@ -5,6 +5,7 @@ function createMockPlayer() {
   return {
     isLoaded: true,
     duration: 12,
+    currentTime: 0,
     playing: false,
     playbackRate: 1,
     play: jest.fn(),
@@ -70,6 +71,15 @@ describe('native audio player', () => {
     await mediaPlayer.seek(1_500);
 
     expect(mockPlayer.seekTo).toHaveBeenCalledWith(1.5, 0, 0);
+  });
+
+  it('skips a seek to the current position', async () => {
+    const { mediaPlayer } = await startLoading('audio');
+    mockPlayer.currentTime = 42.1;
+
+    await mediaPlayer.seek(42_000);
+
+    expect(mockPlayer.seekTo).not.toHaveBeenCalled();
   });
 
   it('reports a player that waits for data as playing', async () => {

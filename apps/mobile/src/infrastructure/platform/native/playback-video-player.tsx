@@ -6,6 +6,7 @@ import {
   type PendingMediaLoad,
   PROGRESS_INTERVAL_MS,
 } from '../playback-services';
+import { setPlaybackAudioMode } from './playback-audio-mode';
 
 export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPlayer {
   const player = createVideoPlayer(null);
@@ -56,12 +57,14 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
   }
 
   return {
-    load: ({ uri, title, artist }) =>
-      new Promise((resolve, reject) => {
+    async load({ uri, title, artist }) {
+      await setPlaybackAudioMode();
+      return new Promise((resolve, reject) => {
         pendingLoad = { resolve, reject };
         pause();
         player.replaceAsync({ uri, metadata: { title, artist } }).catch(emitError);
-      }),
+      });
+    },
     play() {
       isPlayRequested = true;
       player.playbackRate = rate;
