@@ -1,3 +1,5 @@
+// mediabunny reads the TextDecoder global when it loads, and decodes the UTF-16 tags of WAV and FLAC.
+import '../../infrastructure/platform/utf16-text-decoder';
 import type { MediaType, SegmentContentType } from '@oftentold/contracts';
 import {
   ADTS,

@@ -22,6 +22,17 @@ function createSilentWav() {
   return bytes.fill(0, Buffer.from(bytes).indexOf('data') + 8);
 }
 
+/** Appends an `id3 ` chunk with a UTF-16 title, as audio editors write for a non-ASCII title. */
+function createWavWithUtf16Tag() {
+  const text = Buffer.concat([Buffer.of(1), Buffer.from('\ufeffAvó', 'utf16le'), Buffer.of(0)]);
+  const frame = Buffer.concat([Buffer.from('TIT2'), Buffer.of(0, 0, 0, text.length, 0, 0), text]);
+  const tag = Buffer.concat([Buffer.from('ID3'), Buffer.of(3, 0, 0, 0, 0, 0, frame.length), frame]);
+  const chunk = Buffer.concat([Buffer.from('id3 '), Buffer.of(tag.length, 0, 0, 0), tag]);
+  const bytes = Buffer.concat([readFixture('audio/lisbon-1962.wav'), chunk]);
+  bytes.writeUInt32LE(bytes.length - 8, 4);
+  return new Uint8Array(bytes);
+}
+
 async function importBytes(bytes, entitlement = LEGACY) {
   const fileStore = createOfflineFileStore();
   const draftStore = new DraftStore(fileStore, USER_ID);
@@ -53,6 +64,12 @@ it.each([
     mediaType: contentType.split('/')[0],
     segments: [{ contentType }],
   });
+});
+
+it('imports a WAV whose ID3 tag is UTF-16', async () => {
+  const { draft } = await importBytes(createWavWithUtf16Tag());
+
+  expect(draft).toMatchObject({ segments: [{ contentType: 'audio/wav' }] });
 });
 
 it('measures the duration before anything is charged', async () => {
