@@ -28,6 +28,7 @@ export function createFakeRecorder(
   const recorder = {
     isCapturing: false,
     isAvailable: true,
+    canRecoverByRestart: true,
     levelDb: contentType === 'audio/aac' ? -20 : null,
     /** The duration that has been written, by path. */
     capturedMsByPath: new Map<string, number>(),
@@ -54,6 +55,7 @@ export function createFakeRecorder(
       return {
         path,
         contentType,
+        canRecoverByRestart: recorder.canRecoverByRestart,
         start: async () => void (recorder.isCapturing = true),
         stop: async () => void (recorder.isCapturing = false),
         getStatus: () => ({

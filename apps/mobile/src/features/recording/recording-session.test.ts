@@ -184,6 +184,19 @@ describe('silence', () => {
     const durations = (await loadDraft()).segments.map((segment) => segment.durationMs);
     expect(durations).toEqual([5000, 30_000, 5000]);
   });
+
+  it('keeps the segment open in digital silence when canRecoverByRestart is false', async () => {
+    const { session, recorder, capture, loadDraft } = await startSession();
+    await session.pause();
+    recorder.canRecoverByRestart = false;
+    await session.record(recorder);
+
+    recorder.levelDb = -160;
+    for (let elapsedSec = 0; elapsedSec < 40; elapsedSec++) await capture(1000);
+    await session.stop();
+
+    expect((await loadDraft()).segments.map((segment) => segment.durationMs)).toEqual([40_000]);
+  });
 });
 
 describe('recovery', () => {

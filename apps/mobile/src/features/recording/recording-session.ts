@@ -112,7 +112,7 @@ export class RecordingSession {
         this.nextStorageCheckAtMs = durationMs + STORAGE_CHECK_INTERVAL_MS;
         if (!(await this.checkFreeStorage())) return this.finish('storage_full');
       }
-      if (silence?.shouldRestartCapture) {
+      if (silence?.shouldRestartCapture && capture.canRecoverByRestart) {
         await this.closeSegment();
         await this.startSegment(recorder);
       }

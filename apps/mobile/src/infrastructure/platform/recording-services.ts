@@ -20,6 +20,8 @@ export interface SegmentCapture {
   /** A `FileStore` path. It is known before `start`, so the manifest can name it first. */
   path: string;
   contentType: SegmentContentType;
+  /** True when a new capture can end digital silence. */
+  canRecoverByRestart?: boolean;
   start(): Promise<void>;
   getStatus(): CaptureStatus;
   /** Closes the file and releases the device. It is valid in every state. */

@@ -73,6 +73,14 @@ describe('voice recorder', () => {
     expect(path).toBe(isIos ? 'ExpoAudio/recording-1.aac' : 'Audio/recording-1.aac');
   });
 
+  it('allows a restart in digital silence on Android only', async () => {
+    mockAudioRecorder();
+
+    const { canRecoverByRestart } = await services.voiceRecorder.prepareSegment(60);
+
+    expect(canRecoverByRestart).toBe(!isIos);
+  });
+
   it('passes maxDurationSec to the native timer', async () => {
     const recorder = mockAudioRecorder();
 

@@ -66,6 +66,8 @@ async function prepareSegment(maxDurationSec: number): Promise<SegmentCapture> {
   return {
     path: getRelativePath(recorder.uri ?? ''),
     contentType: 'audio/aac',
+    // iOS refuses to start a recorder in the background, so a restart would end a locked recording.
+    canRecoverByRestart: Platform.OS === 'android',
 
     async start() {
       recorder.record({ forDuration: maxDurationSec });
