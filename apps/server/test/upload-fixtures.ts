@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   type RecordingInput,
   routes,
@@ -8,6 +8,7 @@ import {
   UPLOAD_PATH,
   type UploadDeclaration,
 } from '@oftentold/contracts';
+import { ChecksumHash } from '../src/infrastructure/storage/checksum';
 import type { TestFamily } from './account-fixtures';
 
 interface Server {
@@ -51,7 +52,7 @@ export function declareFile<ContentType extends string>(
   bytes: Uint8Array,
   contentType: ContentType,
 ): UploadDeclaration & { contentType: ContentType } {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = new ChecksumHash().update(bytes).digest();
   return { id: randomUUID(), contentType, sizeBytes: bytes.length, sha256 };
 }
 

@@ -64,6 +64,11 @@ export const browserFileStore: FileStore = {
     return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
   },
 
+  async hashBytes(path, offset, length) {
+    const bytes = await browserFileStore.readBytes(path, offset, length);
+    return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  },
+
   async importFile(sourceUri, path) {
     await writeFile(path, await fetchBlob(sourceUri));
   },

@@ -15,6 +15,12 @@ export const TUS_VERSION = '1.0.0';
 export const TUS_CONTENT_TYPE = 'application/offset+octet-stream';
 /** The minimum size of an S3 multipart part, so that each chunk is stored as one part. */
 export const UPLOAD_CHUNK_SIZE_BYTES = 5 * 1024 ** 2;
+/**
+ * A file's `sha256` is its SHA-256 when it fits in one block of this size, and otherwise the SHA-256
+ * of its blocks' concatenated digests. A phone's native digest takes one buffer, not a stream.
+ * Stored checksums depend on this value.
+ */
+export const CHECKSUM_BLOCK_SIZE_BYTES = 5 * 1024 ** 2;
 
 /** The content types that a segment can have, with the file extension of each. */
 export const SEGMENT_FILE_EXTENSIONS = {
@@ -40,6 +46,7 @@ export const uploadDeclarationSchema = z.object({
   id: idSchema,
   contentType: z.string().max(100),
   sizeBytes: z.int().min(1),
+  /** Calculated in blocks of `CHECKSUM_BLOCK_SIZE_BYTES`. */
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
 export type UploadDeclaration = z.infer<typeof uploadDeclarationSchema>;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { FileStore } from '../../src/infrastructure/platform/core-services';
 
 export function createFakeFileStore(fetchBytes: (url: string) => Promise<Uint8Array>) {
@@ -34,6 +35,10 @@ export function createFakeFileStore(fetchBytes: (url: string) => Promise<Uint8Ar
     },
     async readBytes(path: string, offset: number, length: number) {
       return new Uint8Array(requireBytes(files, path).subarray(offset, offset + length));
+    },
+    async hashBytes(path: string, offset: number, length: number) {
+      const bytes = requireBytes(files, path).subarray(offset, offset + length);
+      return new Uint8Array(createHash('sha256').update(bytes).digest());
     },
     async importFile(sourceUri: string, path: string) {
       const sourceKey = sourceUri.replace(`${fileStore.rootUri}/`, '');

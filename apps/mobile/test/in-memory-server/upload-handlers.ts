@@ -1,5 +1,5 @@
 import { ApiError, UPLOAD_PATH, type UploadDeclaration } from '@oftentold/contracts';
-import { createHash } from 'node:crypto';
+import { ChecksumHash } from '../../../server/src/infrastructure/storage/checksum';
 import type { RawHandler, RawRequest } from './handler';
 import { defineStateSlice, type ServerState, type StoredMediaFile } from './state';
 
@@ -39,7 +39,7 @@ function appendChunk(file: StoredMediaFile, upload: PendingUpload, request: RawR
   file.bytes = Buffer.concat([file.bytes, new Uint8Array(request.data as ArrayBuffer)]);
   if (!isFileComplete(file)) return;
 
-  if (createHash('sha256').update(file.bytes).digest('hex') !== upload.sha256) {
+  if (new ChecksumHash().update(file.bytes).digest() !== upload.sha256) {
     file.bytes = new Uint8Array();
     upload.isCreated = false;
     throw new ApiError('checksum_mismatch', `sha256 of upload ${file.id} differs`);

@@ -1,25 +1,26 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { CHECKSUM_BLOCK_SIZE_BYTES } from '@oftentold/contracts';
 import type { FileStore } from '../../infrastructure/platform/core-services';
 
-// Hashing runs on the JavaScript thread. Small blocks let touch events run between them.
-const BLOCK_SIZE_BYTES = 256 * 1024;
-
+/** The native calls are synchronous, so touch events can run only between two blocks. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Returns the hexadecimal SHA-256 of the file without loading it whole. */
+/** Returns the checksum that `CHECKSUM_BLOCK_SIZE_BYTES` defines, in hexadecimal. */
 export async function hashFile(
   fileStore: FileStore,
   { path, sizeBytes }: { path: string; sizeBytes: number },
   signal: AbortSignal,
 ): Promise<string> {
-  const hash = sha256.create();
-  for (let offset = 0; offset < sizeBytes; offset += BLOCK_SIZE_BYTES) {
+  const blockDigests: Uint8Array[] = [];
+  for (let offset = 0; offset < sizeBytes; offset += CHECKSUM_BLOCK_SIZE_BYTES) {
     if (offset > 0) await yieldToEventLoop();
     if (signal.aborted) throw new Error(`Hashing of ${path} was aborted at offset ${offset}`);
-    hash.update(await fileStore.readBytes(path, offset, BLOCK_SIZE_BYTES));
+    const length = Math.min(CHECKSUM_BLOCK_SIZE_BYTES, sizeBytes - offset);
+    blockDigests.push(await fileStore.hashBytes(path, offset, length));
   }
-  return bytesToHex(hash.digest());
+  const digestBytes = concatBytes(...blockDigests);
+  return bytesToHex(blockDigests.length === 1 ? digestBytes : sha256(digestBytes));
 }

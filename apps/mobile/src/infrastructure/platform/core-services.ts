@@ -30,6 +30,8 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   /** Reads up to `length` bytes without loading the rest of the file. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Returns the SHA-256 of the range, calculated natively: Hermes has no JIT compiler. */
+  hashBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Moves a temporary file, such as a picker's or the camera's output, to `path`. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** The file appears at `path` only after the whole response has arrived. */

@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { ApiError } from '@oftentold/contracts';
 import dayjs from 'dayjs';
 import { requireMembership } from '../../infrastructure/http/authorization';
 import { enqueueJob } from '../../infrastructure/queue/jobs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { ChecksumHash } from '../../infrastructure/storage/checksum';
 import { deleteMediaObjectJob } from './media-jobs';
 import { findCompletedMediaFile, listExistingMediaFileIds } from './media-repository';
 import { isSignatureValid, type MediaGrant, type SignableMedia } from './media-urls';
@@ -30,7 +31,7 @@ export async function writeMediaObject(
   const runAt = dayjs().add(UNCLAIMED_OBJECT_RETENTION_HOURS, 'hour').toDate();
   await enqueueJob(database, deleteMediaObjectJob, { mediaFileId: id }, { runAt });
 
-  const hash = createHash('sha256');
+  const hash = new ChecksumHash();
   let sizeBytes = 0;
   async function* measureChunks(): AsyncIterable<Uint8Array> {
     for await (const chunk of Buffer.isBuffer(content) ? [content] : content) {
@@ -40,7 +41,7 @@ export async function writeMediaObject(
     }
   }
   await storage.writeObject(id, Readable.from(measureChunks(), { objectMode: false }));
-  return { id, sizeBytes, sha256: hash.digest('hex'), completedAt: clock.getNow() };
+  return { id, sizeBytes, sha256: hash.digest(), completedAt: clock.getNow() };
 }
 
 /** An object that has a row is never deleted, also when a client has declared its id again. */

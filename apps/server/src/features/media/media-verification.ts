@@ -1,7 +1,7 @@
 import { idSchema } from '@oftentold/contracts';
 import dayjs from 'dayjs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { calculateSha256 } from '../../infrastructure/storage/sha256';
+import { calculateChecksum } from '../../infrastructure/storage/checksum';
 import {
   listExistingMediaFileIds,
   listMediaFileChecksums,
@@ -47,7 +47,7 @@ async function checkFile(
   // A read error, such as a bad sector, is the kind of damage that the report is for.
   const sha256 = await storage
     .readObject(file.id)
-    .then(calculateSha256)
+    .then(calculateChecksum)
     .catch(() => null);
   return sha256 === file.sha256 ? 'intact' : 'corrupt';
 }

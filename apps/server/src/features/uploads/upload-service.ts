@@ -3,7 +3,7 @@ import { ApiError, idSchema } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import { requireMembership } from '../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { calculateSha256 } from '../../infrastructure/storage/sha256';
+import { calculateChecksum } from '../../infrastructure/storage/checksum';
 import { lockRecording } from '../recordings/recording-repository';
 import { requireUploadableRecording } from '../recordings/recording-service';
 import { handleCompletedFile } from './completion-handlers';
@@ -51,7 +51,7 @@ async function verifyStoredFile(
     await storage.uploadStore.write(Readable.from([]), id, sizeBytes);
   }
   const [storedSha256] = await Promise.all([
-    storage.readObject(id).then(calculateSha256),
+    storage.readObject(id).then(calculateChecksum),
     storage.syncObject(id),
   ]);
   if (storedSha256 === sha256) return;

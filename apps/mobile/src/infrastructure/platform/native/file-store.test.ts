@@ -1,7 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { nativeFileStore } from './file-store';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+  digest: (algorithm: string, bytes: Uint8Array) =>
+    require('node:crypto').subtle.digest(algorithm, Buffer.from(bytes)),
+}));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -23,6 +28,16 @@ it('reads a byte range', async () => {
   await nativeFileStore.writeText('range.txt', 'abcdef');
 
   expect([...(await nativeFileStore.readBytes('range.txt', 2, 3))]).toEqual([99, 100, 101]);
+});
+
+it('hashes a byte range', async () => {
+  await nativeFileStore.writeText('hashed.txt', '--abc--');
+
+  const digest = await nativeFileStore.hashBytes('hashed.txt', 2, 3);
+
+  expect(Buffer.from(digest).toString('hex')).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
 });
 
 it('moves an imported file out of the cache directory', async () => {

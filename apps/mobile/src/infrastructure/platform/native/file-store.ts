@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '../core-services';
 
@@ -62,6 +62,11 @@ export const nativeFileStore: FileStore = {
     } finally {
       handle.close();
     }
+  },
+
+  async hashBytes(path, offset, length) {
+    const bytes = await nativeFileStore.readBytes(path, offset, length);
+    return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
   },
 
   importFile(sourceUri, path) {
