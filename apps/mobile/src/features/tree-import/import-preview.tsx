@@ -23,6 +23,8 @@ const SKELETON_NAME_WIDTHS = ['60%', '45%', '70%', '50%'] as const;
 interface ImportPreviewProps {
   fileName: string;
   summary: GedcomSummary;
+  /** Shown in the card that describes the file. */
+  fileAction: ReactElement;
 }
 
 export function hasChanges({ newPersonCount, newRelationCount }: GedcomSummary): boolean {
@@ -42,7 +44,7 @@ function CountRow({ label, count }: { label: string; count: number }): ReactElem
   );
 }
 
-function PreviewSummary({ fileName, summary }: ImportPreviewProps): ReactElement {
+function PreviewSummary({ fileName, summary, fileAction }: ImportPreviewProps): ReactElement {
   const styles = useStyles();
   const { personCount, newPersonCount, newRelationCount, skippedRelationCount } = summary;
   return (
@@ -64,6 +66,7 @@ function PreviewSummary({ fileName, summary }: ImportPreviewProps): ReactElement
           />
           <CountRow label={importText('preview.newRelations')} count={newRelationCount} />
         </View>
+        {fileAction}
       </HeroCard>
       {!hasChanges(summary) && <Banner icon="check" message={importText('preview.nothingNew')} />}
       {skippedRelationCount > 0 && (
@@ -77,13 +80,13 @@ function PreviewSummary({ fileName, summary }: ImportPreviewProps): ReactElement
   );
 }
 
-export function ImportPreview({ fileName, summary }: ImportPreviewProps): ReactElement {
+export function ImportPreview(props: ImportPreviewProps): ReactElement {
   const styles = useStyles();
   return (
     <ScreenList
-      isAboveFooter
-      data={summary.displayNames}
-      ListHeaderComponent={<PreviewSummary fileName={fileName} summary={summary} />}
+      isAboveFooter={hasChanges(props.summary)}
+      data={props.summary.displayNames}
+      ListHeaderComponent={<PreviewSummary {...props} />}
       renderItem={({ item: name }) => (
         <ListRow
           title={name}

@@ -74,7 +74,16 @@ function getImportLabel({ newPersonCount, newRelationCount }: GedcomSummary): st
 
 function PreviewStep({ state, chooseFile, startImport }: StepProps<'preview'>): ReactElement {
   const { fileName, summary, isImporting, error } = state;
-  const footer = (
+  const chooseButton = (
+    <Button
+      variant="secondary"
+      size="compact"
+      label={importText('chooseAnother')}
+      isDisabled={isImporting}
+      onPress={chooseFile}
+    />
+  );
+  const footer = hasChanges(summary) && (
     <>
       {error && (
         <Banner
@@ -83,20 +92,12 @@ function PreviewStep({ state, chooseFile, startImport }: StepProps<'preview'>): 
           message={getImportErrorMessage(error)}
         />
       )}
-      {hasChanges(summary) && (
-        <Button label={getImportLabel(summary)} isBusy={isImporting} onPress={startImport} />
-      )}
-      <Button
-        variant={hasChanges(summary) ? 'text' : 'secondary'}
-        label={importText('chooseAnother')}
-        isDisabled={isImporting}
-        onPress={chooseFile}
-      />
+      <Button label={getImportLabel(summary)} isBusy={isImporting} onPress={startImport} />
     </>
   );
   return (
     <Screen header={header} footer={footer} isScrollable={false} hasGutter={false}>
-      <ImportPreview fileName={fileName} summary={summary} />
+      <ImportPreview fileName={fileName} summary={summary} fileAction={chooseButton} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { joinSentences } from '@oftentold/contracts';
-import { splitIntoParagraphs } from './paragraphs';
+import { splitIntoParagraphs } from '../paragraphs';
 import type { ArchiveSentence } from './archive-document';
 
 export interface TranscriptText {

@@ -87,6 +87,17 @@ it('leaves a photo without a position unchanged', async () => {
   expect(await removeLocation(photo)).toEqual(photo);
 });
 
+it('erases nothing at a stale GPS directory offset', async () => {
+  const header = Buffer.from('49492a00' + '08000000', 'hex');
+  const directory = Buffer.from(
+    '0100' + '2588' + '0400' + '01000000' + '1a000000' + '00000000',
+    'hex',
+  );
+  const file = Buffer.concat([header, directory, Buffer.alloc(100_000, 0x11)]);
+
+  expect((await removeLocation(file)).equals(file)).toBe(true);
+});
+
 it('drops a compressed PNG text chunk', async () => {
   const png = await sharp(await createPhoto('png')).toBuffer();
   const body = Buffer.concat([Buffer.from('zTXtRaw profile type exif\0\0'), deflateSync(LATITUDE)]);

@@ -1,4 +1,8 @@
 const GPS_DIRECTORY_TAG = 0x8825;
+const LAST_GPS_TAG = 0x1f;
+const MAX_GPS_ENTRY_COUNT = 64;
+const MAX_GPS_VALUE_BYTES = 1024;
+const HEADER_BYTES = 8;
 const ENTRY_BYTES = 12;
 const INLINE_VALUE_BYTES = 4;
 /** Indexed by the field type (TIFF 6.0, section 2; 13 is a directory offset). */
@@ -42,13 +46,21 @@ function readDirectory(tiff: Buffer, offset: number): Directory | null {
   return { entries, end, nextOffset: readInteger(tiff, end, 4) };
 }
 
+function isGpsEntry({ tag, sizeBytes }: Entry): boolean {
+  return tag <= LAST_GPS_TAG && sizeBytes > 0 && sizeBytes <= MAX_GPS_VALUE_BYTES;
+}
+
 /** Leaves a valid directory that has no entries. */
-function eraseDirectory(tiff: Buffer, offset: number): void {
+function eraseGpsDirectory(tiff: Buffer, offset: number): void {
   const directory = readDirectory(tiff, offset);
-  if (!directory) return;
-  for (const { sizeBytes, value } of directory.entries) {
-    const isStoredOutside = sizeBytes > INLINE_VALUE_BYTES && value + sizeBytes <= tiff.length;
-    if (isStoredOutside) tiff.fill(0, value, value + sizeBytes);
+  // Some editors leave a stale offset, and erasing what it points to would damage the picture.
+  if (!directory || directory.entries.length > MAX_GPS_ENTRY_COUNT) return;
+  const gpsEntries = directory.entries.filter(isGpsEntry);
+  if (gpsEntries.length === 0) return;
+
+  for (const { sizeBytes, value } of gpsEntries) {
+    const isStoredOutside = sizeBytes > INLINE_VALUE_BYTES && value >= HEADER_BYTES;
+    if (isStoredOutside) tiff.subarray(value, value + sizeBytes).fill(0);
   }
   tiff.fill(0, offset, directory.end);
 }
@@ -62,7 +74,7 @@ export function eraseExifLocation(tiff: Buffer): void {
     if (!directory) return;
     for (const { tag, sizeBytes, value } of directory.entries) {
       if (tag === GPS_DIRECTORY_TAG && sizeBytes === INLINE_VALUE_BYTES)
-        eraseDirectory(tiff, value);
+        eraseGpsDirectory(tiff, value);
     }
     directoryOffsets.add(directory.nextOffset);
   }

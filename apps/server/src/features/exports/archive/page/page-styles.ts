@@ -90,7 +90,7 @@ h4 { margin-top: 4px; font: 1.75rem/1.25 var(--serif); }
 .chips > span { background: var(--surfaceMuted); color: var(--textSecondary); }
 .chips > a { text-decoration: none; }
 audio, video { display: block; width: 100%; }
-audio { position: sticky; top: 12px; }
+audio:only-of-type { position: sticky; top: 12px; }
 audio::-webkit-media-controls-enclosure { background: var(--primaryContainer); }
 video { max-height: 70vh; border-radius: 14px; background: #000; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--accentContainer);
@@ -99,6 +99,7 @@ video { max-height: 70vh; border-radius: 14px; background: #000; }
 [data-start-ms] { cursor: pointer; }
 [data-start-ms]:hover { background: var(--surfaceMuted); }
 [data-start-ms].spoken { background: var(--accentContainer); }
+article > .attachments, article > .rule { margin-top: 8px; }
 .attachments { display: grid; grid-template-columns: repeat(auto-fill, minmax(220px, 1fr)); gap: 20px; }
 .attachments a { display: grid; place-items: center; aspect-ratio: 4 / 3; overflow: hidden;
   border: 1px solid var(--border); border-radius: 12px; background: var(--surfaceMuted); }

@@ -1,4 +1,4 @@
-import { splitIntoParagraphs } from '../paragraphs';
+import { splitIntoParagraphs } from '../../paragraphs';
 import { formatStoryDate, getStoryTitle } from '../../story-labels';
 import type { ArchiveAttachment, ArchiveSentence, ArchiveStory } from '../archive-document';
 import { convertPathToUrl, html, type Markup } from './html';
