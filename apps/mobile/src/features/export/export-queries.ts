@@ -40,8 +40,8 @@ export function useExportMutation<Input>(
 ): ExportMutation<Input> {
   const familyId = useFamilyId();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input: Input) => sendRequest(familyId, input),
+  return useMutation<unknown, Error, Input>({
+    mutationFn: (input) => sendRequest(familyId, input),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: getExportsKey(familyId) }),
     onError: showExportError,
   });
