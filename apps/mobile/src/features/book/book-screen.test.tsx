@@ -197,4 +197,17 @@ describe('BookScreen', () => {
 
     expect(await screen.findByText(/not enough free space/)).toBeVisible();
   });
+
+  it('restores a story through Recently deleted', async () => {
+    const { addBookStory, openBook } = createFixture();
+    const story = addBookStory({ title: 'The bakery', deletedAt: new Date().toISOString() });
+    await openBook();
+    await pressButton('More');
+    await pressButton('Recently deleted');
+
+    await pressButton('Restore The bakery');
+
+    expect(await screen.findByText('Nothing deleted')).toBeVisible();
+    expect(story.deletedAt).toBeNull();
+  });
 });

@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Paragraph } from './paragraphs';
@@ -9,48 +9,44 @@ const VIEW_POSITION = 0.3;
 export interface FollowPlayback {
   isFollowing: boolean;
   startFollowing(): void;
-  listProps: {
+  listProps: Pick<
+    FlashListProps<Paragraph>,
+    'keyExtractor' | 'initialScrollIndex' | 'onScrollBeginDrag'
+  > & {
     ref: RefObject<FlashListRef<Paragraph> | null>;
-    onLoad(): void;
-    onScrollBeginDrag(): void;
   };
 }
 
-async function scrollToParagraph(
-  list: FlashListRef<Paragraph>,
-  index: number,
-  animated: boolean,
-  signal: AbortSignal,
-): Promise<void> {
-  if (index === 0) return list.scrollToOffset({ offset: 0, animated });
-  const target = { index, viewPosition: VIEW_POSITION };
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  // A distant offset is an estimate. The first jump makes the list measure the rows around it.
-  if (index < startIndex - 1 || index > endIndex + 1) await list.scrollToIndex(target);
-  if (!signal.aborted) await list.scrollToIndex({ ...target, animated });
+/** FlashList needs stable keys to hold its position while it measures estimated rows. */
+function getParagraphKey(paragraph: Paragraph): string {
+  return String(paragraph.firstSentenceIndex);
 }
 
-/** Keeps `paragraphIndex` in view until the user scrolls. */
+/** Opens at `paragraphIndex`, and keeps it in view until the user scrolls. */
 export function useFollowPlayback(paragraphIndex: number | null): FollowPlayback {
   const listRef = useRef<FlashListRef<Paragraph>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [initialIndex] = useState(paragraphIndex);
+  const shownIndexRef = useRef(initialIndex);
   const [isFollowing, setIsFollowing] = useState(true);
   const animated = !useReducedMotion();
 
   useEffect(() => {
-    const list = listRef.current;
-    if (!list || !isLoaded || !isFollowing || paragraphIndex === null) return;
-    const controller = new AbortController();
-    void scrollToParagraph(list, paragraphIndex, animated, controller.signal);
-    return () => controller.abort();
-  }, [paragraphIndex, isLoaded, isFollowing, animated]);
+    const index = isFollowing ? paragraphIndex : null;
+    if (index === shownIndexRef.current) return;
+    shownIndexRef.current = index;
+    if (index === null) return;
+    if (index === 0) listRef.current?.scrollToOffset({ offset: 0, animated });
+    else void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION, animated });
+  }, [paragraphIndex, isFollowing, animated]);
 
   return {
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     listProps: {
       ref: listRef,
-      onLoad: () => setIsLoaded(true),
+      keyExtractor: getParagraphKey,
+      // The first paragraph is shown below the heading, without scrolling.
+      initialScrollIndex: initialIndex || undefined,
       onScrollBeginDrag: () => setIsFollowing(false),
     },
   };
