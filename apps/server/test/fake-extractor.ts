@@ -5,6 +5,7 @@ export function createFakeExtractor(overrides: Partial<Extraction> = {}): Extrac
   return {
     extract: async () => ({
       title: 'Lisbon in 1962',
+      isTitleWeak: false,
       date: { yearStart: 1962, yearEnd: 1962, isApproximate: false, evidence: 'in 1962' },
       placeMentions: [
         {

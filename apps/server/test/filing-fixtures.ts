@@ -86,18 +86,18 @@ export function createStoryInput(
   };
 }
 
-export function extract(...parameters: Parameters<typeof createStoryInput>): Extraction {
+export function extractFromText(...parameters: Parameters<typeof createStoryInput>): Extraction {
   return extractStory(createStoryInput(...parameters));
 }
 
 /** The story's first and last year, or null when it is undated. */
 export function extractYears(...parameters: Parameters<typeof createStoryInput>): number[] | null {
-  const { date } = extract(...parameters);
+  const { date } = extractFromText(...parameters);
   return date && [date.yearStart, date.yearEnd];
 }
 
 export function extractPersonIds(...parameters: Parameters<typeof createStoryInput>): string[] {
-  return extract(...parameters).persons.map(({ personId }) => personId);
+  return extractFromText(...parameters).persons.map(({ personId }) => personId);
 }
 
 export function withTellerBorn(birthYear: number | null): Partial<FilingInput> {

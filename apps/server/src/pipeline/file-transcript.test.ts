@@ -52,6 +52,11 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
     'We were at home in the bath at Christmas.',
     'My cousin Georgia came to stay.',
     'I gave it to Dad.',
+    'The other cook was from Portland, Oregon.',
+    'Their boy is in Detroit now.',
+    'We talked about going to Denver.',
+    'We should have gone to Denver.',
+    'Then I went to Kester.',
   ])('finds no setting in "%s"', async (text) => {
     expect(await listPlaces(form, text)).toEqual([]);
   });
@@ -67,6 +72,37 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
     ['American words', 'Mom worked at a drugstore in Birmingham.', ['Birmingham, Alabama']],
   ])('chooses between namesakes by %s', async (_evidence, text, expectedPlaces) => {
     expect(await listPlaces(form, text)).toEqual(expectedPlaces);
+  });
+
+  it.each([
+    ["another person's place", 'We were in Leeds and the manager lived in Bristol.'],
+    ["a thing's destination", 'We were in Leeds and the wool went to Bristol.'],
+    ['an earlier place', 'I had worked in Bristol and then we came to Leeds.'],
+  ])('omits %s beside a clear setting', async (_kind, text) => {
+    expect(await listPlaces(form, text)).toEqual(['Leeds, GB']);
+  });
+
+  it("keeps another person's place when there is no clear setting", async () => {
+    expect(await listPlaces(form, 'The manager lived in Bristol.')).toEqual(['Bristol, GB']);
+  });
+
+  it('gives no place when the setting fits distant towns equally', async () => {
+    expect(await listPlaces(form, 'We were in Penrith and he was in Paris.')).toEqual([]);
+  });
+
+  it.each([
+    ['Well, it was all so hot in Bombay in 1962, you know.', 'Bombay, 1962'],
+    ['Well, it was all so hot in Bombay when I was twelve.', 'Bombay in the 1950s'],
+    ['Well, it was all so hot in Bombay, you know.', 'Memories of Bombay'],
+    ['Well, it was all so hot in 1962, you know.', 'Memories of 1962'],
+  ])('titles "%s", which has no event, by its setting', async (text, expectedTitle) => {
+    expect((await fileStory(form, text)).title).toBe(expectedTitle);
+  });
+
+  it('prefers a recurring topic to the setting as a title', async () => {
+    const text = 'It was in Leeds, and the mangle was heavy, and the mangle was loud, that mangle.';
+
+    expect((await fileStory(form, text)).title).toBe('The mangle in Leeds');
   });
 
   it('prefers the namesake that the family knows', async () => {

@@ -1,4 +1,5 @@
 import type { Extractor } from './extraction/extractor';
+import { createSettingTitle } from './extraction/titles/setting-title';
 import type { FiledDate, FiledPlace, Filing, FilingInput, KnownPlace } from './filing';
 import type { Geocoder } from './geocoding/geocoder';
 
@@ -11,16 +12,18 @@ export async function fileTranscript(
   { extractor, geocoder }: FilingStages,
   input: FilingInput,
 ): Promise<Filing> {
-  const { placeMentions, countryHints, ...extraction } = await extractor.extract(input);
+  const { placeMentions, countryHints, isTitleWeak, ...extraction } =
+    await extractor.extract(input);
   const { knownPlaces } = input;
   const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
   const date = extraction.date ?? inferDateFromResidence(places[0], knownPlaces);
   const placeNames = places.map(({ name }) => name);
+  const settingTitle = isTitleWeak ? createSettingTitle(places[0], date) : null;
   return {
     ...extraction,
-    title: placeNames.reduce(restoreCase, extraction.title),
+    title: settingTitle ?? placeNames.reduce(restoreCase, extraction.title),
     date,
-    places,
+    places: places.map(({ spokenName, ...place }) => place),
     personSuggestions: extraction.personSuggestions.filter(
       ({ name }) => !placeNames.includes(name),
     ),

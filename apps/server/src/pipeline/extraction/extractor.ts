@@ -2,6 +2,8 @@ import type { Filing, FilingInput } from '../filing';
 import type { PlaceMention } from '../geocoding/geocoder';
 
 export interface Extraction extends Omit<Filing, 'places'> {
+  /** The transcript has no telling phrase, so a title from the place and date is better. */
+  isTitleWeak: boolean;
   placeMentions: PlaceMention[];
   /** ISO 3166 codes that the teller's vocabulary suggests, once for each cue. */
   countryHints: string[];

@@ -1,18 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { extract, extractYears } from '../../../test/filing-fixtures';
+import { extractFromText, extractYears } from '../../../test/filing-fixtures';
 
 describe('extractStory', () => {
   it('returns nothing for a story without words, despite its prompt', () => {
-    expect(extract('written', [], { promptText: 'What was Lisbon like in 1962?' })).toEqual({
-      title: '',
-      date: null,
-      placeMentions: [],
-      countryHints: [],
-      persons: [],
-      nameSpans: [],
-      personSuggestions: [],
-      splitSentenceIndexes: [],
-    });
+    expect(extractFromText('written', [], { promptText: 'What was Lisbon like in 1962?' })).toEqual(
+      {
+        title: '',
+        isTitleWeak: false,
+        date: null,
+        placeMentions: [],
+        countryHints: [],
+        persons: [],
+        nameSpans: [],
+        personSuggestions: [],
+        splitSentenceIndexes: [],
+      },
+    );
   });
 
   it('takes no evidence from an excluded sentence', () => {
@@ -21,7 +24,7 @@ describe('extractStory', () => {
       { text: 'It rained.', isExcluded: false },
     ];
 
-    expect(extract('written', [], { sentences })).toMatchObject({
+    expect(extractFromText('written', [], { sentences })).toMatchObject({
       date: null,
       persons: [],
       placeMentions: [],
@@ -34,11 +37,13 @@ describe('extractStory', () => {
       { text: 'Tom fell in.', isExcluded: false },
     ];
 
-    expect(extract('written', [], { sentences }).nameSpans[0].sentenceIndex).toBe(1);
+    expect(extractFromText('written', [], { sentences }).nameSpans[0].sentenceIndex).toBe(1);
   });
 
   it("dates an undated story approximately from the user's title", () => {
-    expect(extract('written', 'It rained.', { userTitle: 'Summer 1962' }).date).toMatchObject({
+    expect(
+      extractFromText('written', 'It rained.', { userTitle: 'Summer 1962' }).date,
+    ).toMatchObject({
       yearStart: 1962,
       isApproximate: true,
     });

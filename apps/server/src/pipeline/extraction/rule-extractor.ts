@@ -48,7 +48,7 @@ export function extractStory(input: FilingInput): Extraction {
     ...captions.map(chooseCaptionDate),
   ];
   return {
-    title: createTitle(transcript, story.placeMentions),
+    ...createTitle(transcript, story.placeMentions),
     date: dates.find((date) => date !== null) ?? null,
     placeMentions: joinPlaceMentions(story, captions),
     countryHints: listCountryHints(transcript),

@@ -6,7 +6,7 @@ import {
   scoreAffinity,
   scoreFamiliarity,
   scoreProminence,
-  SMALL_TOWN_POPULATION,
+  isEnglishSpeaking,
 } from './location-scores';
 import type { PlaceReading } from './place-readings';
 
@@ -20,6 +20,8 @@ interface ScoredCandidate {
 const MAX_CONTEXT_BONUS = 3;
 const MIN_CLEAR_MARGIN = 0.5;
 const MIN_DECISIVE_MARGIN = 0.3;
+const MIN_CITY_POPULATION = 100_000;
+const MIN_UNSUPPORTED_POPULATION = 30_000;
 const MIN_DISTINCT_DISTANCE_KM = 25;
 const DOUBTFUL_SUPPORT_FACTOR = 0.7;
 const MAX_CANDIDATES_PER_NAME = 20;
@@ -47,19 +49,42 @@ export function chooseLocations(
   );
   // The second round lets several small towns that lie together outweigh their larger namesakes.
   const rankings = addSupport(priors, addSupport(priors, priors));
+  const bestLocations = rankings.flatMap(([best]) => best?.location ?? []);
   return new Map(
-    [...readingByKey.keys()].flatMap((nameKey, index) => {
+    [...readingByKey.values()].flatMap(({ nameKey, statedArea }, index) => {
       const [best, second] = rankings[index] ?? [];
-      return best && !isUndecided(best, second) ? [[nameKey, best.location] as const] : [];
+      if (!best || isUndecided(best, second)) return [];
+      const otherLocations = bestLocations.filter((location) => location !== best.location);
+      const isDoubtful = !statedArea && isUnsupported(best.location, otherLocations, context);
+      return isDoubtful ? [] : [[nameKey, best.location] as const];
     }),
   );
 }
 
-/** Two distant villages fit equally well. A wrong pin is worse than none. */
+/**
+ * Almost any surname or misheard word is also the name of a small town somewhere. Such a town needs
+ * evidence for its country, unless it is English-speaking and no other such country is in the story.
+ */
+function isUnsupported(
+  location: GazetteerMatch,
+  otherLocations: GazetteerMatch[],
+  { knownPlaces, countryHints }: DisambiguationContext,
+): boolean {
+  if (location.kind !== 'town' || location.population >= MIN_UNSUPPORTED_POPULATION) return false;
+  const hasCountryEvidence =
+    countryHints.includes(location.countryCode) ||
+    [...otherLocations, ...knownPlaces].some(
+      ({ countryCode }) => countryCode === location.countryCode,
+    );
+  if (hasCountryEvidence) return false;
+  return !isEnglishSpeaking(location) || otherLocations.some(isEnglishSpeaking);
+}
+
+/** Two distant towns fit equally well. A wrong pin is worse than none. */
 function isUndecided(best: ScoredCandidate, second: ScoredCandidate | undefined): boolean {
   return (
     second !== undefined &&
-    best.location.population < SMALL_TOWN_POPULATION &&
+    best.location.population < MIN_CITY_POPULATION &&
     best.score - second.score < MIN_DECISIVE_MARGIN &&
     calculateDistanceKm(best.location, second.location) > MIN_DISTINCT_DISTANCE_KM
   );

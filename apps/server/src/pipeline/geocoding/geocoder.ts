@@ -27,7 +27,12 @@ export interface GeocodingQuery {
   countryHints: string[];
 }
 
+export interface GeocodedPlace extends FiledPlace {
+  /** The teller's words for the place, such as "Bombay". Defaults to `name`. */
+  spokenName?: string;
+}
+
 /** Resolves mentions to the places where a story happens, most important first. */
 export interface Geocoder {
-  geocode(query: GeocodingQuery): Promise<FiledPlace[]>;
+  geocode(query: GeocodingQuery): Promise<GeocodedPlace[]>;
 }

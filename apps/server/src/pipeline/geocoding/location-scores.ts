@@ -13,10 +13,8 @@ export const SAME_COUNTRY_BONUS = 0.6;
 const ENGLISH_SPEAKING_COUNTRIES = new Set(['US', 'GB', 'AU', 'CA', 'IE', 'NZ']);
 const SAME_FOREIGN_COUNTRY_BONUS = 1.2;
 const ENGLISH_SPEAKING_BONUS = 0.5;
-/** GeoNames counts only the central suburb of an Australian district, not the built-up area. */
-const AUSTRALIAN_TOWN_BONUS = 0.3;
 const ALTERNATE_NAME_PENALTY = 1;
-export const SMALL_TOWN_POPULATION = 10_000;
+const SMALL_TOWN_POPULATION = 10_000;
 const SMALL_TOWN_PENALTY = 0.3;
 const MINOR_REGION_PENALTY = 0.7;
 const NAMESAKE_CITY_POPULATION = 100_000;
@@ -30,25 +28,26 @@ const WORLD_CITY_BONUS = 0.7;
 
 /** How likely the name is to mean `location`, with no context. */
 export function scoreProminence(location: GazetteerMatch, namesakes: GazetteerMatch[]): number {
-  const { kind, population, isPrimary, countryCode } = location;
-  const isEnglishSpeaking = ENGLISH_SPEAKING_COUNTRIES.has(countryCode);
+  const { kind, population, isPrimary } = location;
   return (
     Math.log10(population + 500) +
-    (kind === 'town' && !isEnglishSpeaking && population >= WORLD_CITY_POPULATION
+    (kind === 'town' && !isEnglishSpeaking(location) && population >= WORLD_CITY_POPULATION
       ? WORLD_CITY_BONUS
       : 0) +
-    (isEnglishSpeaking || kind === 'country' ? ENGLISH_SPEAKING_BONUS : 0) +
-    (kind === 'town' && countryCode === 'AU' ? AUSTRALIAN_TOWN_BONUS : 0) -
+    (isEnglishSpeaking(location) || kind === 'country' ? ENGLISH_SPEAKING_BONUS : 0) -
     (isPrimary ? 0 : ALTERNATE_NAME_PENALTY) -
     (population < SMALL_TOWN_POPULATION ? SMALL_TOWN_PENALTY : 0) -
     (kind === 'region' ? calculateRegionPenalty(location, namesakes) : 0)
   );
 }
 
+export function isEnglishSpeaking({ countryCode }: GazetteerMatch): boolean {
+  return ENGLISH_SPEAKING_COUNTRIES.has(countryCode);
+}
+
 /** "Lisbon" and "Washington" mean the city sooner than the district or the state. */
 function calculateRegionPenalty(region: GazetteerMatch, namesakes: GazetteerMatch[]): number {
-  const isState =
-    ENGLISH_SPEAKING_COUNTRIES.has(region.countryCode) && region.areaCode.split('.').length === 2;
+  const isState = isEnglishSpeaking(region) && region.areaCode.split('.').length === 2;
   const hasNamesakeTown = namesakes.some(
     (other) =>
       other.kind === 'town' &&
@@ -77,7 +76,7 @@ export function scoreFamiliarity(
   const isContradicted =
     familiarity === 0 &&
     countryHints.length > 0 &&
-    ENGLISH_SPEAKING_COUNTRIES.has(location.countryCode) &&
+    isEnglishSpeaking(location) &&
     location.population < NAMESAKE_CITY_POPULATION;
   return isContradicted ? -ENGLISH_SPEAKING_BONUS : familiarity;
 }
@@ -90,10 +89,7 @@ export function scoreAffinity(first: GazetteerMatch, second: GazetteerMatch): nu
   }
   const areTowns = first.kind === 'town' && second.kind === 'town';
   const nearness = scoreDistance(areTowns ? calculateDistanceKm(first, second) : Infinity);
-  return Math.max(
-    nearness,
-    ENGLISH_SPEAKING_COUNTRIES.has(first.countryCode) ? 0 : SAME_FOREIGN_COUNTRY_BONUS,
-  );
+  return Math.max(nearness, isEnglishSpeaking(first) ? 0 : SAME_FOREIGN_COUNTRY_BONUS);
 }
 
 /** For two places in the same country. */

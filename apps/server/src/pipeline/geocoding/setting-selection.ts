@@ -1,12 +1,13 @@
 import type { Location } from '@oftentold/contracts';
 import { type GazetteerMatch, toLocation } from '../../features/gazetteer/gazetteer-repository';
 import { createNameKey } from '../../features/gazetteer/name-key';
-import type { FiledPlace, YearRange } from '../filing';
-import { MIN_SETTING_SCORE } from './geocoder';
+import type { YearRange } from '../filing';
+import { type GeocodedPlace, MIN_SETTING_SCORE } from './geocoder';
 import { isInside, type PlaceReading } from './place-readings';
 
 interface Setting {
   location: Location;
+  spokenName: string;
   match: GazetteerMatch | undefined;
   statedArea: GazetteerMatch | null;
   score: number;
@@ -23,7 +24,7 @@ export function selectSettings(
   readings: PlaceReading[],
   matchByKey: Map<string, GazetteerMatch>,
   knownPlaces: Location[],
-): FiledPlace[] {
+): GeocodedPlace[] {
   const settings = mergeReadings(readings, matchByKey, knownPlaces).filter(
     ({ score }) => score >= MIN_FALLBACK_SCORE,
   );
@@ -31,14 +32,21 @@ export function selectSettings(
   const fallbacks = settings.filter(
     (setting) => isTown(setting) || setting.score > MIN_FALLBACK_SCORE,
   );
-  const chosen = clearSettings.length > 0 ? clearSettings : sortByScore(fallbacks).slice(0, 1);
+  // A clear setting that stays undecided is not replaced by a place that is named in passing.
+  const hasClearSetting =
+    clearSettings.length > 0 ||
+    readings.some(
+      ({ mention, candidates }) =>
+        mention.settingScore >= MIN_SETTING_SCORE && candidates.length > 0,
+    );
+  const chosen = hasClearSetting ? clearSettings : sortByScore(fallbacks).slice(0, 1);
   const narrowed = chosen.flatMap((setting) => {
     if (chosen.some((other) => isWithin(other, setting))) return [];
     return sortByScore(settings).find((other) => isWithin(other, setting)) ?? setting;
   });
   return sortByScore([...new Set(narrowed)])
     .slice(0, MAX_PLACE_COUNT)
-    .map(({ location, residence }) => ({ ...location, residence }));
+    .map(({ location, residence, spokenName }) => ({ ...location, residence, spokenName }));
 }
 
 function isTown({ location }: Setting): boolean {
@@ -82,6 +90,7 @@ function mergeReadings(
       location: match
         ? toLocation(match)
         : (previous?.location ?? createUnlistedLocation(reading, ownPlace)),
+      spokenName: previous?.spokenName ?? mention.name,
       match,
       statedArea: statedArea ?? previous?.statedArea ?? null,
       score: previous ? Math.max(previous.score, score) + REPETITION_BONUS : score,

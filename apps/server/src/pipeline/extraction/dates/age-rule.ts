@@ -36,7 +36,8 @@ const FIRST_PERSON_AGE_PATTERN = createPhrasePattern(
 const SUBJECTLESS_AGE_PATTERN = createPhrasePattern(`
   (?:(?:at|by|from) (?:the )?(?:\\w+ )?age (?:of )?|aged |(?:as )?an? (?:\\w+ )?${YOUNGSTER} of |
   (?:when|being) (?=${HEDGES}\\d+ years)|(?<=i was (?:[^ .]+ ){1,6})(?=${HEDGES}\\d+ years old)|
-  (?<=(?:school|home|married|work|working|started|joined|enlisted|retired|orphaned|army|navy|mill) )at (?=(?:1[2-9]|[2-6]\\d) (?!\\d))|at (?=\\d+ years (?:old|of age))|as an? (?=\\d+ year old)|
+  (?<=(?:school|home|married|work|working|started|joined|enlisted|retired|orphaned|army|navy|mill) )at (?=(?:1[2-9]|[2-6]\\d) (?!\\d))|at (?=\\d+ years (?:old|of age))|
+  at (?=1[3-9] (?:\\.|and|but|in|to|with|that|so|because|i)(?![^ ]))|as an? (?=\\d+ year old)|
   (?<=(?:^|\\. |and |so |but ))at (?=(?:1[3-9]|[2-9]\\d) i ))${HEDGES}${AGE}`);
 const OTHER_SUBJECT_PATTERN = createEndPattern(`
   (?:he|she|they|who|him|died|(?:my|his|her|their) (?:father|mother|dad|mum|mom|brother|sister|son|daughter))

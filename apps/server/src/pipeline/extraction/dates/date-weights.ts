@@ -1,6 +1,7 @@
 import { createEndPattern, createStartPattern, skipWords } from '../text/patterns';
 import type { SentenceKind } from '../text/token';
 import { getWords, getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
+import { PAST_PERFECT } from '../text/vocabulary';
 import { type DateCandidate, type DateContext, MAX_AGE } from './date-candidate';
 
 const SENTENCE_FACTORS: Record<SentenceKind, number> = {
@@ -18,6 +19,7 @@ const PASSING_LEADS: [RegExp, number][] = [
     ),
     0.4,
   ],
+  [createEndPattern('(?:goes|went|going|go) (?:right |way )?back to(?: the)?'), 0.5],
   [createEndPattern('like|unlike|than|compared (?:to|with)|not|wasnt'), 0.35],
   [
     createEndPattern(
@@ -31,17 +33,15 @@ const PASSING_LEADS: [RegExp, number][] = [
     ),
     0.7,
   ],
-  [
-    createEndPattern(`(?:who|which) ${skipWords(4)}[^ .]+|had been(?: ${skipWords(2)}[^ .]+)?`),
-    0.7,
-  ],
+  [createEndPattern(`(?:who|which) ${skipWords(4)}[^ .]+`), 0.7],
+  [createEndPattern(`${PAST_PERFECT}(?: ${skipWords(3)}[^ .]+)?`), 0.55],
   [createEndPattern(`(?:it|he|she|they) had been ${skipWords(7)}[^ .]+`), 0.5],
   [createEndPattern('(?<!i )(?:was|were) born(?: [^ .]+){0,3}'), 0.75],
   [createEndPattern('(?:died|passed away|dead)(?: [^ .]+){0,2}'), 0.55],
 ];
 /** These give the edge of a period, which may be far from the story's events. */
 const BOUNDARY_PATTERN = /(?:^| )(?:since|until|till|til)(?: |$)/;
-const BOUNDARY_FACTOR = 0.6;
+const BOUNDARY_FACTOR = 0.65;
 const BEFORE_BIRTH_FACTOR = 0.7;
 
 const CORRECTION_PATTERN = createStartPattern(`

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { extract, extractYears, TEXT_FORMS } from '../../../../test/filing-fixtures';
+import { extractFromText, extractYears, TEXT_FORMS } from '../../../../test/filing-fixtures';
 
 /** 100 sentences and 1,400 words that name no date. */
 const NARRATIVE = Array(100).fill(
@@ -17,7 +17,7 @@ describe.each(TEXT_FORMS)('long recordings in %s text', (form) => {
       ...NARRATIVE,
     ];
 
-    expect(extract(form, sentences).splitSentenceIndexes).toEqual([101, 202]);
+    expect(extractFromText(form, sentences).splitSentenceIndexes).toEqual([101, 202]);
   });
 
   it('splits before the question that changes the subject', () => {
@@ -29,7 +29,7 @@ describe.each(TEXT_FORMS)('long recordings in %s text', (form) => {
       ...NARRATIVE,
     ];
 
-    expect(extract(form, sentences).splitSentenceIndexes).toEqual([101]);
+    expect(extractFromText(form, sentences).splitSentenceIndexes).toEqual([101]);
   });
 
   it('suggests no split for an aside', () => {
@@ -41,13 +41,13 @@ describe.each(TEXT_FORMS)('long recordings in %s text', (form) => {
       ...NARRATIVE,
     ];
 
-    expect(extract(form, sentences).splitSentenceIndexes).toEqual([]);
+    expect(extractFromText(form, sentences).splitSentenceIndexes).toEqual([]);
   });
 
   it('suggests no split between neighbouring years', () => {
     const sentences = ['This was in 1958.', ...NARRATIVE, 'Then in 1961 we sold up.', ...NARRATIVE];
 
-    expect(extract(form, sentences).splitSentenceIndexes).toEqual([]);
+    expect(extractFromText(form, sentences).splitSentenceIndexes).toEqual([]);
   });
 
   it('keeps the date through many questions about other years', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  extract,
+  extractFromText,
   extractYears,
   TEXT_FORMS,
   withTellerBorn,
@@ -30,7 +30,11 @@ describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
     [1895, 1914],
     [1925, 1940],
   ])('takes "the war" of a teller born in %i to start in %i', (birthYear, expectedYear) => {
-    const { date } = extract(form, 'It was hard during the war.', withTellerBorn(birthYear));
+    const { date } = extractFromText(
+      form,
+      'It was hard during the war.',
+      withTellerBorn(birthYear),
+    );
 
     expect(date?.yearStart).toBe(expectedYear);
   });

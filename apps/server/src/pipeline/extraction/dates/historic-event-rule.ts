@@ -47,7 +47,7 @@ const BEFORE_LEAD_PATTERN = createEndPattern(
   `(?:(?<count>\\d+) years? |just |right |shortly )?(?:before|befo|fore|prior to)${ARTICLE}`,
 );
 const DURING_LEAD_PATTERN = createEndPattern(`
-  (?:during|durin|in|around|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
+  (?:during|durin|in|at|for|around|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
   (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember(?: much of| a lot about)?|work(?:ed|ing)(?: on)?|there for)${ARTICLE}|
   (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${skipWords(2)}(?!of )[^ .]+)??`);
 const START_PATTERN = createStartPattern(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { extract, extractYears, TEXT_FORMS } from '../../../../test/filing-fixtures';
+import { extractFromText, extractYears, TEXT_FORMS } from '../../../../test/filing-fixtures';
 
 describe.each(TEXT_FORMS)('the date of a story in %s text', (form) => {
   it.each([
@@ -11,8 +11,18 @@ describe.each(TEXT_FORMS)('the date of a story in %s text', (form) => {
 
   it.each([
     ['The house was built in 1890, and we took it in 1972.', [1972, 1972]],
+    ['We had bought the house in 1951, and it flooded in 1972.', [1972, 1972]],
+    ['The design went back to 1951, and we replaced it in 1972.', [1972, 1972]],
     ['I have been here since 1985, but this was when I was six.', [1946, 1946]],
   ])('skips the year named in passing in "%s"', (text, expected) => {
+    expect(extractYears(form, text)).toEqual(expected);
+  });
+
+  it.each([
+    ['We got a television for the Coronation.', [1953, 1953]],
+    ['I went down the pit at fifteen, in the winter.', [1955, 1955]],
+    ['They lost the farm in twenty-nine.', [1929, 1929]],
+  ])('reads the date in "%s"', (text, expected) => {
     expect(extractYears(form, text)).toEqual(expected);
   });
 
@@ -49,6 +59,6 @@ describe('date evidence', () => {
     ['we met in nineteen sixty two', 'in nineteen sixty two'],
     ['We left when I was twelve and never went back.', 'when I was twelve'],
   ])('quotes the words of "%s"', (text, expectedEvidence) => {
-    expect(extract('written', text).date?.evidence).toBe(expectedEvidence);
+    expect(extractFromText('written', text).date?.evidence).toBe(expectedEvidence);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  extract,
+  extractFromText,
   extractYears,
   TEXT_FORMS,
   withTellerBorn,
@@ -45,10 +45,10 @@ describe.each(TEXT_FORMS)('years in %s text', (form) => {
   });
 
   it('marks a hedged year as approximate', () => {
-    expect(extract(form, 'That was in about 1962.').date?.isApproximate).toBe(true);
+    expect(extractFromText(form, 'That was in about 1962.').date?.isApproximate).toBe(true);
   });
 
   it('marks a plain year as exact', () => {
-    expect(extract(form, 'That was in 1962.').date?.isApproximate).toBe(false);
+    expect(extractFromText(form, 'That was in 1962.').date?.isApproximate).toBe(false);
   });
 });

@@ -35,6 +35,7 @@ const ROUND_YEAR_LEAD_PATTERN = createEndPattern(
   `(?:in|since|until|till|before|after|from|by|was|along)(?: ${HEDGE})?|${CALENDAR_LEAD}`,
 );
 const DATE_PREPOSITION_PATTERN = createEndPattern(`in|since|until|till|during|${CALENDAR_LEAD}`);
+const BARE_IN_PATTERN = createEndPattern('(?<!\\d )in');
 const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
 
 const LABEL_LEAD_PATTERN = createEndPattern(`
@@ -93,7 +94,10 @@ function isYear(transcript: Transcript, match: PhraseMatch): boolean {
 function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
   const before = getWordsBefore(transcript, match.startIndex);
   const isSmall = /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
-  if (isSmall) return before.endsWith(' of') && TWO_DIGIT_LEAD_PATTERN.test(before);
+  // A small number may be a day of the month or a count, except in "back in twenty-nine".
+  const isTwentiesYear = parseYear(match) > 20 && BARE_IN_PATTERN.test(before);
+  if (isSmall && !isTwentiesYear)
+    return before.endsWith(' of') && TWO_DIGIT_LEAD_PATTERN.test(before);
 
   const after = getWordsAfter(transcript, match.endIndex);
   if (after.startsWith('was the year')) return true;

@@ -9,7 +9,7 @@ import {
   getWordsBefore,
   type Transcript,
 } from '../text/transcript';
-import { CALENDAR_WORDS, FACILITY_NOUN } from '../text/vocabulary';
+import { CALENDAR_WORDS, FACILITY_NOUN, UNIT } from '../text/vocabulary';
 import { AMBIGUOUS_NAMES, STORM_NAMES } from './given-names';
 import { KINSHIP_WORD } from './kinship-terms';
 
@@ -29,7 +29,8 @@ const PERSON_LEAD_PATTERN = createEndPattern(
   'with|me and|told|tell|asked|ask|met|married|marry|kissed|phoned|rang|(?:said|talked|spoke|wrote) to|little|young|dear|poor',
 );
 const PERSON_TAIL_PATTERN = createStartPattern(
-  `(?:always |never |just |then )?${PERSON_VERB}|and (?:i|me|her|his)|was born|used to|who|my ${KINSHIP_WORD}`,
+  `(?:always |never |just |then )?${PERSON_VERB}|and (?:i|me|her|his)|was born|
+  (?:was|turned) \\d\\d?(?! ${UNIT})|used to|who|my ${KINSHIP_WORD}`,
 );
 const MODAL_TAIL_PATTERN = createStartPattern(
   "'s|was|wasnt|had|hadnt|didnt|would|wouldnt|could|couldnt",

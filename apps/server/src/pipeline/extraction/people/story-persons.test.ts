@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   createPerson,
-  extract,
+  extractFromText,
   extractPersonIds,
   FAMILY,
   TEXT_FORMS,
@@ -9,42 +9,42 @@ import {
 
 describe.each(TEXT_FORMS)('the people of a story in %s text', (form) => {
   it('marks someone who takes part as present', () => {
-    expect(extract(form, 'Tom and I ran home.').persons).toEqual([
+    expect(extractFromText(form, 'Tom and I ran home.').persons).toEqual([
       { personId: 'Tom', role: 'present' },
     ]);
   });
 
   it('marks someone who is spoken of as mentioned', () => {
-    expect(extract(form, "It was Tom's coat.").persons).toEqual([
+    expect(extractFromText(form, "It was Tom's coat.").persons).toEqual([
       { personId: 'Tom', role: 'mentioned' },
     ]);
   });
 
   it('gives the character range of each reference', () => {
-    expect(extract(form, ['It rained.', 'So my mother rang Tom.']).nameSpans).toEqual([
+    expect(extractFromText(form, ['It rained.', 'So my mother rang Tom.']).nameSpans).toEqual([
       { sentenceIndex: 1, startIndex: 3, endIndex: 12, personId: 'Edith' },
       { sentenceIndex: 1, startIndex: 18, endIndex: 21, personId: 'Tom' },
     ]);
   });
 
   it('gives "my parents" a single span', () => {
-    expect(extract(form, 'My parents disagreed.').nameSpans).toHaveLength(1);
+    expect(extractFromText(form, 'My parents disagreed.').nameSpans).toHaveLength(1);
   });
 
   it('suggests a name that is not in the tree', () => {
-    expect(extract(form, 'I went with Lucy.').personSuggestions).toEqual([
+    expect(extractFromText(form, 'I went with Lucy.').personSuggestions).toEqual([
       { name: 'Lucy', candidatePersonIds: [] },
     ]);
   });
 
   it('suggests an unusual name after a kinship word', () => {
-    expect(extract(form, 'My cousin Siobhan came.').personSuggestions).toEqual([
+    expect(extractFromText(form, 'My cousin Siobhan came.').personSuggestions).toEqual([
       { name: 'Siobhan', candidatePersonIds: [] },
     ]);
   });
 
   it('asks which relative an ambiguous word means', () => {
-    expect(extract(form, 'My brother fell in.').personSuggestions).toEqual([
+    expect(extractFromText(form, 'My brother fell in.').personSuggestions).toEqual([
       { name: 'Brother', candidatePersonIds: ['Tom', 'Benjamin Reed'] },
     ]);
   });
@@ -52,7 +52,7 @@ describe.each(TEXT_FORMS)('the people of a story in %s text', (form) => {
   it('asks which of two namesakes is meant', () => {
     const persons = [...FAMILY.persons, createPerson('Tom Price')];
 
-    expect(extract(form, 'Then Tom fell in.', { persons }).personSuggestions).toEqual([
+    expect(extractFromText(form, 'Then Tom fell in.', { persons }).personSuggestions).toEqual([
       { name: 'Tom', candidatePersonIds: ['Tom', 'Tom Price'] },
     ]);
   });

@@ -8,20 +8,26 @@ const DIALECT_WORDS: [string[], string][] = [
     `mom|momma|mommy|grade school|junior high|sophomore|freshman|gasoline|railroad|drugstore|
     drug store|sidewalk|vacation|thanksgiving|county seat|courthouse|sheriff|plantation|cotton|
     sharecropp\\w+|tobacco|mules?|folks|aint|gotten|yankees?|nickel|dime|congress|peace corps|nasa|
-    baseball|neighbors?|neighborhood|color(?:ed)?|dollars?|cents|\\$|college|preacher|supper`,
+    baseball|neighbors?|neighborhood|color(?:ed)?|dollars?|cents|\\$|college|preacher|supper|
+    maam|lawd|lawdy|yonder|yall|pappy|chillun|collards|cornbread|grits|moonshine|candy|cookies|diapers?|
+    elementary school|graduate school|grad school|downtown|highway patrol|social security`,
   ],
   [
     ['GB', 'AU', 'NZ', 'IE'],
     `£|mum|mummy|petrol|fortnight|shillings?|sixpence|threepence|quid|bloke|chaps?|pub|pram|
-    neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|council|shops`,
+    neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|council|shops|
+    telly|nan|wireless|lollies|nappies|headmaster|grammar school|demobbed`,
   ],
   // What a teller calls their mother is the surest sign, so these two words count twice.
   [['US', 'CA'], 'mom'],
   [['GB', 'AU', 'NZ', 'IE'], 'mum'],
-  [['GB'], 'lorry|blitz|council house|national service|o levels?|a levels?|nhs|wee|raf|seaside'],
+  [
+    ['GB'],
+    'lorry|blitz|council house|national service|o levels?|a levels?|nhs|wee|raf|seaside|mam|nowt|owt|colliery|the pit',
+  ],
   [
     ['AU'],
-    'paddocks?|the bush|bushfires?|outback|ute|arvo|milk bar|aborigin\\w+|anzac|australian?s?|raaf|creek|leaving certificate|shire',
+    'paddocks?|the bush|bushfires?|outback|ute|arvo|milk bar|aborigin\\w+|anzac|australian?s?|raaf|creek|chooks?|dunny|droving|jackaroo|shearers?|kangaroos?|gum trees?|leaving certificate|shire',
   ],
   [['US', 'CA', 'AU', 'NZ'], '\\$|dollars?'],
   [['CA'], 'canadians?|toque|mounties|hockey rink'],

@@ -22,13 +22,14 @@ const LOCAL_FACILITY_PATTERN = createStartPattern(
 );
 const FACILITY_PATTERN = createStartPattern(`${FACILITY_NOUN}|county|state`);
 const PERSON_LEAD_PATTERN = createEndPattern(
-  `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|destroyer|lake|camp|fort|mount`,
+  `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|hms|hmas|ss|destroyer|cruiser|battleship|liner|steamer|lake|camp|fort|mount`,
 );
 
 /** Minimum population by cue: for a distinctive name, and for one that is also a word or a given name. */
 const MIN_POPULATIONS: Record<PlaceCue, [number, number]> = {
   residence: [0, 2_000],
   setting: [0, 10_000],
+  background: [0, 10_000],
   weak: [5_000, 100_000],
   passing: [5_000, 100_000],
   none: [50_000, 1_000_000],
@@ -61,7 +62,7 @@ export function calculateMinPopulation(
   const isCommonWords = words.every(isDictionaryWord);
   const isWordLikePlace = WORD_LIKE_PLACES.has(name);
   if (isCommonWords && !hasCaseEvidence && words.length === 1) {
-    const isCued = cue === 'residence' || cue === 'setting';
+    const isCued = ['residence', 'setting', 'background'].includes(cue);
     return isWordLikePlace && isCued && !hasArticle
       ? MIN_WORD_LIKE_POPULATION
       : UNLIKELY_POPULATION;

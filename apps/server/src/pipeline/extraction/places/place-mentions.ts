@@ -23,6 +23,7 @@ import { ARTICLE_PLACE_PATTERN, STATE_BY_ABBREVIATION } from './place-words';
 const SETTING_SCORES: Record<PlaceCue, number> = {
   residence: 3,
   setting: 2,
+  background: 1.5,
   weak: 1.5,
   none: 1,
   passing: 0,

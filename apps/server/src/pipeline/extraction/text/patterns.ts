@@ -1,23 +1,23 @@
 // Rules are regular expressions over a transcript's normalized words, joined by single spaces.
 // A pattern may be wrapped over lines next to a `|`.
 
-function compact(source: string): string {
+function unwrapLines(source: string): string {
   return source.trim().replace(/\s*\n\s*/g, '');
 }
 
 /** Matches whole words anywhere. For `findMatches`. */
 export function createPhrasePattern(source: string): RegExp {
-  return new RegExp(`(?<![^ ])(?:${compact(source)})(?![^ ])`, 'g');
+  return new RegExp(`(?<![^ ])(?:${unwrapLines(source)})(?![^ ])`, 'g');
 }
 
 /** Matches the last words of `getWordsBefore`. */
 export function createEndPattern(source: string): RegExp {
-  return new RegExp(`(?<![^ ])(?:${compact(source)})$`);
+  return new RegExp(`(?<![^ ])(?:${unwrapLines(source)})$`);
 }
 
 /** Matches the first words of `getWordsAfter`. */
 export function createStartPattern(source: string): RegExp {
-  return new RegExp(`^(?:${compact(source)})(?![^ ])`);
+  return new RegExp(`^(?:${unwrapLines(source)})(?![^ ])`);
 }
 
 export function splitWords(text: string): string[] {

@@ -35,6 +35,19 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
     everyone somewhere anywhere everywhere whatever gonna wanna bout em later soon almost`),
 ]);
 
+/** Verb forms without "-ed". */
+export const IRREGULAR_VERB_FORMS = createWordSet(`
+  went came come comes go goes got get gets took take made make said says say told tell saw see
+  seen gone gave give given taken knew know known thought think found kept keep brought bought
+  sold sent spent built left lost met ran rode drove flew fell felt sat stood ate drank slept
+  wrote sang swam wore broke began became grew threw caught taught fought held heard hid paid put
+  let meant mean guess suppose reckon believe remember want born blew sank stole won learnt`);
+
+export const PAST_PARTICIPLE =
+  '(?:[a-z]{2,}ed|been|had|gone|bought|built|fought|left|lost|met|spent|taught|done)';
+/** "Had gone", "he'd fought": the clause is about a time before the story. */
+export const PAST_PERFECT = `(?:had|id|hed|shed|wed|theyd) (?:already |once |previously )?${PAST_PARTICIPLE}`;
+
 /** Nouns that make the preceding words the name of a street, building or organisation. */
 export const FACILITY_NOUN = matchAnyWord(`
   street st road rd avenue ave lane drive boulevard highway terrace crescent square parade

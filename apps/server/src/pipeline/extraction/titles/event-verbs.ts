@@ -62,14 +62,6 @@ export const EVENT_VERBS: ReadonlyMap<string, EventVerb> = new Map(
   ),
 );
 
-/** Verb forms without "-ed", which end a noun phrase. */
-export const IRREGULAR_VERB_FORMS = createWordSet(`
-  went came come comes go goes got get gets took take made make said says say told tell saw see
-  seen gone gave give given taken knew know known thought think found kept keep brought bought
-  sold sent spent built left lost met ran rode drove flew fell felt sat stood ate drank slept
-  wrote sang swam wore broke began became grew threw caught taught fought held heard hid paid put
-  let meant mean guess suppose reckon believe remember want born blew sank stole won learnt`);
-
 /** Nouns that say nothing about a story when they head a phrase. */
 export const VAGUE_NOUNS = createWordSet(`
   time times thing things way ways lot lots while bit year years day days week weeks month months

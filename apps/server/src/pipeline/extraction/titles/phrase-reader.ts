@@ -6,10 +6,12 @@ import {
   DETERMINERS,
   FACILITY_NOUN,
   FUNCTION_WORDS,
+  isDictionaryWord,
+  IRREGULAR_VERB_FORMS,
   isProperNoun,
   PREPOSITIONS,
 } from '../text/vocabulary';
-import { IRREGULAR_VERB_FORMS, VAGUE_NOUNS } from './event-verbs';
+import { VAGUE_NOUNS } from './event-verbs';
 
 const MAX_NOUN_WORD_COUNT = 4;
 const MAX_COMPLEMENT_WORD_COUNT = 7;
@@ -31,6 +33,17 @@ function startsNextSentence(transcript: Transcript, index: number): boolean {
   if (transcript.tokens[index]?.isCased || !isProperNoun(getWord(transcript, index - 1)))
     return false;
   return !isProperNoun(word) && !FACILITY_PATTERN.test(word);
+}
+
+/** Includes the dialect spelling "farmin". */
+function isGerund({ tokens }: Transcript, index: number): boolean {
+  const token = tokens[index];
+  if (!token || token.isCapitalized) return false;
+  const { word } = token;
+  return (
+    word.endsWith('ing') ||
+    (word.endsWith('in') && !isDictionaryWord(word) && isDictionaryWord(`${word}g`))
+  );
 }
 
 function isNounWord(token: Token | undefined, followsDeterminer: boolean): boolean {
@@ -111,7 +124,8 @@ export function readComplement(transcript: Transcript, startIndex: number): numb
     .slice(startIndex - 1, index)
     .some((token) => token.hasPauseAfter);
   // "Started farming" would give "Starting farming".
-  if (hasPause || /ing$/.test(getWord(transcript, startIndex))) return null;
+  if (hasPause || [startIndex, index].some((wordIndex) => isGerund(transcript, wordIndex)))
+    return null;
 
   const maxEndIndex = startIndex + MAX_COMPLEMENT_WORD_COUNT;
   const endIndex = readExtendedNounPhrase(transcript, index, maxEndIndex);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { extract, TEXT_FORMS } from '../../../../test/filing-fixtures';
+import { extractFromText, TEXT_FORMS } from '../../../../test/filing-fixtures';
 
 describe.each(TEXT_FORMS)('titles in %s text', (form) => {
   it.each([
@@ -15,20 +15,22 @@ describe.each(TEXT_FORMS)('titles in %s text', (form) => {
       'It was in Detroit, you know, and it was my first job, so I was keen.',
       'My first job in Detroit',
     ],
+    ['The year Anna was born my husband lost his hat.', 'The year Anna was born'],
+    ['Well, there was never such a thing as a fridge, you know.', 'The fridge'],
     ['Lisbon in 1962.', 'Lisbon in 1962'],
   ])('titles "%s"', (text, expectedTitle) => {
-    expect(extract(form, text).title).toBe(expectedTitle);
+    expect(extractFromText(form, text).title).toBe(expectedTitle);
   });
 
   it('falls back to the most repeated word', () => {
     expect(
-      extract(form, 'Oh, it was just so cold, so very cold, and it was always cold.').title,
+      extractFromText(form, 'Oh, it was just so cold, so very cold, and it was always cold.').title,
     ).toBe('Cold');
   });
 });
 
 describe('title length', () => {
   it('is at most 60 characters for one very long word', () => {
-    expect(extract('written', 'a'.repeat(5_000)).title).toHaveLength(60);
+    expect(extractFromText('written', 'a'.repeat(5_000)).title).toHaveLength(60);
   });
 });

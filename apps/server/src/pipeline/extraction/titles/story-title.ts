@@ -6,53 +6,79 @@ import {
 import { KINSHIP_TERMS } from '../people/kinship-terms';
 import type { Token } from '../text/token';
 import { countWords, getWord, type Transcript } from '../text/transcript';
-import { FUNCTION_WORDS, isProperNoun, PREPOSITIONS } from '../text/vocabulary';
-import { IRREGULAR_VERB_FORMS, VAGUE_NOUNS } from './event-verbs';
+import {
+  FUNCTION_WORDS,
+  IRREGULAR_VERB_FORMS,
+  isProperNoun,
+  PREPOSITIONS,
+} from '../text/vocabulary';
+import { VAGUE_NOUNS } from './event-verbs';
 import { listTitleCandidates, type TitleCandidate } from './title-candidates';
-import { capitalize, formatFirstSentence, formatWords } from './title-format';
+import { capitalizeText, formatFirstSentence, formatWords, MAX_TITLE_LENGTH } from './title-format';
 
-const MAX_TITLE_LENGTH = 60;
 const MAX_WHOLE_TEXT_TOKEN_COUNT = 7;
 const MAX_TOPIC_SCORE = 3;
 const MAX_GENERIC_WORD_COUNT = 3;
 const MIN_ANNOUNCED_SALIENCE = 5;
+const TURNING_POINT_SALIENCE = 4;
+const MIN_EVENT_SALIENCE = 2;
+const MIN_EVENT_SCORE = 2.25;
+const MIN_TOPIC_COUNT = 3;
 const NAME_BONUS = 0.75;
 const LATE_POSITION_PENALTY = 2;
 const QUESTION_PENALTY = 3;
 const BARE_TITLE_PENALTY = 1;
 
+export interface StoryTitle {
+  title: string;
+  isTitleWeak: boolean;
+}
+
 /** A short phrase in the teller's words. Empty only for a transcript without words. */
-export function createTitle(transcript: Transcript, placeMentions: PlaceMention[]): string {
+export function createTitle(transcript: Transcript, placeMentions: PlaceMention[]): StoryTitle {
   const { tokens } = transcript;
-  if (tokens.length === 0) return '';
+  if (tokens.length === 0) return { title: '', isTitleWeak: false };
+  const wholeText = tokens.length <= MAX_WHOLE_TEXT_TOKEN_COUNT && formatFirstSentence(transcript);
+  if (wholeText && wholeText.length <= MAX_TITLE_LENGTH)
+    return { title: capitalizeText(wholeText), isTitleWeak: false };
+
   const wordCounts = new Map<string, number>();
   for (const token of tokens.filter(isTopicWord)) {
     wordCounts.set(getStem(token), (wordCounts.get(getStem(token)) ?? 0) + 1);
   }
-
   const settings = placeMentions.filter((mention) => isNamedSetting(transcript, mention));
   const settingPhrase = formatOnlySetting(transcript, settings);
-  const settingCandidates = settings.map(({ startIndex, endIndex }) => ({
-    startIndex,
-    endIndex,
-    prefix: 'memories of',
-    salience: 0.75,
-  }));
-  const titles = [...listTitleCandidates(transcript), ...settingCandidates]
-    .map((candidate) => ({ candidate, score: scoreCandidate(transcript, candidate, wordCounts) }))
-    .toSorted((first, second) => second.score - first.score)
-    .map(({ candidate }) => {
+  const [best] = listTitleCandidates(transcript)
+    .map((candidate) => {
       const setting = isGeneric(transcript, candidate) ? settingPhrase : '';
-      return [candidate.prefix, formatWords(transcript, candidate), setting]
-        .filter(Boolean)
-        .join(' ');
-    });
-  const wholeText =
-    tokens.length <= MAX_WHOLE_TEXT_TOKEN_COUNT ? [formatFirstSentence(transcript)] : [];
-  const keyword = formatKeyword(transcript, wordCounts);
-  const title =
-    [...wholeText, ...titles].find((text) => text.length <= MAX_TITLE_LENGTH) ?? keyword;
-  return capitalize(title);
+      const words = [candidate.prefix, formatWords(transcript, candidate), setting];
+      const score = scoreCandidate(transcript, candidate, wordCounts);
+      return { ...candidate, text: words.filter(Boolean).join(' '), score };
+    })
+    .filter(({ text }) => text.length <= MAX_TITLE_LENGTH)
+    .toSorted((first, second) => second.score - first.score);
+  return {
+    title: capitalizeText(best?.text ?? formatKeyword(transcript, wordCounts)),
+    isTitleWeak: !best || !(isNotableEvent(best) || isRecurringTopic(transcript, best, wordCounts)),
+  };
+}
+
+function isNotableEvent({ salience, score }: { salience: number; score: number }): boolean {
+  return (
+    salience >= TURNING_POINT_SALIENCE ||
+    (salience >= MIN_EVENT_SALIENCE && score >= MIN_EVENT_SCORE)
+  );
+}
+
+/** The story keeps returning to the phrase's last word, which is not a name or a kinship word. */
+function isRecurringTopic(
+  { tokens }: Transcript,
+  { endIndex }: TitleCandidate,
+  wordCounts: Map<string, number>,
+): boolean {
+  const head = tokens[endIndex - 1];
+  if (!head || isName(head) || KINSHIP_TERMS.has(head.word)) return false;
+  return (wordCounts.get(getStem(head)) ?? 0) >= MIN_TOPIC_COUNT;
 }
 
 /** "Getting married" or "My first job" could be anyone's story. */
@@ -117,7 +143,7 @@ function scoreCandidate(
     .map((stem) => Math.log2(wordCounts.get(stem) ?? 1))
     .reduce((sum, score) => sum + score, 0);
   const hasName = topicWords.some(isName);
-  const isBare = candidate.prefix === '' && candidate.salience < 1 && topicWords.length < 2;
+  const isBare = candidate.salience < 1 && topicWords.length < 2;
   return (
     candidate.salience +
     Math.min(topicScore * 0.8, MAX_TOPIC_SCORE) +

@@ -2,7 +2,7 @@ import { KINSHIP_TERMS, KINSHIP_WORD } from '../people/kinship-terms';
 import { createEndPattern, createPhrasePattern, matchAnyWord } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import { findMatches, getWord, getWordsBefore, type Transcript } from '../text/transcript';
-import { MONTH, SEASON } from '../text/vocabulary';
+import { DETERMINERS, MONTH, SEASON } from '../text/vocabulary';
 import { EVENT_VERBS } from './event-verbs';
 import { readComplement, readExtendedNounPhrase } from './phrase-reader';
 
@@ -80,8 +80,11 @@ function findOccasions(transcript: Transcript): TitleCandidate[] {
       return [];
     const isComplete =
       match.groups.incident !== undefined || EVENT_VERBS.get(match.groups.verb ?? '')?.isComplete;
-    const endIndex =
-      readComplement(transcript, match.endIndex) ?? (isComplete ? match.endIndex : null);
+    // An incident takes no object: "the year Anna was born my husband" ends at "born".
+    const startsNextClause =
+      match.groups.incident !== undefined && DETERMINERS.has(getWord(transcript, match.endIndex));
+    const complementEndIndex = startsNextClause ? null : readComplement(transcript, match.endIndex);
+    const endIndex = complementEndIndex ?? (isComplete ? match.endIndex : null);
     return endIndex === null
       ? []
       : { startIndex: match.startIndex, endIndex, prefix: '', salience: 6 };
@@ -149,6 +152,10 @@ function findNounPhrases(transcript: Transcript): TitleCandidate[] {
     const isFirst =
       getWord(transcript, startIndex + 1) === 'first' &&
       /^(?:my|our)$/.test(getWord(transcript, startIndex));
-    return { startIndex, endIndex, prefix: '', salience: isFirst ? 3 : 0.5 };
+    if (isFirst) return { startIndex, endIndex, prefix: '', salience: 3 };
+    // A story introduces "a fridge", and its title is "The fridge".
+    return /^an?$/.test(getWord(transcript, startIndex))
+      ? { startIndex: startIndex + 1, endIndex, prefix: 'the', salience: 0.5 }
+      : { startIndex, endIndex, prefix: '', salience: 0.5 };
   });
 }

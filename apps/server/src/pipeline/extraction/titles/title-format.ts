@@ -4,6 +4,8 @@ import { POSSESSIVE, SENTENCE_END, type Token, type TokenRange } from '../text/t
 import { getOriginalText, isSentenceStart, type Transcript } from '../text/transcript';
 import { CALENDAR_WORDS, FUNCTION_WORDS, isProperNoun } from '../text/vocabulary';
 
+export const MAX_TITLE_LENGTH = 60;
+
 /** The teller's words without fillers, with years in digits and capitals restored on names. */
 export function formatWords(transcript: Transcript, { startIndex, endIndex }: TokenRange): string {
   let text = '';
@@ -34,7 +36,7 @@ function formatWord(token: Token, startsSentence: boolean): string {
     AMBIGUOUS_NAMES.has(word) ||
     isProperNoun(word) ||
     (GIVEN_NAMES.has(word) && !WORD_LIKE_NAMES.has(word));
-  return needsCapital ? capitalize(text) : text;
+  return needsCapital ? capitalizeText(text) : text;
 }
 
 export function formatFirstSentence(transcript: Transcript): string {
@@ -45,6 +47,6 @@ export function formatFirstSentence(transcript: Transcript): string {
     : formatWords(transcript, range);
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
