@@ -4,7 +4,7 @@ export const archiveText = createTranslator({
   title: 'Download everything',
   fileName: '%{familyName} Oftentold',
   personCount: { one: '1 person', other: '%{count} people' },
-  heroTitle: 'Yours to keep, for good',
+  heroTitle: 'Yours to keep',
   heroMessage: 'One ZIP file that opens on any computer, with no app and no internet.',
   prepare: 'Prepare the download',
   prepareAgain: 'Prepare a new one',

@@ -1,11 +1,21 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { expect, it } from 'vitest';
 import { readZipFiles } from '../../../../test/archive-fixtures';
 import { streamZip } from './zip-stream';
 
 const MODIFIED_AT = new Date('2026-03-01T12:00:00Z');
 const CHUNK = randomBytes(64 * 1024);
+
+async function collectGarbage() {
+  // A WeakRef keeps its target until the current task ends.
+  await setImmediate();
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+}
 
 function createEndlessSource() {
   const source = { chunkCount: 0, isClosed: false, read };
@@ -57,6 +67,26 @@ it('closes the open source when the consumer stops', async () => {
   await readZipStart(source, 5);
 
   expect(source.isClosed).toBe(true);
+});
+
+it('releases the content of a written entry before the archive ends', async () => {
+  let contentReference: WeakRef<Buffer[]>;
+  let isRetained = true;
+  function createContent() {
+    const content = [CHUNK];
+    contentReference = new WeakRef(content);
+    return content;
+  }
+  const zip = streamZip(MODIFIED_AT, async (addEntry) => {
+    await addEntry({ path: 'first', content: createContent(), isCompressed: false });
+    await addEntry({ path: 'second', content: [CHUNK], isCompressed: false });
+    await collectGarbage();
+    isRetained = contentReference.deref() !== undefined;
+  });
+
+  await buffer(zip);
+
+  expect(isRetained).toBe(false);
 });
 
 it('rejects with the error of a source', async () => {

@@ -25,9 +25,17 @@ export async function* streamZip(
   const controller = new AbortController();
   zipFile.on('error', (error: Error) => output.destroy(error));
 
+  // yazl keeps each entry's callback to the end. One that captured its input would keep the content.
+  const pendingInputs: Readable[] = [];
+  function takeInput(callback: (error: null, input: Readable) => void): void {
+    const input = pendingInputs.shift();
+    if (input) callback(null, input);
+  }
+
   async function addEntry({ path, content, isCompressed }: ZipEntry): Promise<void> {
     const input = addAbortSignal(controller.signal, Readable.from(content, { objectMode: false }));
-    zipFile.addReadStream(input, path, { mtime: modifiedAt, compress: isCompressed });
+    pendingInputs.push(input);
+    zipFile.addReadStreamLazy(path, { mtime: modifiedAt, compress: isCompressed }, takeInput);
     await finished(input);
   }
 

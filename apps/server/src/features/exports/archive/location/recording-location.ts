@@ -7,8 +7,6 @@ import { applyOverwrites, type ByteSource, type Overwrite } from './overwrites';
 import { hasDescriptiveTags, remuxWithoutTags } from './remux';
 import { findWavMetadata } from './wav-metadata';
 
-const READ_CHUNK_BYTES = 256 * 1024;
-
 /** Returns null when the metadata can only be removed by remuxing. */
 async function findMetadataOverwrites(filePath: string): Promise<Overwrite[] | null> {
   await using file = await open(filePath, 'r');
@@ -30,7 +28,7 @@ async function* readWithOverwrites(
   overwrites: Overwrite[],
 ): AsyncIterable<Uint8Array> {
   let offset = 0;
-  for await (const chunk of createReadStream(filePath, { highWaterMark: READ_CHUNK_BYTES })) {
+  for await (const chunk of createReadStream(filePath)) {
     applyOverwrites(chunk, offset, overwrites);
     offset += chunk.length;
     yield chunk;
