@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { PDF_CONTENT_TYPE } from '@oftentold/contracts';
+import { type AttachmentKind, PDF_CONTENT_TYPE } from '@oftentold/contracts';
 import { openImage } from '../../../infrastructure/images/display-image';
 import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
 import type { MediaStorage } from '../../../infrastructure/storage/media-storage';
@@ -13,8 +13,12 @@ import { type BookRequest, loadBookSource } from './book-source';
 import { getAttachmentFileName } from './story-document';
 import { typesetBook } from './typeset-book';
 
-/** 300 dpi at the largest size that an image is printed in. */
-const PRINT_IMAGE_SIZE_PX = 1800;
+/** 300 dpi at the largest printed size. A letter can fill the page, and other images half of it. */
+const PRINT_SIZES_PX: Record<AttachmentKind, number> = {
+  letter: 1800,
+  photo: 1330,
+  keepsake: 1330,
+};
 /** Leaves one of libuv's four threads for the worker's other jobs. */
 const ATTACHMENT_BATCH_SIZE = 3;
 
@@ -25,12 +29,12 @@ const TYPESETTING_PROGRESS = 0.95;
 
 async function readPrintCopy(
   storage: MediaStorage,
-  { mediaFileId, contentType }: PrintableAttachment,
+  { mediaFileId, contentType, kind }: PrintableAttachment,
 ): Promise<Buffer> {
   const bytes = await buffer(await storage.readObject(mediaFileId));
   if (contentType === PDF_CONTENT_TYPE) return bytes;
   const image = await openImage(bytes);
-  return (await image.render({ maxSizePx: PRINT_IMAGE_SIZE_PX })).bytes;
+  return (await image.render({ maxSizePx: PRINT_SIZES_PX[kind] })).bytes;
 }
 
 async function writePrintCopies(
