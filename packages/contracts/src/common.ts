@@ -13,10 +13,15 @@ export const emptyResponseSchema = z.object({});
 export const valueSourceSchema = z.enum(['ai', 'user']);
 export type ValueSource = z.infer<typeof valueSourceSchema>;
 
+/** Cutting text at a maximum length can leave half of an emoji, which PostgreSQL refuses in JSON. */
+const UNPAIRED_SURROGATE_PATTERN =
+  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
+
 /** Trimmed, NFC-normalized user text. U+0000 is refused because PostgreSQL cannot store it. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite((text) => text.replace(UNPAIRED_SURROGATE_PATTERN, ''))
     .trim()
     .normalize('NFC')
     .min(minLength)

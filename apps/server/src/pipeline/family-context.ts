@@ -86,7 +86,13 @@ function listPlaceUsages(
 
 type Residence = Selectable<Tables['personPlaces']>;
 
+/** Omits the places that a user removed from `story`, so that it inherits no date from them. */
 function listResidences(database: Database, story: StoryRow): Promise<Residence[]> {
+  const removedPlaceIds = database
+    .selectFrom('storyPlaces')
+    .select('placeId')
+    .where('storyId', '=', story.id)
+    .where('isRemoved', '=', true);
   return database
     .selectFrom('personPlaces')
     .innerJoin('persons', 'persons.id', 'personPlaces.personId')
@@ -95,6 +101,7 @@ function listResidences(database: Database, story: StoryRow): Promise<Residence[
     .where('persons.familyId', '=', story.familyId)
     .where('stories.deletedAt', 'is', null)
     .where('sourceStoryId', 'is distinct from', story.id)
+    .where('personPlaces.placeId', 'not in', removedPlaceIds)
     .orderBy('yearFrom')
     .execute();
 }

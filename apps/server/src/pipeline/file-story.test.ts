@@ -236,7 +236,8 @@ describe("the family's other stories", () => {
     return [
       await first.getStory(),
       await owner.callRoute(routes.getStory, { params: { ...params, storyId } }),
-    ];
+      first,
+    ] as const;
   }
 
   it('share their place', async () => {
@@ -251,5 +252,35 @@ describe("the family's other stories", () => {
     });
 
     expect(secondStory).toMatchObject({ yearStart: 1962, yearEnd: 1970, isDateApproximate: true });
+  });
+
+  describe('when a user removes the place that gave the range', () => {
+    const extractor = createFakeExtractor({ date: null });
+
+    async function removePlace() {
+      const [, story, { owner, params }] = await fileSecondStory({ extractor });
+      const storyParams = { ...params, storyId: story.id };
+      const body = { version: story.version, removedPlaceIds: [story.places[0].id] };
+      const updatedStory = await owner.callRoute(routes.updateStory, { params: storyParams, body });
+      return { owner, params: storyParams, updatedStory };
+    }
+
+    it('leave the story undated', async () => {
+      const { updatedStory } = await removePlace();
+
+      expect(updatedStory).toMatchObject({ yearStart: null, dateEvidence: null });
+    });
+
+    it('do not date the story when it is reprocessed', async () => {
+      const { owner, params } = await removePlace();
+
+      await owner.callRoute(routes.reprocessStory, { params });
+      await server.runJobs({ extractor });
+
+      expect(await owner.callRoute(routes.getStory, { params })).toMatchObject({
+        status: 'ready',
+        yearStart: null,
+      });
+    });
   });
 });

@@ -1,7 +1,10 @@
+import { routes } from '@oftentold/contracts';
 import { describe, expect, it } from 'vitest';
+import { addMember, addPerson, createFamily } from '../../test/account-fixtures';
 import { createFakeTranscriber } from '../../test/fake-transcriber';
 import { createSilentWav, readFixture } from '../../test/media-fixtures';
 import { uploadStory } from '../../test/pipeline-fixtures';
+import { uploadRecording } from '../../test/upload-fixtures';
 import { useTestServer } from '../../test/use-test-server';
 import { grantPlan } from '../features/billing/subscription-service';
 
@@ -134,5 +137,32 @@ describe('media that the plan cannot cover', () => {
       isAwaitingQuota: false,
       mediaType: 'video',
     });
+  });
+
+  it("becomes ready after an upgrade of the plan that holds the recorder's seat", async () => {
+    const family = await createFamily(server, { plan: 'family_keepsake' });
+    const { familyId, owner } = family;
+    const member = await addMember(server, family);
+    await owner.callRoute(routes.assignSeat, { params: { familyId, userId: member.userId } });
+    const storyId = await uploadRecording(
+      server,
+      { familyId, owner: member },
+      {
+        tellerPersonId: await addPerson(server, family),
+        files: [readFixture('video/h264.mp4')],
+        contentType: 'audio/mp4',
+      },
+    );
+    await server.runJobs();
+
+    await grantPlan(server.database, {
+      userId: owner.userId,
+      planId: 'family_legacy',
+      now: server.clock.getNow(),
+    });
+    await server.runJobs();
+
+    const story = await owner.callRoute(routes.getStory, { params: { familyId, storyId } });
+    expect(story.status).toBe('ready');
   });
 });

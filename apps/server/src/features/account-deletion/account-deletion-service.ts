@@ -16,6 +16,7 @@ import {
 } from '../families/family-repository';
 import { replaceOwner } from '../families/membership-service';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
+import { endUserUploads } from '../recordings/recording-service';
 import {
   type AffectedFamily,
   countStoriesByTeller,
@@ -24,7 +25,7 @@ import {
   listAffectedFamilies,
 } from './account-deletion-repository';
 
-function getStanding(members: Member[], userId: string): FamilyDeletionPreview['standing'] {
+function getMemberStatus(members: Member[], userId: string): FamilyDeletionPreview['memberStatus'] {
   const member = members.find((candidate) => candidate.userId === userId);
   if (!member) return 'former_member';
   return members.length === 1 ? 'sole_member' : member.role;
@@ -36,13 +37,13 @@ async function previewFamily(
   family: AffectedFamily,
 ): Promise<FamilyDeletionPreview> {
   const members = await listMembers(database, family.familyId);
-  const standing = getStanding(members, userId);
-  const recordedByUserId = standing === 'sole_member' ? null : userId;
+  const memberStatus = getMemberStatus(members, userId);
+  const recordedByUserId = memberStatus === 'sole_member' ? null : userId;
   return {
     ...family,
-    standing,
+    memberStatus,
     successorCandidates:
-      standing === 'owner' ? members.filter((member) => member.userId !== userId) : [],
+      memberStatus === 'owner' ? members.filter((member) => member.userId !== userId) : [],
     storyCounts: await countStoriesByTeller(database, {
       familyId: family.familyId,
       recordedByUserId,
@@ -58,12 +59,12 @@ async function removeUserFromFamily(
   const { familyId, userId } = membership;
   await lockFamily(transaction, familyId);
   const members = await listMembers(transaction, familyId);
-  const standing = getStanding(members, userId);
+  const memberStatus = getMemberStatus(members, userId);
   const successor = deletion.successors.find((entry) => entry.familyId === familyId);
 
   // A successor who has left since the preview must not turn a handover into deleting the family.
-  if (standing === 'sole_member' && !successor) return deleteFamily(transaction, familyId);
-  if (standing === 'sole_member' || standing === 'owner') {
+  if (memberStatus === 'sole_member' && !successor) return deleteFamily(transaction, familyId);
+  if (memberStatus === 'sole_member' || memberStatus === 'owner') {
     const isOtherMember = members.some(
       (member) => member.role === 'member' && member.userId === successor?.userId,
     );
@@ -101,6 +102,7 @@ export function deleteAccount(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const { email } = await lockUser(transaction, userId);
+    await endUserUploads(transaction, userId);
     for (const { familyId } of await listAffectedFamilies(transaction, userId)) {
       await removeUserFromFamily(transaction, { familyId, userId }, deletion);
     }

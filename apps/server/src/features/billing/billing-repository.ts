@@ -161,7 +161,7 @@ export async function listMemberUserIds(database: Database, familyId: string): P
   return memberships.map((membership) => membership.userId);
 }
 
-/** Lists the stories whose processing waits for the plan of the user who recorded them. */
+/** Lists the stories whose processing waits for a plan. `userId` includes that user's seat holders. */
 export function listStoriesAwaitingQuota(
   database: Database,
   userId?: string,
@@ -173,5 +173,19 @@ export function listStoriesAwaitingQuota(
     .where('recordings.isAwaitingQuota', '=', true)
     .where('stories.status', '=', 'processing')
     .where('stories.deletedAt', 'is', null);
-  return (userId ? query.where('recordings.chargedUserId', '=', userId) : query).execute();
+  if (!userId) return query.execute();
+
+  const seatHolderIds = database
+    .selectFrom('seats')
+    .select('userId')
+    .where('purchaserUserId', '=', userId);
+  return query
+    .where((builder) =>
+      builder('recordings.chargedUserId', '=', userId).or(
+        'recordings.chargedUserId',
+        'in',
+        seatHolderIds,
+      ),
+    )
+    .execute();
 }

@@ -2,6 +2,7 @@ import { ApiError, type GedcomSummary, MAX_PERSONS_PER_FAMILY } from '@oftentold
 import type { MemberActor } from '../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockTree } from '../persons/person-repository';
+import { refileStoriesSuggesting } from '../persons/story-refiling-service';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import { getExistingTree, insertPlannedRows } from './gedcom-repository';
 import { type GedcomTree, parseGedcomTree } from './gedcom-tree';
@@ -58,6 +59,7 @@ export function importGedcom(
       imported,
     );
     await insertPlannedRows(transaction, actor, plan);
+    await refileStoriesSuggesting(transaction, actor.familyId, plan.newPersons);
     await enqueueGapDetection(transaction, actor.familyId);
     return summary;
   });

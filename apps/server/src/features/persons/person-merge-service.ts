@@ -16,6 +16,7 @@ import {
 } from './person-repository';
 import { requireVersion } from './person-service';
 import { insertRelatives, listRelations } from './relation-repository';
+import { refileToldStories } from './story-refiling-service';
 import { changeTree, signPersonPhoto } from './tree-service';
 
 interface MergeRequest {
@@ -51,6 +52,9 @@ export async function mergePersons(
       throw new ApiError('limit_exceeded', `Merged aliases exceed ${MAX_ALIASES_PER_PERSON}`);
     }
 
+    for (const { id, birthYear } of [target, duplicate]) {
+      if (birthYear !== plan.fields.birthYear) await refileToldStories(transaction, id);
+    }
     await moveRowsToPerson(transaction, duplicate.id, target.id);
     await replaceStoryReferences(transaction, { familyId, personId: duplicate.id }, target.id);
     await deletePersonRow(transaction, duplicate.id);

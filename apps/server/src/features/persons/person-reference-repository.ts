@@ -62,6 +62,10 @@ export async function moveRowsToPerson(
     // When a story mentions both, the duplicate's row replaces one that a user had removed.
     sql`delete from story_persons where person_id = ${targetId} and is_removed and story_id in (
           select story_id from story_persons where person_id = ${duplicateId} and not is_removed)`,
+    // A mention that a user added replaces an extracted one, which the next filing could drop.
+    sql`delete from story_persons where person_id = ${targetId} and source = 'ai' and story_id in (
+          select story_id from story_persons
+          where person_id = ${duplicateId} and source = 'user' and not is_removed)`,
     sql`update story_persons set person_id = ${targetId}
         where person_id = ${duplicateId}
           and story_id not in (select story_id from story_persons where person_id = ${targetId})`,

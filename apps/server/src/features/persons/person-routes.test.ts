@@ -158,6 +158,25 @@ describe('mergePersons', () => {
     });
   });
 
+  it("keeps a user's mention of the duplicate over an extracted mention of the target", async () => {
+    const { family, targetId, duplicateId, mergePersons } = await createDuplicates();
+    const storyId = await addStory(server, family, {
+      tellerPersonId: await addPerson(server, family),
+      mentionedPersonIds: [targetId],
+    });
+    await family.owner.callRoute(routes.updateStory, {
+      params: { familyId: family.familyId, storyId },
+      body: { version: 1, addedPersons: [{ personId: duplicateId, role: 'present' }] },
+    });
+
+    await mergePersons();
+    await server.runJobs();
+
+    expect((await getStory(family, storyId)).persons).toEqual([
+      { personId: targetId, role: 'present' },
+    ]);
+  });
+
   it('does not list the teller as mentioned in their own story', async () => {
     const { family, targetId, duplicateId, mergePersons } = await createDuplicates();
     const storyId = await addStory(server, family, {

@@ -26,6 +26,7 @@ import {
   upsertUneditedPerson,
 } from './person-repository';
 import { applyRelativeChanges } from './relation-service';
+import { refileStoriesSuggesting, refileToldStories } from './story-refiling-service';
 import { changeTree, signPersonPhoto } from './tree-service';
 
 export function requireVersion(person: PersonRow, expectedVersion: number): void {
@@ -76,6 +77,7 @@ export async function createPerson(
     }
     if (input.isSelf) await applySelfLink(transaction, actor, person, true);
     if (photo) await replacePersonPhoto(transaction, actor, person.id, photo);
+    await refileStoriesSuggesting(transaction, familyId, [fields]);
     return requirePersonRow(transaction, key);
   });
   return signPersonPhoto(dependencies, actor, personRow);
@@ -101,6 +103,8 @@ export async function updatePerson(
     await updatePersonFields(transaction, person.id, fields);
     if (isSelf !== undefined) await applySelfLink(transaction, actor, person, isSelf);
     if (photoBase64 !== undefined) await replacePersonPhoto(transaction, actor, person.id, photo);
+    await refileStoriesSuggesting(transaction, familyId, [fields]);
+    if (fields.birthYear !== person.birthYear) await refileToldStories(transaction, person.id);
     return requirePersonRow(transaction, { familyId, personId });
   });
   return signPersonPhoto(dependencies, actor, personRow);

@@ -14,9 +14,12 @@ import { chargeRecording } from '../billing/quota-service';
 import { findAnsweredPrompt } from '../prompts/prompt-repository';
 import { processStoryJob } from '../stories/story-jobs';
 import {
+  deleteIncompleteSegments,
+  deleteRecording,
   findRecording,
   insertRecording,
   listSegments,
+  listUploadingRecordingIds,
   lockRecording,
   lockTeller,
   markStoriesProcessing,
@@ -128,5 +131,19 @@ export async function startProcessingIfComplete(
   if (segments.some((segment) => !segment.completedAt)) return;
   for (const storyId of await markStoriesProcessing(transaction, recordingId)) {
     await enqueueJob(transaction, processStoryJob, { storyId });
+  }
+}
+
+/**
+ * Ends the uploads of an account that is being deleted, because no other user can continue them.
+ * The complete segments are processed. A recording that has none is deleted.
+ */
+export async function endUserUploads(transaction: Database, userId: string): Promise<void> {
+  for (const recordingId of await listUploadingRecordingIds(transaction, userId)) {
+    await lockRecording(transaction, recordingId);
+    await deleteIncompleteSegments(transaction, recordingId);
+    const segments = await listSegments(transaction, recordingId);
+    if (segments.length > 0) await startProcessingIfComplete(transaction, recordingId);
+    else await deleteRecording(transaction, recordingId);
   }
 }

@@ -59,6 +59,24 @@ export async function removeStoryPlace(
     .execute();
 }
 
+/** A date that was inherited from a range of residence has the place's name as its evidence. */
+export async function clearDateInheritedFromPlace(
+  database: Database,
+  storyId: string,
+  placeId: string,
+): Promise<void> {
+  await database
+    .updateTable('stories')
+    .set({ yearStart: null, yearEnd: null, isDateApproximate: false, dateEvidence: null })
+    .where('id', '=', storyId)
+    .where(
+      'dateEvidence',
+      '=',
+      database.selectFrom('places').select('name').where('id', '=', placeId),
+    )
+    .execute();
+}
+
 export async function addStoryPerson(
   database: Database,
   storyId: string,

@@ -9,6 +9,7 @@ import { requestRefiling } from './story-service';
 import {
   addStoryPerson,
   addStoryPlace,
+  clearDateInheritedFromPlace,
   deleteStoryResidences,
   removeStoryPerson,
   removeStoryPlace,
@@ -38,6 +39,7 @@ async function updatePlaces(
       id,
       await resolvePlaceReference(transaction, familyId, { placeId }),
     );
+    await clearDateInheritedFromPlace(transaction, id, placeId);
   }
   for (const reference of update.addedPlaces) {
     await addStoryPlace(

@@ -1,6 +1,7 @@
 import {
   ApiError,
   MAX_ALIASES_PER_PERSON,
+  MAX_SENTENCE_LENGTH,
   type NameCorrection,
   type ParsedRouteInput,
   type Routes,
@@ -84,17 +85,32 @@ async function addAlias(transaction: Database, person: NamedPerson, alias: strin
   await setAliases(transaction, person.id, [...person.aliases, alias]);
 }
 
-/** Returns false when the transcript does not contain `heardAs`. */
+/** Returns false when the story is deleted or its transcript does not contain `heardAs`. */
 async function replaceNameInStory(
   transaction: Database,
   actor: MemberActor,
   storyId: string,
   { heardAs, correctName }: NameReplacement,
 ): Promise<boolean> {
-  const { revisionId } = await lockStory(transaction, { familyId: actor.familyId, storyId });
+  const storyKey = { familyId: actor.familyId, storyId };
+  const { revisionId, deletedAt } = await lockStory(transaction, storyKey, {
+    includeDeleted: true,
+  });
+  if (deletedAt) return false;
   const revision = revisionId ? await findRevision(transaction, storyId, revisionId) : undefined;
   if (!revision?.sentences.some((sentence) => createPhrasePattern(heardAs).test(sentence.text)))
     return false;
+
+  const sentences = revision.sentences.map((sentence) => ({
+    ...sentence,
+    text: replacePhrase(sentence.text, heardAs, correctName),
+  }));
+  if (sentences.some((sentence) => sentence.text.length > MAX_SENTENCE_LENGTH)) {
+    throw new ApiError(
+      'limit_exceeded',
+      `A corrected sentence of storyId ${storyId} exceeds MAX_SENTENCE_LENGTH ${MAX_SENTENCE_LENGTH}`,
+    );
+  }
 
   await insertTranscriptRevision(transaction, {
     storyId,
@@ -102,10 +118,7 @@ async function replaceNameInStory(
     engine: revision.engine,
     // Replacing one name is not a proofreading of the text.
     isRoughDraft: revision.isRoughDraft,
-    sentences: revision.sentences.map((sentence) => ({
-      ...sentence,
-      text: replacePhrase(sentence.text, heardAs, correctName),
-    })),
+    sentences,
     createdBy: actor.userId,
   });
   await requestRefiling(transaction, storyId);

@@ -1,4 +1,4 @@
-import { routes } from '@oftentold/contracts';
+import { MAX_SENTENCE_LENGTH, routes } from '@oftentold/contracts';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addPerson, createFamily, type TestFamily } from '../../../test/account-fixtures';
 import { addStory, createSentences } from '../../../test/story-fixtures';
@@ -59,6 +59,15 @@ describe('updateTranscript', () => {
     expect(await listTexts()).toEqual(CORRECTED_TEXTS);
   });
 
+  it('drops the unpaired surrogate of a truncated emoji', async () => {
+    const sentences = createSentences(['It rained 🌧\ud83d']);
+    const body = { baseRevisionId: (await getStory()).revisionId, sentences };
+
+    await family.owner.callRoute(routes.updateTranscript, { params, body });
+
+    expect(await listTexts()).toEqual(['It rained 🌧']);
+  });
+
   it('ends the rough draft state', async () => {
     await correctTranscript();
 
@@ -102,6 +111,34 @@ describe('applyNameCorrection', () => {
     await applyCorrection({ shouldSaveAlias: false, storyIds: [params.storyId] });
 
     expect((await listTexts())[0]).toBe('Siobhán met us');
+  });
+
+  it('skips a story that was deleted after the correction was offered', async () => {
+    const storyId = await addStory(server, family, { tellerPersonId, sentenceTexts: ENGINE_TEXTS });
+    await family.owner.callRoute(routes.deleteStory, { params: { ...params, storyId } });
+
+    const result = await applyCorrection({
+      shouldSaveAlias: false,
+      storyIds: [params.storyId, storyId],
+    });
+
+    expect(result).toEqual({ correctedStoryCount: 1 });
+  });
+
+  it('refuses to make a sentence longer than MAX_SENTENCE_LENGTH', async () => {
+    const sentenceTexts = ['shove on '.padEnd(MAX_SENTENCE_LENGTH, 'a')];
+    const storyId = await addStory(server, family, { tellerPersonId, sentenceTexts });
+    const body = {
+      personId: siobhanId,
+      heardAs: 'shove on',
+      correctName: 'Siobhán Murphy',
+      shouldSaveAlias: false,
+      storyIds: [storyId],
+    };
+
+    await expect(
+      family.owner.callRoute(routes.applyNameCorrection, { params, body }),
+    ).rejects.toMatchObject({ code: 'limit_exceeded' });
   });
 
   it('saves the alias once', async () => {
