@@ -79,17 +79,25 @@ const SETTING_TAIL_PATTERN = createStartPattern('area|district|region|where (?:i
 
 export function classifyPlaceCue(transcript: Transcript, range: TokenRange): PlaceCue {
   const before = getWordsBefore(transcript, range.startIndex);
+  const cue = classifyAdjacentWords(transcript, range, before);
+  if (cue !== 'residence' && cue !== 'setting') return cue;
+  return BACKGROUND_PATTERN.test(before) || hasOtherSubject(before) ? 'background' : cue;
+}
+
+function classifyAdjacentWords(
+  transcript: Transcript,
+  range: TokenRange,
+  before: string,
+): PlaceCue {
   if (PASSING_PATTERN.test(before)) return 'passing';
   const after = getWordsAfter(transcript, range.endIndex);
-  if (PRESENT_LEAD_PATTERN.test(before) && PRESENT_TAIL_PATTERN.test(after)) return 'passing';
-  const isBackground = BACKGROUND_PATTERN.test(before) || hasOtherSubject(before);
-  const settingCue = isBackground ? 'background' : 'setting';
+  if (PRESENT_TAIL_PATTERN.test(after) && PRESENT_LEAD_PATTERN.test(before)) return 'passing';
   if (RESIDENCE_PATTERN.test(before))
-    return isBackground || OTHER_SUBJECT_PATTERN.test(before) ? settingCue : 'residence';
+    return OTHER_SUBJECT_PATTERN.test(before) ? 'setting' : 'residence';
   if (HOME_COUNTRY_PATTERN.test(`${before} ${getWords(transcript, range)}`)) return 'passing';
-  if (SETTING_PATTERN.test(before)) return settingCue;
   const startsRoute = before.endsWith(' from') && after.startsWith('to ');
-  if (startsRoute || SETTING_TAIL_PATTERN.test(after)) return settingCue;
+  if (startsRoute || SETTING_PATTERN.test(before) || SETTING_TAIL_PATTERN.test(after))
+    return 'setting';
   if (WEAK_PATTERN.test(before)) return 'weak';
   return PERSON_TAIL_PATTERN.test(after) ? 'passing' : 'none';
 }
