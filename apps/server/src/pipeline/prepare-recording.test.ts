@@ -26,6 +26,19 @@ describe('measurement', () => {
     },
   );
 
+  it('charges the period of the save when the plan has renewed since', async () => {
+    const { owner, getChargedSec } = await uploadStory(server, {
+      files: [createSilentWav(8)],
+      durationSec: 1,
+    });
+    server.clock.setNow('2027-02-11T12:00:00.000Z');
+
+    await server.runJobs();
+
+    expect(await getChargedSec()).toBe(8);
+    expect((await owner.callRoute(routes.getEntitlement, {})).usedSec).toBe(0);
+  });
+
   it('serves one playback copy and a waveform for several segments', async () => {
     const { getStory } = await uploadStory(server, {
       files: [readFixture('audio/tone.aac'), createSilentWav(2)],

@@ -5,10 +5,12 @@ import {
   type MediaType,
 } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
+import { getBillingPeriod } from './billing-periods';
 import {
   findUsageEntry,
   lockHeldSubscriptions,
   saveUsageEntry,
+  sumUsageSec,
   type UsageEntry,
 } from './billing-repository';
 import { type Allowance, findAllowance } from './entitlement-service';
@@ -64,7 +66,7 @@ export async function chargeRecording(transaction: Database, charge: Charge): Pr
   await saveUsageEntry(transaction, createUsageEntry(allowance, charge));
 }
 
-/** What was paid for at the time of saving stays paid for, also after a lapse or a renewal. */
+/** A charge made at the time of saving remains valid after a lapse or a renewal. */
 function isCoveredByEntry(
   entry: UsageEntry,
   { measuredDurationSec, mediaType }: ChargeCorrection,
@@ -73,12 +75,19 @@ function isCoveredByEntry(
   return isMediaTypeCovered && measuredDurationSec <= entry.durationSec + ENCODER_OVERSHOOT_SEC;
 }
 
-function isChargedTo(entry: UsageEntry, { seat, period }: Allowance): boolean {
-  return (
-    entry.purchaserUserId === seat.purchaserUserId &&
-    entry.seatIndex === seat.seatIndex &&
-    entry.chargedAt >= period.start
-  );
+/** Checks the period in which `entry` was charged, which can have ended during the upload. */
+async function fitsChargedPeriod(
+  transaction: Database,
+  entry: UsageEntry,
+  { seat, monthlyMinutes }: Allowance,
+  measuredDurationSec: number,
+): Promise<boolean> {
+  const isSameSeat =
+    entry.purchaserUserId === seat.purchaserUserId && entry.seatIndex === seat.seatIndex;
+  if (!isSameSeat || entry.chargedAt < seat.startedAt) return false;
+  const period = getBillingPeriod(seat.startedAt, entry.chargedAt);
+  const otherUsedSec = (await sumUsageSec(transaction, seat, period)) - entry.durationSec;
+  return fitsRemainingQuota(measuredDurationSec, monthlyMinutes * 60 - otherUsedSec);
 }
 
 /**
@@ -102,9 +111,11 @@ export async function correctCharge(
 
   const allowance = await findAllowance(transaction, userId, now);
   if (!allowance || (mediaType === 'video' && !allowance.video)) return false;
-  const otherUsedSec = allowance.usedSec - (isChargedTo(entry, allowance) ? entry.durationSec : 0);
-  if (!fitsRemainingQuota(measuredDurationSec, allowance.monthlyMinutes * 60 - otherUsedSec))
-    return false;
+  if (await fitsChargedPeriod(transaction, entry, allowance, measuredDurationSec)) {
+    await saveUsageEntry(transaction, { ...entry, durationSec: measuredDurationSec, mediaType });
+    return true;
+  }
+  if (!fitsRemainingQuota(measuredDurationSec, allowance.remainingSec)) return false;
 
   await saveUsageEntry(
     transaction,
