@@ -284,3 +284,26 @@ describe("the family's other stories", () => {
     });
   });
 });
+
+describe('a title made from the setting', () => {
+  const overrides = { extractor: createFakeExtractor({ isTitleWeak: true }) };
+
+  it('follows a corrected year', async () => {
+    const { updateStory, getStory } = await createReadyStory(overrides);
+
+    await updateStory({ date: YEAR_1965 });
+    await server.runJobs(overrides);
+
+    expect((await getStory()).title).toBe('Lisbon, 1965');
+  });
+
+  it('follows a corrected place', async () => {
+    const { updateStory, getStory } = await createReadyStory(overrides);
+    const removedPlaceIds = (await getStory()).places.map((place) => place.id);
+
+    await updateStory({ removedPlaceIds, addedPlaces: [{ name: 'Belém' }] });
+    await server.runJobs(overrides);
+
+    expect((await getStory()).title).toBe('Belém, 1962');
+  });
+});

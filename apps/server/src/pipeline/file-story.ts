@@ -70,7 +70,36 @@ async function loadEvidence(database: Database, story: StoryRow): Promise<StoryE
     sentences: revision?.sentences ?? [],
     tellerPersonId: story.tellerPersonId,
     userTitle: story.titleSource === 'user' ? story.title : null,
+    userDate: getUserDate(story),
+    userPlaceName: await findUserPlaceName(database, story.id),
     promptText: story.promptText,
     recordedAt: story.createdAt,
   };
+}
+
+function getUserDate({
+  dateSource,
+  yearStart,
+  yearEnd,
+  isDateApproximate,
+}: StoryRow): FilingInput['userDate'] {
+  if (dateSource !== 'user') return undefined;
+  if (yearStart === null || yearEnd === null) return null;
+  return { yearStart, yearEnd, isApproximate: isDateApproximate };
+}
+
+/** Undefined unless a user has added or removed a place. */
+async function findUserPlaceName(
+  database: Database,
+  storyId: string,
+): Promise<FilingInput['userPlaceName']> {
+  const places = await database
+    .selectFrom('storyPlaces')
+    .innerJoin('places', 'places.id', 'storyPlaces.placeId')
+    .select(['name', 'source', 'isRemoved'])
+    .where('storyId', '=', storyId)
+    .orderBy('sortIndex')
+    .execute();
+  if (!places.some((place) => place.source === 'user')) return undefined;
+  return places.find((place) => !place.isRemoved)?.name ?? null;
 }

@@ -18,7 +18,10 @@ export async function fileTranscript(
   const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
   const date = extraction.date ?? inferDateFromResidence(places[0], knownPlaces);
   const placeNames = places.map(({ name }) => name);
-  const settingTitle = isTitleWeak ? createSettingTitle(places[0], date) : null;
+  const { userDate: titleDate = date, userPlaceName } = input;
+  const userPlace = userPlaceName ? { name: userPlaceName } : undefined;
+  const titlePlace = userPlaceName === undefined ? places[0] : userPlace;
+  const settingTitle = isTitleWeak ? createSettingTitle(titlePlace, titleDate) : null;
   return {
     ...extraction,
     title: settingTitle ?? placeNames.reduce(restoreCase, extraction.title),

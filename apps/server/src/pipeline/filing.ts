@@ -30,6 +30,9 @@ export interface FilingInput {
   relations: Omit<Relation, 'id'>[];
   knownPlaces: KnownPlace[];
   userTitle: string | null;
+  /** The date and the main place as a user has corrected them. A generated title agrees with them. */
+  userDate?: Omit<FiledDate, 'evidence'> | null;
+  userPlaceName?: string | null;
   promptText: string | null;
   recordedAt: Date;
 }

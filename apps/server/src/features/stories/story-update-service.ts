@@ -65,16 +65,6 @@ async function updatePersons(
   }
 }
 
-/** The title, the teller and the people in the tree are all inputs of extraction. */
-function changesFilingInput(story: StoryState, update: StoryUpdate): boolean {
-  const { title = story.title, tellerPersonId = story.tellerPersonId } = update;
-  return (
-    title !== story.title ||
-    tellerPersonId !== story.tellerPersonId ||
-    update.addedPersons.length > 0
-  );
-}
-
 /** Marks every changed value as the user's, which protects it from reprocessing. */
 export async function updateStory(
   database: Database,
@@ -107,8 +97,8 @@ export async function updateStory(
     await updatePlaces(transaction, story, update);
     await updatePersons(transaction, story, update);
 
-    if (story.revisionId && changesFilingInput(story, update))
-      await requestRefiling(transaction, story.id);
+    // Every field is an input of filing, if only for the generated title.
+    if (story.revisionId) await requestRefiling(transaction, story.id);
     await enqueueGapDetection(transaction, story.familyId);
   });
 }
