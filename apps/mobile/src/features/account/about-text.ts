@@ -32,7 +32,8 @@ export const aboutText = createTranslator({
     leaflet: { title: 'Leaflet', detail: 'Map display. BSD 2-Clause License.' },
     fonts: {
       title: 'Literata, Inter and IBM Plex Mono',
-      detail: 'Typefaces. SIL Open Font License 1.1.',
+      detail:
+        'Typefaces, joined in printed books by Noto and Google Sans. SIL Open Font License 1.1.',
     },
     symbols: { title: 'Material Symbols', detail: 'Icons on Android. Apache License 2.0.' },
     expo: { title: 'Expo and React Native', detail: 'The app’s foundation. MIT License.' },

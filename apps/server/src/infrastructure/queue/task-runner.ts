@@ -39,6 +39,8 @@ function createRunnerOptions({ tasks, pool, logger }: TaskRunnerOptions): Runner
     pgPool: pool,
     logger: createQueueLogger(logger),
     noHandleSignals: true,
+    // Unbatched, nothing awaits the query that records a job's result, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(tasks.map((task) => [task.job.name, task.run])),
   };
 }

@@ -28,12 +28,7 @@ export async function startWorkerPool(
     events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
     // The query may have locked a job before its answer was lost.
     events.once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
-    return run({
-      ...options,
-      events,
-      // With batching, a failure to record a job's result stops the pool and not the process.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    });
+    return run({ ...options, events });
   }
 
   const logError = (error: unknown): void => logger.warn({ err: error }, 'Worker pool failed');
