@@ -19,6 +19,18 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+export const NO_ENTITLEMENT: Entitlement = {
+  plan: 'none',
+  seatOf: null,
+  monthlyMinutes: 0,
+  video: false,
+  usedSec: 0,
+  remainingSec: 0,
+  periodStart: null,
+  periodEnd: null,
+  pendingPlan: null,
+};
+
 export const seatsSchema = z.object({
   /** 0 when the owner has no active family plan. */
   seatCount: z.int(),

@@ -2,6 +2,7 @@ import {
   ApiError,
   type Entitlement,
   isFamilyPlan,
+  NO_ENTITLEMENT,
   planIdSchema,
   PLANS,
   type Seats,
@@ -9,18 +10,6 @@ import {
 import type { Handlers } from './handler';
 import { grantPlan } from './seed';
 import type { ServerState } from './state';
-
-const NO_ENTITLEMENT: Entitlement = {
-  plan: 'none',
-  seatOf: null,
-  monthlyMinutes: 0,
-  video: false,
-  usedSec: 0,
-  remainingSec: 0,
-  periodStart: null,
-  periodEnd: null,
-  pendingPlan: null,
-};
 
 function getEntitlement(state: ServerState, userId: string): Entitlement {
   return state.entitlementsByUserId.get(userId) ?? NO_ENTITLEMENT;

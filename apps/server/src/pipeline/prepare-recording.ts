@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { PLANS } from '@oftentold/contracts';
 import { insertMediaFile, type NewMediaFile } from '../features/media/media-repository';
 import { writeMediaObject } from '../features/media/media-service';
+import { getRecording } from '../features/stories/story-media-repository';
 import type { Database } from '../infrastructure/database/database';
 import type { MediaFileRole } from '../infrastructure/database/tables/media-tables';
 import { writePlaybackCopy } from '../infrastructure/media/playback-copy';
@@ -14,7 +15,6 @@ import type { MediaStorage } from '../infrastructure/storage/media-storage';
 import {
   cancelCharge,
   findMediaRejection,
-  getRecording,
   type RecordingRow,
   saveMeasurement,
 } from './recording-measurement';

@@ -19,14 +19,6 @@ export interface Measurement {
   mediaType: MediaType;
 }
 
-export function getRecording(database: Database, recordingId: string): Promise<RecordingRow> {
-  return database
-    .selectFrom('recordings')
-    .selectAll()
-    .where('id', '=', recordingId)
-    .executeTakeFirstOrThrow();
-}
-
 export function findMediaRejection(media: ProbedRecording): RejectedMediaError | null {
   if (media.segments.length === 0) {
     return new RejectedMediaError('media_unreadable', 'No segment has decodable audio or video');

@@ -4,11 +4,11 @@ import { useServices } from '../../infrastructure/platform/services-context';
 import {
   Button,
   EmptyState,
-  ErrorState,
   IconButton,
   ListGroup,
   ListRow,
   OfflineNotice,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -89,27 +89,28 @@ function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactElement {
   );
 }
 
+function PasskeysSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={48} />
+      <Skeleton height={76} />
+    </SkeletonGroup>
+  );
+}
+
 export function PasskeysScreen(): ReactElement {
   const passkeysQuery = usePasskeysQuery();
-
-  function renderContent(): ReactElement {
-    if (passkeysQuery.data) return <PasskeyList passkeys={passkeysQuery.data} />;
-    if (passkeysQuery.isError)
-      return <ErrorState error={passkeysQuery.error} onRetry={passkeysQuery.refetch} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={48} />
-        <Skeleton height={76} />
-      </SkeletonGroup>
-    );
-  }
 
   return (
     <Screen
       header={<StackHeader eyebrow={t('passkeys.eyebrow')} title={t('passkeys.title')} />}
       onRefresh={passkeysQuery.refetch}
     >
-      {renderContent()}
+      {passkeysQuery.data ? (
+        <PasskeyList passkeys={passkeysQuery.data} />
+      ) : (
+        <QueryFallback query={passkeysQuery} skeleton={<PasskeysSkeleton />} />
+      )}
     </Screen>
   );
 }

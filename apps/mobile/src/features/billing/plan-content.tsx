@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../infrastructure/platform/services-context';
-import { ErrorState, OfflineNotice, Skeleton, SkeletonGroup } from '../../shared/components';
+import { OfflineNotice, QueryFallback, Skeleton, SkeletonGroup } from '../../shared/components';
 import { useEntitlementQuery } from './billing-queries';
 import { PlanOffers } from './plan-offers';
 import { RecordingRequestCard, type RequestedPrompt } from './recording-request-card';
@@ -23,13 +23,7 @@ export function PlanContent({ promptId, promptText }: RequestedPrompt): ReactEle
   const entitlementQuery = useEntitlementQuery();
   const entitlement = entitlementQuery.data;
 
-  if (!entitlement) {
-    return entitlementQuery.isError ? (
-      <ErrorState error={entitlementQuery.error} onRetry={entitlementQuery.refetch} />
-    ) : (
-      <PlanSkeleton />
-    );
-  }
+  if (!entitlement) return <QueryFallback query={entitlementQuery} skeleton={<PlanSkeleton />} />;
   const canRequestRecording = entitlement.remainingSec === 0 && Boolean(promptId || promptText);
   return (
     <>

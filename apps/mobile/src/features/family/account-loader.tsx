@@ -1,7 +1,7 @@
 import type { Account } from '@oftentold/contracts';
 import type { ReactElement } from 'react';
 import { useAccountQuery } from '../../infrastructure/session/account-queries';
-import { ErrorState, Skeleton, SkeletonGroup } from '../../shared/components';
+import { QueryFallback, Skeleton, SkeletonGroup } from '../../shared/components';
 
 /** Shows the loading and error states of a form whose default values come from the account. */
 export function AccountLoader({
@@ -12,8 +12,10 @@ export function AccountLoader({
   const accountQuery = useAccountQuery();
 
   if (accountQuery.data) return children(accountQuery.data);
-  if (accountQuery.isError)
-    return <ErrorState error={accountQuery.error} onRetry={accountQuery.refetch} />;
+  return <QueryFallback query={accountQuery} skeleton={<FormSkeleton />} />;
+}
+
+function FormSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <Skeleton height={84} />

@@ -18,6 +18,7 @@ export * from './list-group';
 export * from './list-row';
 export * from './offline-notice';
 export * from './progress-bar';
+export * from './query-fallback';
 export * from './screen';
 export * from './search-field';
 export * from './segmented-control';

@@ -1,20 +1,14 @@
-import { calculateRemainingQuota, type Entitlement, type Plan, PLANS } from '@oftentold/contracts';
+import {
+  calculateRemainingQuota,
+  type Entitlement,
+  NO_ENTITLEMENT,
+  type Plan,
+  PLANS,
+} from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import { type BillingPeriod, getBillingPeriod } from './billing-periods';
 import { type HeldSeat, listHeldSeats, listMemberUserIds, sumUsageSec } from './billing-repository';
 import { getActiveSubscription } from './subscription-rules';
-
-const NO_ENTITLEMENT: Entitlement = {
-  plan: 'none',
-  seatOf: null,
-  monthlyMinutes: 0,
-  video: false,
-  usedSec: 0,
-  remainingSec: 0,
-  periodStart: null,
-  periodEnd: null,
-  pendingPlan: null,
-};
 
 /** A seat that can record now, with its usage in the current period. */
 export interface Allowance extends Plan {
