@@ -10,6 +10,7 @@ export * from './exports';
 export * from './families';
 export * from './gedcom';
 export * from './invites';
+export * from './paragraphs';
 export * from './passkeys';
 export * from './persons';
 export * from './places';

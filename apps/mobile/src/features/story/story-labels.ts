@@ -1,5 +1,6 @@
 import {
-  getDecade,
+  getAgeRange,
+  isWholeDecade,
   type Person,
   type Sentence,
   type Story,
@@ -25,13 +26,12 @@ export function formatDecade(decade: number): string {
 
 export function formatAgeRange(
   decade: number,
-  { birthYear, deathYear }: LifeYears,
+  person: LifeYears,
   currentYear = new Date().getFullYear(),
 ): string | undefined {
-  if (birthYear === null) return undefined;
-  const firstAge = Math.max(decade, birthYear) - birthYear;
-  const lastAge = Math.min(decade + 9, deathYear ?? currentYear) - birthYear;
-  if (lastAge < firstAge) return undefined;
+  const ageRange = getAgeRange(decade, person, currentYear);
+  if (!ageRange) return undefined;
+  const { firstAge, lastAge } = ageRange;
   if (lastAge === firstAge) return t('age', { age: firstAge });
   return t('ageRange', { firstAge, lastAge });
 }
@@ -42,7 +42,7 @@ export function formatStoryDate({
   isDateApproximate,
 }: StoryDateFields): string {
   if (yearStart === null || yearEnd === null) return t('undated');
-  if (yearStart === getDecade(yearStart) && yearEnd === yearStart + 9) {
+  if (isWholeDecade(yearStart, yearEnd)) {
     return formatDecade(yearStart);
   }
   const date = yearStart === yearEnd ? String(yearStart) : t('yearRange', { yearStart, yearEnd });

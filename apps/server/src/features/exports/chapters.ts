@@ -1,4 +1,4 @@
-import { getDecade, type StorySummary } from '@oftentold/contracts';
+import { getAgeRange, getDecade, type StorySummary } from '@oftentold/contracts';
 import { groupBy } from '../../infrastructure/group-by';
 import { formatRange, type LifeYears } from './story-labels';
 
@@ -22,13 +22,11 @@ function getChapterTitle({ chapterDecade }: ChapterStory, person: LifeYears): st
 
 function formatAgeRange(
   decade: number | null,
-  { birthYear, deathYear }: LifeYears,
+  person: LifeYears,
   currentYear: number,
 ): string | null {
-  if (decade === null || birthYear === null) return null;
-  const firstAge = Math.max(decade, birthYear) - birthYear;
-  const lastAge = Math.min(decade + 9, deathYear ?? currentYear) - birthYear;
-  return lastAge < firstAge ? null : `age ${formatRange(firstAge, lastAge)}`;
+  const ageRange = decade === null ? null : getAgeRange(decade, person, currentYear);
+  return ageRange && `age ${formatRange(ageRange.firstAge, ageRange.lastAge)}`;
 }
 
 /** `stories` must be in order of `yearStart`, undated stories last. */

@@ -1,4 +1,4 @@
-import { getDecade, type Person, type StorySummary } from '@oftentold/contracts';
+import { isWholeDecade, type Person, type StorySummary } from '@oftentold/contracts';
 
 export type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
 export type StoryDate = Pick<StorySummary, 'yearStart' | 'yearEnd' | 'isDateApproximate'>;
@@ -18,7 +18,7 @@ export function formatStoryDate({
   isDateApproximate,
 }: StoryDate): string | null {
   if (yearStart === null || yearEnd === null) return null;
-  if (yearStart === getDecade(yearStart) && yearEnd === yearStart + 9) return `${yearStart}s`;
+  if (isWholeDecade(yearStart, yearEnd)) return `${yearStart}s`;
   const range = formatRange(yearStart, yearEnd);
   return isDateApproximate ? `about ${range}` : range;
 }

@@ -1,9 +1,7 @@
-import type { NameSpan, Sentence } from '@oftentold/contracts';
+import { type NameSpan, type Sentence, splitAtParagraphBreaks } from '@oftentold/contracts';
 
-const MIN_PARAGRAPH_LENGTH = 120;
-/** About half a phone screen, so that the spoken sentence is visible when its paragraph is. */
-const MAX_PARAGRAPH_LENGTH = 280;
-const PARAGRAPH_PAUSE_MS = 1_200;
+/** At most half a phone screen, so that the spoken sentence is visible when its paragraph is. */
+const PARAGRAPH_LIMITS = { minLength: 120, maxLength: 280 };
 
 /** A run of a sentence's text. `personId` is set when the run names a Person. */
 export interface TextRun {
@@ -34,26 +32,18 @@ export function splitIntoRuns(text: string, nameSpans: NameSpan[]): TextRun[] {
   return runs.filter((run) => run.text !== '');
 }
 
-/** Starts a paragraph after a long pause, or when the previous one has reached its length. */
 export function groupIntoParagraphs(sentences: Sentence[], nameSpans: NameSpan[]): Paragraph[] {
   const spansBySentence = sentences.map((): NameSpan[] => []);
   nameSpans.forEach((span) => spansBySentence[span.sentenceIndex]?.push(span));
-  const paragraphs: Paragraph[] = [];
-  let paragraphLength = 0;
-
-  sentences.forEach((sentence, index) => {
-    const pauseMs = sentence.startMs - (sentences[index - 1]?.endMs ?? 0);
-    const isFull = paragraphLength + sentence.text.length > MAX_PARAGRAPH_LENGTH;
-    const canBreak = paragraphLength >= MIN_PARAGRAPH_LENGTH;
-    if (index === 0 || (canBreak && (isFull || pauseMs >= PARAGRAPH_PAUSE_MS))) {
-      paragraphs.push({ firstSentenceIndex: index, sentences: [] });
-      paragraphLength = 0;
-    }
-    const runs = splitIntoRuns(sentence.text, spansBySentence[index] ?? []);
-    paragraphs.at(-1)?.sentences.push({ ...sentence, index, runs });
-    paragraphLength += sentence.text.length;
-  });
-  return paragraphs;
+  const indexedSentences = sentences.map((sentence, index) => ({
+    ...sentence,
+    index,
+    runs: splitIntoRuns(sentence.text, spansBySentence[index] ?? []),
+  }));
+  return splitAtParagraphBreaks(indexedSentences, PARAGRAPH_LIMITS).map((paragraphSentences) => ({
+    firstSentenceIndex: paragraphSentences[0]?.index ?? 0,
+    sentences: paragraphSentences,
+  }));
 }
 
 /** Returns the last sentence that has started at `recordingPositionMs`, or null before the first. */
