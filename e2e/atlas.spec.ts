@@ -4,7 +4,7 @@ import { createLife, createTown, FARM, getMapPin } from './support/life-fixtures
 
 test('a cluster opens into pins, and a pin lists its stories', async ({ page, phone, backend }) => {
   const life = await createLife(backend);
-  await life.addTravels();
+  await life.addTravelStories();
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
 
   await getMapPin(page, 'Porto, Lisbon, Sintra').click();
@@ -22,7 +22,7 @@ test('the map shows markup in a place name as text and makes no request', async 
 }) => {
   const placeName = '<img src=x> & "Co"';
   const life = await createLife(backend);
-  await life.tellStory('The shop', 1962, [createTown(placeName, 38.7, -9.1)]);
+  await life.addStoryAt('The shop', 1962, [createTown(placeName, 38.7, -9.1)]);
   const requestUrls: string[] = [];
   page.on('request', (request) => {
     const isFromMap = request.frame() !== page.mainFrame() && !request.isNavigationRequest();
@@ -41,8 +41,8 @@ test('a place without a position gets a pin where the map is centered', async ({
   backend,
 }) => {
   const life = await createLife(backend);
-  await life.tellStory('The olive harvest', 1949, [FARM]);
-  await life.tellStory('The trunk', 1962, [LISBON]);
+  await life.addStoryAt('The olive harvest', 1949, [FARM]);
+  await life.addStoryAt('The trunk', 1962, [LISBON]);
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
 
   await page.getByRole('button', { name: /Not on the map/ }).click();

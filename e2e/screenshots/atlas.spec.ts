@@ -24,7 +24,7 @@ test('Atlas while loading, failed, empty and with one place', async ({
   await expect(page.getByText('No places yet')).toBeVisible();
   await capture('atlas/no-places');
 
-  await life.tellStory('One trunk and a sewing machine', 1962, [LISBON]);
+  await life.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
   await page.reload();
   await expect(getMapPin(page, 'Lisbon')).toBeVisible();
   await capture('atlas/one-place');
@@ -32,7 +32,7 @@ test('Atlas while loading, failed, empty and with one place', async ({
 
 test('Atlas with several places', async ({ page, phone, backend, capture }) => {
   const life = await createLife(backend);
-  await life.addTravels();
+  await life.addTravelStories();
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
   await expect(getMapPin(page, 'Lisbon, Sintra')).toBeVisible();
   await capture('atlas/clustered', { isMainScreen: true });
@@ -65,9 +65,9 @@ test('Atlas with several places', async ({ page, phone, backend, capture }) => {
 
 test('Atlas across continents', async ({ page, phone, backend, capture }) => {
   const life = await createLife(backend);
-  await life.addTravels();
-  await life.tellStory('The first winter', 1995, [createTown('Newark', 40.74, -74.17)]);
-  await life.tellStory('My brother’s shop', 1968, [createTown('Maputo', -25.97, 32.58)]);
+  await life.addTravelStories();
+  await life.addStoryAt('The first winter', 1995, [createTown('Newark', 40.74, -74.17)]);
+  await life.addStoryAt('My brother’s shop', 1968, [createTown('Maputo', -25.97, 32.58)]);
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
 
   await expect(getMapPin(page, 'Maputo')).toBeVisible();
@@ -76,8 +76,8 @@ test('Atlas across continents', async ({ page, phone, backend, capture }) => {
 
 test('Atlas with a place without a pin', async ({ page, phone, backend, capture }) => {
   const life = await createLife(backend);
-  await life.tellStory('The olive harvest', 1949, [FARM]);
-  await life.tellStory('One trunk and a sewing machine', 1962, [LISBON]);
+  await life.addStoryAt('The olive harvest', 1949, [FARM]);
+  await life.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
   await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
   await expect(getMapPin(page, 'Lisbon')).toBeVisible();
   await page.getByRole('button', { name: /^Lisbon/ }).scrollIntoViewIfNeeded();

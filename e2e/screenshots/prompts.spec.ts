@@ -94,7 +94,7 @@ test('Gaps', async ({ page, phone, backend, capture }) => {
   await expect(page.getByText(/^0 of \d+ decades told/)).toBeVisible();
   await capture('gaps/all-open');
 
-  await life.addTravels();
+  await life.addTravelStories();
   await life.mentionPerson(BEN_SENTENCE, { displayName: 'Ben' });
   await page.reload();
   await expect(page.getByText(/^3 of \d+ decades told/)).toBeVisible();
@@ -107,7 +107,7 @@ test('Gaps', async ({ page, phone, backend, capture }) => {
   await capture('gaps/mentions');
 
   for (const year of [1948, 1962, 1985, 2003, 2015, 2024, new Date().getFullYear()])
-    await life.tellStory('A summer', year);
+    await life.addStoryAt('A summer', year);
   await page.reload();
   await expect(page.getByText('Every decade has a story.')).toBeVisible();
   await capture('gaps/none-left');

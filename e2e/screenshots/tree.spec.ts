@@ -73,17 +73,24 @@ test('unrelated people with names in several scripts', async ({
 
 test('three marriages with half-siblings', async ({ page, phone, backend, capture }) => {
   const family = await createFamily(backend, { name: 'The Brandts' });
-  const add = (displayName: string, birthYear: number) =>
+  const addNamedPerson = (displayName: string, birthYear: number) =>
     addPerson(backend, family, { displayName, birthYear });
-  const otto = await add('Otto', 1931);
+  const otto = await addNamedPerson('Otto', 1931);
   await addRelations(backend, family, [
     ...describeCouple(
-      [otto, await add('Greta', 1933)],
-      [await add('Karl', 1954), await add('Liesel', 1956)],
+      [otto, await addNamedPerson('Greta', 1933)],
+      [await addNamedPerson('Karl', 1954), await addNamedPerson('Liesel', 1956)],
       true,
     ),
-    ...describeCouple([otto, await add('Irene', 1938)], [await add('Nina', 1965)], true),
-    ...describeCouple([otto, await add('Maud', 1944)], [await add('Peter', 1974)]),
+    ...describeCouple(
+      [otto, await addNamedPerson('Irene', 1938)],
+      [await addNamedPerson('Nina', 1965)],
+      true,
+    ),
+    ...describeCouple(
+      [otto, await addNamedPerson('Maud', 1944)],
+      [await addNamedPerson('Peter', 1974)],
+    ),
   ]);
   await phone.signIn(family.owner);
   await page.getByRole('button', { name: 'Fit the tree on the screen' }).click();

@@ -26,7 +26,7 @@ export async function createLife(
     family,
     adaId,
     runGapDetection: () => detectGaps(backend.dependencies, family.familyId),
-    tellStory: (title: string, yearStart: number | null, places: Location[] = []) =>
+    addStoryAt: (title: string, yearStart: number | null, places: Location[] = []) =>
       addStory(backend, family, {
         tellerPersonId: adaId,
         title,
@@ -67,12 +67,12 @@ export async function createLife(
         .execute();
     },
 
-    async addTravels() {
-      await life.tellStory('The bakery on the corner', 1955, [PORTO]);
-      await life.tellStory('One trunk and a sewing machine', 1972, [LISBON]);
-      await life.tellStory('The night of the carnations', 1974, [LISBON]);
-      await life.tellStory('A picnic in the rain', 1976, [SINTRA]);
-      await life.tellStory('Rosa’s graduation', 1991, [PARIS]);
+    async addTravelStories() {
+      await life.addStoryAt('The bakery on the corner', 1955, [PORTO]);
+      await life.addStoryAt('One trunk and a sewing machine', 1972, [LISBON]);
+      await life.addStoryAt('The night of the carnations', 1974, [LISBON]);
+      await life.addStoryAt('A picnic in the rain', 1976, [SINTRA]);
+      await life.addStoryAt('Rosa’s graduation', 1991, [PARIS]);
       await life.addResidence('Porto', 1940, 1957);
       await life.addResidence('Lisbon', 1972, 1989);
     },

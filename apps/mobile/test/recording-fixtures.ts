@@ -47,7 +47,7 @@ export function createSessionFixture({
     loadDraft: () => new DraftStore(fileStore, USER_ID).loadDraft(session.draft.id),
     async capture(durationMs: number) {
       recorder.capture(durationMs);
-      await session.poll();
+      await session.pollStatus();
     },
   };
 }

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-// Stands in for the `whisper` command. --model selects a behaviour, and the arguments are saved in
+// Stands in for the `whisper` command. --model selects a behavior, and the arguments are saved in
 // --model_dir. The replayed file is real output of whisper 20250625 with random weights.
 import { copyFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -27,7 +27,7 @@ export function createSilence(durationSec: number): Int16Array {
 }
 
 /** White noise from a fixed seed. */
-export function createHiss(durationSec: number): Int16Array {
+export function createWhiteNoise(durationSec: number): Int16Array {
   let state = 1;
   return createSilence(durationSec).map(() => {
     state = (state * 48_271) % 2_147_483_647;

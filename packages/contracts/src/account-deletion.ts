@@ -7,9 +7,9 @@ export const familyDeletionPreviewSchema = z.object({
   familyId: idSchema,
   familyName: z.string(),
   /** Deleting the account of a `sole_member` also deletes the family. */
-  standing: z.enum(['sole_member', 'owner', 'member', 'former_member']),
+  memberStatus: z.enum(['sole_member', 'owner', 'member', 'former_member']),
   ownerName: z.string(),
-  /** The other members when `standing` is `owner`, otherwise empty. */
+  /** The other members when `memberStatus` is `owner`, otherwise empty. */
   successorCandidates: z.array(z.object({ userId: idSchema, displayName: z.string() })),
   /** The stories that the caller recorded. For a `sole_member`, all stories of the family. */
   storyCounts: z.array(

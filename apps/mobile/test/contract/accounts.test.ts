@@ -152,7 +152,7 @@ describeContract('account deletion', (server) => {
     const { families } = await family.owner.callRoute(routes.previewAccountDeletion);
 
     expect(families).toMatchObject([
-      { standing: 'sole_member', storyCounts: [{ tellerName: 'Ada', storyCount: 2 }] },
+      { memberStatus: 'sole_member', storyCounts: [{ tellerName: 'Ada', storyCount: 2 }] },
     ]);
   });
 
@@ -162,7 +162,7 @@ describeContract('account deletion', (server) => {
 
     const { families } = await family.owner.callRoute(routes.previewAccountDeletion);
 
-    expect(families).toMatchObject([{ standing: 'owner', successorCandidates: [{ userId }] }]);
+    expect(families).toMatchObject([{ memberStatus: 'owner', successorCandidates: [{ userId }] }]);
   });
 
   it('refuses an owner who names no successor', async () => {

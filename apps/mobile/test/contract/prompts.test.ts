@@ -20,7 +20,7 @@ describeContract('prompts and atlas', (server) => {
       personId,
       params,
       personParams: { ...params, personId },
-      askAda: () => family.owner.callRoute(routes.askQuestion, { params, body }),
+      createQuestionForAda: () => family.owner.callRoute(routes.askQuestion, { params, body }),
       listQuestions: async (user: typeof reader) =>
         (await user.callRoute(routes.getPromptInbox, { params })).prompts.filter(
           ({ kind }) => kind === 'member_question',
@@ -57,9 +57,9 @@ describeContract('prompts and atlas', (server) => {
   });
 
   it("delivers a question to its target's user", async () => {
-    const { recorder, reader, askAda, listQuestions } = await createFixture();
+    const { recorder, reader, createQuestionForAda, listQuestions } = await createFixture();
 
-    await askAda();
+    await createQuestionForAda();
 
     expect(await listQuestions(reader)).toMatchObject([
       { text: 'Who taught you to sew?', targetName: 'Ada' },
@@ -68,8 +68,8 @@ describeContract('prompts and atlas', (server) => {
   });
 
   it("lists a person's prompts for any member", async () => {
-    const { recorder, personParams, askAda } = await createFixture();
-    const { promptId } = await askAda();
+    const { recorder, personParams, createQuestionForAda } = await createFixture();
+    const { promptId } = await createQuestionForAda();
 
     expect(
       (await recorder.callRoute(routes.listPersonPrompts, { params: personParams })).prompts[0].id,
@@ -77,8 +77,8 @@ describeContract('prompts and atlas', (server) => {
   });
 
   it('hides a dismissed question until it is restored', async () => {
-    const { reader, params, askAda, listQuestions } = await createFixture();
-    const promptParams = { ...params, ...(await askAda()) };
+    const { reader, params, createQuestionForAda, listQuestions } = await createFixture();
+    const promptParams = { ...params, ...(await createQuestionForAda()) };
 
     await reader.callRoute(routes.dismissPrompt, { params: promptParams });
     expect(await listQuestions(reader)).toHaveLength(0);
@@ -116,8 +116,8 @@ describeContract('prompts and atlas', (server) => {
   });
 
   it("passes a reader's prompt to the recorders", async () => {
-    const { recorder, reader, params, askAda, listQuestions } = await createFixture();
-    const body = await askAda();
+    const { recorder, reader, params, createQuestionForAda, listQuestions } = await createFixture();
+    const body = await createQuestionForAda();
 
     expect(await reader.callRoute(routes.requestRecording, { params, body })).toEqual({
       ...body,

@@ -17,5 +17,3 @@ export function createFakeServices(serverAdapter: AxiosAdapter) {
     ...createFakeRecordingServices(core),
   };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

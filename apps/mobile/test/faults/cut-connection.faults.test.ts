@@ -51,7 +51,7 @@ it('delivers identical bytes and charges once when the connection is cut 20 time
     sizeBytes: CONTENT.length,
   };
   phone.disk.files.set(file.path, CONTENT);
-  const { queue, uploadEverything } = phone.launchApp();
+  const { queue, uploadAllDrafts } = phone.launchApp();
   const details = { title: null, promptId: null, promptText: null };
   await queue.enqueueUpload({
     id: randomUUID(),
@@ -64,7 +64,7 @@ it('delivers identical bytes and charges once when the connection is cut 20 time
     if (uploads[0]?.uploadStatus === 'retry_scheduled') queue.retryUploads();
   });
 
-  await uploadEverything();
+  await uploadAllDrafts();
 
   const storedBytes = await buffer(await server.dependencies.storage.readObject(file.id));
   expect(statistics.cutCount).toBe(CUT_COUNT);

@@ -88,7 +88,7 @@ export function createKillablePhone({ baseUrl, adapter, userId, token }: PhoneOp
       },
 
       /** Taps Keep on every draft, and waits until the queue is empty. */
-      async uploadEverything() {
+      async uploadAllDrafts() {
         await queue.loadUploads();
         await draftStore.purgeEmptyDrafts();
         for (const { id } of await draftStore.listDrafts()) {

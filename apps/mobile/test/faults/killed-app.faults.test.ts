@@ -30,17 +30,17 @@ function hashBytes(bytes) {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-async function runVisit(phone, app, setup, plans) {
+async function runScenario(phone, app, setup, plans) {
   const session = app.createSession(setup);
   for (const { durationMs, endEvent } of plans) {
-    await session.record(app.recorder);
+    await session.startCapture(app.recorder);
     phone.microphone.capture(durationMs);
     await app.passStep();
     if (endEvent === 'call') phone.microphone.interrupt();
-    await (endEvent === 'call' ? session.poll() : session.pause());
+    await (endEvent === 'call' ? session.pollStatus() : session.pause());
   }
   await session.stop();
-  await app.uploadEverything();
+  await app.uploadAllDrafts();
 }
 
 /** Cuts the unwritten audio off the open segment. Returns the bytes that each file then holds. */
@@ -52,7 +52,7 @@ function truncateOpenSegment({ disk, microphone }) {
   });
 }
 
-function createInMemoryVisit() {
+function createInMemoryScenario() {
   const { state, adapter } = createInMemoryServer();
   const userId = addUser(state).id;
   const familyId = addFamily(state, userId).id;
@@ -66,15 +66,15 @@ function createInMemoryVisit() {
   };
 }
 
-/** Returns false when the visit ended before `killStep`. */
+/** Returns false when the scenario ended before `killStep`. */
 async function checkKillAtStep(plans, killStep) {
-  const { state, getUsedSec, setup, phone } = createInMemoryVisit();
+  const { state, getUsedSec, setup, phone } = createInMemoryScenario();
   const app = phone.launchApp(killStep);
-  await Promise.race([runVisit(phone, app, setup, plans), app.kill]);
+  await Promise.race([runScenario(phone, app, setup, plans), app.kill]);
   const expectedFiles = truncateOpenSegment(phone);
 
-  await phone.launchApp().uploadEverything();
-  await phone.launchApp().uploadEverything();
+  await phone.launchApp().uploadAllDrafts();
+  await phone.launchApp().uploadAllDrafts();
 
   const uploadedFiles = state.mediaFiles
     .filter((file) => file.uploadedBy)
@@ -112,14 +112,14 @@ it('has the server decode all but 5 seconds of a recording that was killed mid-s
       const phone = createKillablePhone({ baseUrl: realServer.baseUrl, adapter, userId, token });
       const app = phone.launchApp();
       const session = app.createSession(setup);
-      await session.record(app.recorder);
+      await session.startCapture(app.recorder);
       phone.microphone.capture(closedMs);
       await session.pause();
-      await session.record(app.recorder);
+      await session.startCapture(app.recorder);
       phone.microphone.capture(openMs);
       truncateOpenSegment(phone);
 
-      await phone.launchApp().uploadEverything();
+      await phone.launchApp().uploadAllDrafts();
       await realServer.runJobs();
 
       const { measuredDurationMs } = await realServer.database

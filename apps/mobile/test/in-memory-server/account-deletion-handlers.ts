@@ -17,19 +17,19 @@ function previewFamily(
   const family = getStoredFamily(state, familyId);
   const members = listMembers(state, familyId);
   const role = members.find((member) => member.userId === userId)?.role;
-  const standing = role && members.length === 1 ? 'sole_member' : (role ?? 'former_member');
+  const memberStatus = role && members.length === 1 ? 'sole_member' : (role ?? 'former_member');
   const stories = state.stories.filter(
     (story) =>
       story.familyId === familyId &&
       !story.deletedAt &&
-      (standing === 'sole_member' || story.recordedByUserId === userId),
+      (memberStatus === 'sole_member' || story.recordedByUserId === userId),
   );
   return {
     familyId,
-    standing,
+    memberStatus,
     familyName: family.name,
     ownerName: getUserName(state, family.ownerUserId)!,
-    successorCandidates: standing === 'owner' ? members.slice(1) : [],
+    successorCandidates: memberStatus === 'owner' ? members.slice(1) : [],
     storyCounts: state.persons
       .map(({ id, displayName }) => ({
         tellerPersonId: id,
@@ -43,7 +43,9 @@ function previewFamily(
 function previewFamilies(state: ServerState, userId: string): FamilyDeletionPreview[] {
   return state.families
     .map(({ id }) => previewFamily(state, id, userId))
-    .filter(({ standing, storyCounts }) => standing !== 'former_member' || storyCounts.length > 0);
+    .filter(
+      ({ memberStatus, storyCounts }) => memberStatus !== 'former_member' || storyCounts.length > 0,
+    );
 }
 
 export const accountDeletionHandlers: Handlers = {
@@ -52,14 +54,14 @@ export const accountDeletionHandlers: Handlers = {
   }),
 
   deleteAccount({ state, actor: { userId }, body }) {
-    for (const { familyId, standing } of previewFamilies(state, userId)) {
-      if (standing === 'sole_member') {
+    for (const { familyId, memberStatus } of previewFamilies(state, userId)) {
+      if (memberStatus === 'sole_member') {
         state.families = state.families.filter(({ id }) => id !== familyId);
         state.memberships = state.memberships.filter((entry) => entry.familyId !== familyId);
         state.stories = state.stories.filter((story) => story.familyId !== familyId);
         continue;
       }
-      if (standing === 'owner') {
+      if (memberStatus === 'owner') {
         const successor = body.successors.find((entry) => entry.familyId === familyId);
         if (!successor)
           throw new ApiError('successor_required', `familyId ${familyId} has no successor`);
@@ -72,7 +74,7 @@ export const accountDeletionHandlers: Handlers = {
         story.recordedByUserId = getStoredFamily(state, familyId).ownerUserId;
       if (body.storyDisposition === 'delete')
         state.stories = state.stories.filter((story) => !ownStories.includes(story));
-      if (standing !== 'former_member') endMembership(state, familyId, userId);
+      if (memberStatus !== 'former_member') endMembership(state, familyId, userId);
     }
     state.users = state.users.filter(({ id }) => id !== userId);
     return {};

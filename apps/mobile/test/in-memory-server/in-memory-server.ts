@@ -60,5 +60,3 @@ export function createInMemoryServer() {
 
   return { state, handlers, calledRouteNames, adapter };
 }
-
-export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

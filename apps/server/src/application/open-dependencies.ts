@@ -30,7 +30,7 @@ function describeStorageLocation(location: StorageLocation): string {
 
 async function createStorage(location: StorageLocation): Promise<MediaStorage> {
   if ('s3' in location) {
-    // Loading the AWS SDK takes about a second, which a directory installation need not pay.
+    // Loading the AWS SDK takes about a second, so it is imported only for S3 storage.
     const { createS3Storage } = await import('../infrastructure/storage/s3-storage');
     return createS3Storage(location.s3);
   }

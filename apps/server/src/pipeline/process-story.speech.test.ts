@@ -1,7 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 import { addPerson } from '../../test/account-fixtures';
 import { connectGazetteerDatabase } from '../../test/gazetteer-database';
-import { createHiss, createSilence, readFixture } from '../../test/media-fixtures';
+import { createWhiteNoise, createSilence, readFixture } from '../../test/media-fixtures';
 import { uploadStory } from '../../test/pipeline-fixtures';
 import { useTestServer } from '../../test/use-test-server';
 import { encodeSpeechWav } from '../infrastructure/media/speech-audio';
@@ -49,7 +49,7 @@ it('links a relative whose name is known only by how it sounds', async () => {
 
 it('gives a ready, undated story without words or mentions for silence and hiss', async () => {
   const { family, getStory } = await uploadStory(server, {
-    files: [encodeSpeechWav([createSilence(5), createHiss(5)])],
+    files: [encodeSpeechWav([createSilence(5), createWhiteNoise(5)])],
   });
   await addPerson(server, family, { displayName: 'Siobhan', soundsLike: 'Shivawn' });
 

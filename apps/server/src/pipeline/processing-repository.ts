@@ -83,7 +83,7 @@ export async function insertChunk(
 }
 
 /** Progress never goes back, also when an attempt repeats work. */
-export async function raiseProgress(
+export async function increaseProgress(
   database: Database,
   storyId: string,
   progressPercent: number,

@@ -11,7 +11,7 @@ import {
   listChunks,
   lockStory,
   needsProcessing,
-  raiseProgress,
+  increaseProgress,
   type StoryRow,
   updateRun,
 } from './processing-repository';
@@ -36,7 +36,7 @@ export async function transcribeChunks(
     const fraction = (positionMs - story.startMs) / (endMs - story.startMs);
     const percent =
       START_PROGRESS_PERCENT + fraction * (END_PROGRESS_PERCENT - START_PROGRESS_PERCENT);
-    raiseProgress(database, story.id, Math.floor(percent)).catch((error: unknown) =>
+    increaseProgress(database, story.id, Math.floor(percent)).catch((error: unknown) =>
       logger.warn({ err: error, storyId: story.id }, 'Cannot store progressPercent'),
     );
   }
@@ -101,7 +101,7 @@ export function saveTranscript(
   return database.transaction().execute(async (transaction) => {
     const story = await lockStory(transaction, storyId);
     if (!needsProcessing(story)) return false;
-    // A concurrent job for the same story got here first.
+    // A concurrent job has already stored the revision.
     if ((await findRun(transaction, storyId))?.isTranscribed) return true;
 
     const chunks = await listChunks(transaction, storyId, engine);
@@ -112,7 +112,7 @@ export function saveTranscript(
       { isCurrent: !(await isTranscriptChosenByUser(transaction, story)) },
     );
     await updateRun(transaction, storyId, { isTranscribed: true, attemptCount: 1 });
-    await raiseProgress(transaction, storyId, END_PROGRESS_PERCENT);
+    await increaseProgress(transaction, storyId, END_PROGRESS_PERCENT);
     return true;
   });
 }

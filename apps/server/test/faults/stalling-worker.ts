@@ -5,7 +5,7 @@ import { createWorker } from '../../src/application/create-worker';
 import { openDependencies } from '../../src/application/open-dependencies';
 import { createFakePipeline } from '../fake-pipeline';
 
-function stallForever(): Promise<never> {
+function blockIndefinitely(): Promise<never> {
   console.log('Stalled');
   return new Promise(() => {});
 }
@@ -15,11 +15,11 @@ const dependencies = {
   ...createFakePipeline(),
 };
 const stallsByStage = {
-  decoding: () => (dependencies.storage.withLocalFile = stallForever),
-  storing: () => (dependencies.storage.writeObject = stallForever),
-  transcription: () => (dependencies.transcriber.transcribe = stallForever),
-  extraction: () => (dependencies.extractor.extract = stallForever),
-  geocoding: () => (dependencies.geocoder.geocode = stallForever),
+  decoding: () => (dependencies.storage.withLocalFile = blockIndefinitely),
+  storing: () => (dependencies.storage.writeObject = blockIndefinitely),
+  transcription: () => (dependencies.transcriber.transcribe = blockIndefinitely),
+  extraction: () => (dependencies.extractor.extract = blockIndefinitely),
+  geocoding: () => (dependencies.geocoder.geocode = blockIndefinitely),
 };
 export type PipelineStage = keyof typeof stallsByStage;
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
-  ErrorState,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -77,7 +77,7 @@ function DeletionForm({ families }: { families: FamilyDeletionPreview[] }): Reac
     <>
       <DeletionNotices />
       {families
-        .filter(({ standing }) => standing === 'sole_member')
+        .filter(({ memberStatus }) => memberStatus === 'sole_member')
         .map((family) => (
           <SoleMemberSection key={family.familyId} family={family} />
         ))}
@@ -89,7 +89,7 @@ function DeletionForm({ families }: { families: FamilyDeletionPreview[] }): Reac
         />
       )}
       {families
-        .filter(({ standing }) => standing === 'owner')
+        .filter(({ memberStatus }) => memberStatus === 'owner')
         .map((family) => (
           <SuccessorSection
             key={family.familyId}
@@ -111,24 +111,25 @@ function DeletionForm({ families }: { families: FamilyDeletionPreview[] }): Reac
   );
 }
 
+function DeletionSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={52} />
+      <Skeleton height={190} />
+    </SkeletonGroup>
+  );
+}
+
 export function DeleteAccountScreen(): ReactElement {
   const previewQuery = useDeletionPreviewQuery();
 
-  function renderContent(): ReactElement {
-    if (previewQuery.data) return <DeletionForm families={previewQuery.data} />;
-    if (previewQuery.isError)
-      return <ErrorState error={previewQuery.error} onRetry={previewQuery.refetch} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={52} />
-        <Skeleton height={190} />
-      </SkeletonGroup>
-    );
-  }
-
   return (
     <Screen header={<StackHeader eyebrow={t('deletion.eyebrow')} title={t('deletion.action')} />}>
-      {renderContent()}
+      {previewQuery.data ? (
+        <DeletionForm families={previewQuery.data} />
+      ) : (
+        <QueryFallback query={previewQuery} skeleton={<DeletionSkeleton />} />
+      )}
     </Screen>
   );
 }

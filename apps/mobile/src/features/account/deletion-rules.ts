@@ -6,10 +6,10 @@ import type {
 
 export type StoryCounts = FamilyDeletionPreview['storyCounts'];
 
-/** The stories whose fate `storyDisposition` decides. A sole member's stories go with their family. */
+/** The stories that `storyDisposition` applies to. A sole member's are deleted with the family. */
 export function listTransferableStoryCounts(families: FamilyDeletionPreview[]): StoryCounts {
   return families
-    .filter(({ standing }) => standing !== 'sole_member')
+    .filter(({ memberStatus }) => memberStatus !== 'sole_member')
     .flatMap(({ storyCounts }) => storyCounts);
 }
 
@@ -18,7 +18,7 @@ export function countErasedStories(
   storyDisposition: StoryDisposition,
 ): number {
   return families
-    .filter(({ standing }) => standing === 'sole_member' || storyDisposition === 'delete')
+    .filter(({ memberStatus }) => memberStatus === 'sole_member' || storyDisposition === 'delete')
     .flatMap(({ storyCounts }) => storyCounts)
     .reduce((total, { storyCount }) => total + storyCount, 0);
 }
@@ -28,7 +28,7 @@ export function listSuccessors(
   families: FamilyDeletionPreview[],
   successorIdsByFamilyId: Record<string, string>,
 ): AccountDeletion['successors'] | null {
-  const ownedFamilies = families.filter(({ standing }) => standing === 'owner');
+  const ownedFamilies = families.filter(({ memberStatus }) => memberStatus === 'owner');
   const successors = ownedFamilies.flatMap(({ familyId, successorCandidates }) =>
     successorCandidates
       .filter(({ userId }) => userId === successorIdsByFamilyId[familyId])

@@ -23,7 +23,7 @@ function createPlace(name: string, lat: number | null, lng: number | null): Plac
 function createAtlasApp() {
   const app = createSignedInApp({ plan: 'keepsake' });
   const ada = addPerson(app.state, app.familyId, { birthYear: 1940 });
-  const tellStory = (title: string, yearStart: number, place: Place) =>
+  const addStoryAt = (title: string, yearStart: number, place: Place) =>
     addStory(app.state, app.familyId, {
       tellerPersonId: ada.id,
       title,
@@ -32,8 +32,8 @@ function createAtlasApp() {
     });
   const lisbon = createPlace('Lisbon', 38.7, -9.1);
   const porto = createPlace('Porto', 41.1, -8.6);
-  const lisbonStory = tellStory('The trunk', 1962, lisbon);
-  tellStory('The bakery', 1948, porto);
+  const lisbonStory = addStoryAt('The trunk', 1962, lisbon);
+  addStoryAt('The bakery', 1948, porto);
 
   return {
     ...app,
@@ -41,7 +41,7 @@ function createAtlasApp() {
     lisbon,
     porto,
     lisbonStory,
-    tellStory,
+    addStoryAt,
     map: app.services.map,
     openAtlas: () => app.launch(`/book/${ada.id}?tab=atlas`),
   };
@@ -133,7 +133,7 @@ describe('Atlas', () => {
 
   it('offers no decade between two visits', async () => {
     const app = createAtlasApp();
-    app.tellStory('The return', 1985, app.lisbon);
+    app.addStoryAt('The return', 1985, app.lisbon);
     await app.openAtlas();
 
     await screen.findByRole('button', { name: '1980s' });
@@ -218,7 +218,7 @@ describe('position of a place', () => {
   it('saves the center of the map for a place without a pin', async () => {
     const app = createAtlasApp();
     const farm = createPlace('Quinta Velha', null, null);
-    app.tellStory('The harvest', 1949, farm);
+    app.addStoryAt('The harvest', 1949, farm);
     await app.openAtlas();
     await pressButton(/^Quinta Velha.*Not on the map/);
     await pressButton('Put it on the map');

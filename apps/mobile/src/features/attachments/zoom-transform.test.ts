@@ -16,7 +16,7 @@ it('stops at MAX_SCALE', () => {
   expect(zoomAroundPoint({ scale: 1, x: 0, y: 0 }, 50, { x: 0, y: 0 }).scale).toBe(MAX_SCALE);
 });
 
-it('stops a pan at the edge of the image, and centres an axis that the image does not fill', () => {
+it('stops a pan at the edge of the image, and centers an axis that the image does not fill', () => {
   const content = { width: 400, height: 300 };
 
   const transform = constrainTransform({ scale: 2, x: 500, y: 90 }, content, viewport);

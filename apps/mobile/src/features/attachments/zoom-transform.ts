@@ -11,7 +11,7 @@ export interface Point {
   y: number;
 }
 
-/** The content is scaled about the viewport's centre and then moved by `x` and `y`. */
+/** The content is scaled about the viewport's center and then moved by `x` and `y`. */
 export interface ZoomTransform extends Point {
   scale: number;
 }
@@ -28,7 +28,7 @@ export function fitSize(image: Size, viewport: Size): Size {
   return { width: image.width * ratio, height: image.height * ratio };
 }
 
-/** Centres the content along an axis that it does not fill, and leaves no gap along one that it does. */
+/** Centers the content along an axis that it does not fill, and leaves no gap along one that it does. */
 export function constrainTransform(
   { scale, x, y }: ZoomTransform,
   content: Size,
@@ -40,7 +40,7 @@ export function constrainTransform(
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-/** Keeps the content under `focus`, measured from the viewport's centre, in its position. */
+/** Keeps the content under `focus`, measured from the viewport's center, in its position. */
 export function zoomAroundPoint(
   transform: ZoomTransform,
   requestedScale: number,

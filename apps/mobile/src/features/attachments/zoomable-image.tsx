@@ -59,7 +59,7 @@ export function ZoomableImage({
     applyTransform(zoomAroundPoint(current, nextScale, focus), isAnimated);
   }
 
-  function zoomCentreBy(factor: number): void {
+  function zoomCenterBy(factor: number): void {
     zoomTo(scale.get() * factor, { x: viewport.width / 2, y: viewport.height / 2 }, true);
   }
 
@@ -109,13 +109,13 @@ export function ZoomableImage({
           icon="minus"
           label={t('zoomOut')}
           variant="tonal"
-          onPress={() => zoomCentreBy(1 / BUTTON_ZOOM_FACTOR)}
+          onPress={() => zoomCenterBy(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           icon="add"
           label={t('zoomIn')}
           variant="tonal"
-          onPress={() => zoomCentreBy(BUTTON_ZOOM_FACTOR)}
+          onPress={() => zoomCenterBy(BUTTON_ZOOM_FACTOR)}
         />
       </View>
     </View>

@@ -10,15 +10,19 @@ import { useRecordStory } from './use-record-story';
 
 function listDownloadActions(download: BookDownload): MenuAction[] {
   if (download.activeStoryIndex !== null) {
-    return [{ label: t('menu.cancelDownload'), icon: 'close', onPress: download.cancel }];
+    return [{ label: t('menu.cancelDownload'), icon: 'close', onPress: download.cancelDownload }];
   }
   const actions: MenuAction[] = [];
   if (download.downloadedCount < download.storyCount) {
     const label = t(download.downloadedCount > 0 ? 'menu.updateDownload' : 'menu.download');
-    actions.push({ label, icon: 'download', onPress: download.start });
+    actions.push({ label, icon: 'download', onPress: download.startDownload });
   }
   if (download.downloadedCount > 0) {
-    actions.push({ label: t('menu.removeDownload'), icon: 'storage', onPress: download.remove });
+    actions.push({
+      label: t('menu.removeDownload'),
+      icon: 'storage',
+      onPress: download.removeDownload,
+    });
   }
   return actions;
 }

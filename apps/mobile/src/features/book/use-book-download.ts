@@ -29,9 +29,9 @@ export interface BookDownload {
   downloadedCount: number;
   /** Null while no download is running. */
   activeStoryIndex: number | null;
-  start(): void;
-  cancel(): void;
-  remove(): void;
+  startDownload(): void;
+  cancelDownload(): void;
+  removeDownload(): void;
 }
 
 export function useBookDownload(personId: string, book: Book | undefined): BookDownload {
@@ -94,8 +94,8 @@ export function useBookDownload(personId: string, book: Book | undefined): BookD
     storyCount: storyIds.length,
     downloadedCount: storyIds.filter((id) => downloadedIds.includes(id)).length,
     activeStoryIndex: activeDownload?.storyIndex ?? null,
-    start: () => downloadMutation.mutate(new AbortController()),
-    cancel: () => activeDownload?.controller.abort(),
-    remove: () => removeMutation.mutate(),
+    startDownload: () => downloadMutation.mutate(new AbortController()),
+    cancelDownload: () => activeDownload?.controller.abort(),
+    removeDownload: () => removeMutation.mutate(),
   };
 }

@@ -93,7 +93,7 @@ function ReadyCard({
             icon="share"
             label={exportText('share')}
             isBusy={sharing.isPending}
-            onPress={sharing.share}
+            onPress={sharing.shareFile}
           />
           <Button
             variant="text"

@@ -16,7 +16,7 @@ const FILE_EXTENSIONS = { book: 'pdf', archive: 'zip' } as const;
 
 export interface ExportSharing {
   /** Downloads the file unless it is on the phone already, then opens the share sheet. */
-  share(): void;
+  shareFile(): void;
   cancelDownload(): void;
   removeDownload(): void;
   isPending: boolean;
@@ -79,7 +79,7 @@ export function useExportSharing(
   });
 
   return {
-    share: () => mutation.mutate(),
+    shareFile: () => mutation.mutate(),
     cancelDownload: () => controllerRef.current?.abort(),
     removeDownload: () =>
       void fileStore.remove(`${exportsDirectory}/${exportId}`).catch(showExportError),

@@ -15,7 +15,7 @@ import { t } from './family-text';
 import { InviteCard } from './invite-card';
 import { useInvitesQuery } from './invite-queries';
 import { InviteRow } from './invite-row';
-import { type Roster, useRosterQuery } from './member-queries';
+import { type MembersWithSeats, useMembersWithSeatsQuery } from './member-queries';
 import { MemberRow } from './member-row';
 import { NoSeatsCard, SeatsCard } from './seats-card';
 
@@ -34,11 +34,11 @@ function InviteSection({ invites }: { invites: Invite[] }): ReactElement {
   );
 }
 
-function RosterSection({
-  roster: { members, seats },
+function MembersSection({
+  membersWithSeats: { members, seats },
   isOwner,
 }: {
-  roster: Roster;
+  membersWithSeats: MembersWithSeats;
   isOwner: boolean;
 }): ReactElement {
   const ownerName = members.find(({ role }) => role === 'owner')?.displayName ?? '';
@@ -59,22 +59,22 @@ function RosterSection({
 export function InviteScreen(): ReactElement {
   const family = useFamily();
   const isOwner = family.role === 'owner';
-  const rosterQuery = useRosterQuery();
+  const membersQuery = useMembersWithSeatsQuery();
   const invitesQuery = useInvitesQuery();
   const invites = isOwner ? invitesQuery.data : [];
-  const error = rosterQuery.error ?? invitesQuery.error;
+  const error = membersQuery.error ?? invitesQuery.error;
 
   function refetchQueries(): Promise<unknown> {
-    return Promise.all([rosterQuery.refetch(), isOwner && invitesQuery.refetch()]);
+    return Promise.all([membersQuery.refetch(), isOwner && invitesQuery.refetch()]);
   }
 
   function renderContent(): ReactElement {
-    if (rosterQuery.data && invites) {
+    if (membersQuery.data && invites) {
       return (
         <>
           <OfflineNotice />
           {isOwner && <InviteSection invites={invites} />}
-          <RosterSection roster={rosterQuery.data} isOwner={isOwner} />
+          <MembersSection membersWithSeats={membersQuery.data} isOwner={isOwner} />
         </>
       );
     }

@@ -10,18 +10,18 @@ import { useApi } from '../../infrastructure/api/api-context';
 import { accountQueryKey } from '../../infrastructure/session/account-queries';
 import { useFamilyId } from '../../infrastructure/session/family-context';
 
-export interface Roster {
+export interface MembersWithSeats {
   members: Member[];
   seats: Seats;
 }
 
 export type MemberChange = 'assignSeat' | 'withdrawSeat' | 'removeMember' | 'transferOwnership';
 
-export function useRosterQuery(): UseQueryResult<Roster> {
+export function useMembersWithSeatsQuery(): UseQueryResult<MembersWithSeats> {
   const { callRoute } = useApi();
   const familyId = useFamilyId();
   return useQuery({
-    queryKey: ['families', familyId, 'roster'],
+    queryKey: ['families', familyId, 'members-with-seats'],
     staleTime: 0,
     async queryFn() {
       const input = { params: { familyId } };

@@ -33,7 +33,7 @@ function EditPersonForm({ person, tree }: { person: Person; tree: Tree }): React
     const { data: latestTree } = await refetch();
     const latestPerson = latestTree?.persons.find(({ id }) => id === person.id);
     if (!latestTree || !latestPerson) return;
-    personForm.rebase(createFormValues(latestPerson, latestTree, userId));
+    personForm.replaceBaseline(createFormValues(latestPerson, latestTree, userId));
     setBaseVersion(latestPerson.version);
   }
 

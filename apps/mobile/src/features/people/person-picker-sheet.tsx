@@ -17,7 +17,7 @@ import { peopleText } from './people-text';
 import { useCreatePersonMutation } from './person-mutations';
 import { useTreeQuery } from './person-queries';
 import { PersonRow } from './person-row';
-import { filterPersons, findNamesake, sortPersonsByName } from './person-search';
+import { filterPersons, findPersonWithSameName, sortPersonsByName } from './person-search';
 
 const MAX_VISIBLE_PERSONS = 40;
 
@@ -108,7 +108,7 @@ function OpenPersonPicker({
         <Button
           label={peopleText('picker.add', { name: newName })}
           icon="personAdd"
-          variant={findNamesake(matches, newName) ? 'text' : 'tonal'}
+          variant={findPersonWithSameName(matches, newName) ? 'text' : 'tonal'}
           isBusy={createMutation.isPending}
           onPress={() =>
             createMutation.mutate(

@@ -25,7 +25,7 @@ export function filterPersons(persons: Person[], query: string): Person[] {
   });
 }
 
-export function findNamesake(persons: Person[], name: string): Person | undefined {
+export function findPersonWithSameName(persons: Person[], name: string): Person | undefined {
   const foldedName = foldName(name.trim());
   return persons.find(({ displayName }) => foldName(displayName) === foldedName);
 }

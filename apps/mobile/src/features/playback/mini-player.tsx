@@ -28,7 +28,7 @@ export function MiniPlayer({ bottomInset = 0 }: { bottomInset?: number }): React
           icon={isPlaying ? 'pause' : 'play'}
           label={t(isPlaying ? 'pause' : 'play')}
           variant="primary"
-          onPress={() => player.toggle(track)}
+          onPress={() => player.togglePlayback(track)}
         />
         <Touchable
           accessibilityLabel={t('openStory', { title: track.title })}

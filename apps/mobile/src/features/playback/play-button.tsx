@@ -14,7 +14,7 @@ export function PlayButton({ track }: { track: Track }): ReactElement {
       icon={isPlaying ? 'pause' : 'play'}
       label={t(isPlaying ? 'pauseTitle' : 'playTitle', { title: track.title })}
       variant={isPlaying ? 'primary' : 'tonal'}
-      onPress={() => player.toggle(track)}
+      onPress={() => player.togglePlayback(track)}
     />
   );
 }

@@ -39,7 +39,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
         <IconButton
           icon="skipBack"
           label={t('skipBack')}
-          onPress={() => player.skip(track, -SKIP_MS)}
+          onPress={() => player.seekBy(track, -SKIP_MS)}
         />
         <View>
           <IconButton
@@ -47,7 +47,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
             label={t(isPlaying ? 'pause' : 'play')}
             variant="primary"
             size={sizes.play}
-            onPress={() => player.toggle(track)}
+            onPress={() => player.togglePlayback(track)}
           />
           {isPlaying && isLoading && (
             <ActivityIndicator aria-hidden color={colors.onPrimary} style={styles.spinner} />
@@ -56,7 +56,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
         <IconButton
           icon="skipForward"
           label={t('skipForward')}
-          onPress={() => player.skip(track, SKIP_MS)}
+          onPress={() => player.seekBy(track, SKIP_MS)}
         />
         <View style={styles.slot}>{trailing}</View>
       </View>

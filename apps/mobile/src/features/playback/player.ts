@@ -55,7 +55,7 @@ export class Player {
     this.saveCurrentPosition();
   }
 
-  toggle(track: Track): void {
+  togglePlayback(track: Track): void {
     if (this.state.track?.id === track.id && this.state.isPlaying) this.pause();
     else this.play(track);
   }
@@ -67,7 +67,7 @@ export class Player {
     if (this.state.track?.id === track.id) void this.moveTo(track, positionMs);
   }
 
-  skip(track: Track, offsetMs: number): void {
+  seekBy(track: Track, offsetMs: number): void {
     this.seek(track, getTrackPositionMs(this.state, track.id) + offsetMs);
   }
 

@@ -50,7 +50,7 @@ export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
         aria-valuetext={t('positionValue', { position, duration })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          player.skip(track, nativeEvent.actionName === 'increment' ? SKIP_MS : -SKIP_MS)
+          player.seekBy(track, nativeEvent.actionName === 'increment' ? SKIP_MS : -SKIP_MS)
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >

@@ -16,7 +16,7 @@ interface VideoFrameProps {
   posterSource?: ImageSource | null;
 }
 
-/** The picture of a video track, with a full-screen mode. It is dark in both colour schemes. */
+/** The picture of a video track, with a full-screen mode. It is dark in both color schemes. */
 export function VideoFrame(props: VideoFrameProps): ReactElement {
   return (
     <ThemeScope scheme="dark">

@@ -3,7 +3,7 @@ import { MIN_FREE_BYTES } from './recording-limits';
 
 async function startSession(options = {}) {
   const fixture = createSessionFixture(options);
-  await fixture.session.record(fixture.recorder);
+  await fixture.session.startCapture(fixture.recorder);
   return fixture;
 }
 
@@ -17,18 +17,18 @@ describe('segments', () => {
 
     await capture(3000);
     await session.pause();
-    await session.record(recorder);
+    await session.startCapture(recorder);
     await capture(2000);
     await session.stop();
 
     expect((await loadDraft()).segments.map((segment) => segment.durationMs)).toEqual([3000, 2000]);
   });
 
-  it('ignores record while a segment is open', async () => {
+  it('ignores startCapture while a segment is open', async () => {
     const { session, recorder, capture, loadDraft } = await startSession();
 
     await capture(1000);
-    await session.record(recorder);
+    await session.startCapture(recorder);
     await capture(1000);
 
     expect((await loadDraft()).segments).toHaveLength(1);
@@ -44,7 +44,7 @@ describe('segments', () => {
 
   it('keeps the file of a recorder that fails to stop', async () => {
     const { session, recorder, capture, loadDraft } = createSessionFixture();
-    await session.record({
+    await session.startCapture({
       prepareSegment: async (maxDurationSec) => ({
         ...(await recorder.prepareSegment(maxDurationSec)),
         stop: () => Promise.reject(new Error('stop failed')),
@@ -75,7 +75,7 @@ describe('interruptions', () => {
     const { session, capture, loadDraft } = await startSession({ setup });
     await capture(3000);
 
-    await session.interrupt();
+    await session.handleInterruption();
 
     expect(await loadDraft()).toMatchObject({ durationSec: 3, stopReason: 'interruption' });
   });
@@ -83,11 +83,11 @@ describe('interruptions', () => {
   it('can resume after the microphone was unavailable', async () => {
     const { session, recorder, getState } = createSessionFixture();
     recorder.isAvailable = false;
-    await session.record(recorder);
+    await session.startCapture(recorder);
     expect(getState().status).toBe('start_failed');
 
     recorder.isAvailable = true;
-    await session.record(recorder);
+    await session.startCapture(recorder);
 
     expect(getState().status).toBe('recording');
   });
@@ -109,7 +109,7 @@ describe('limits', () => {
     await capture(45_000);
     await session.pause();
 
-    await session.record(recorder);
+    await session.startCapture(recorder);
     await capture(45_000);
 
     expect((await loadDraft()).durationSec).toBe(60);
@@ -147,7 +147,7 @@ describe('limits', () => {
     const { session, fileStore, recorder } = createSessionFixture();
     failWrites(fileStore);
 
-    await session.record(recorder);
+    await session.startCapture(recorder);
 
     expect(recorder.isCapturing).toBe(false);
   });
@@ -189,7 +189,7 @@ describe('silence', () => {
     const { session, recorder, capture, loadDraft } = await startSession();
     await session.pause();
     recorder.canRecoverByRestart = false;
-    await session.record(recorder);
+    await session.startCapture(recorder);
 
     recorder.levelDb = -160;
     for (let elapsedSec = 0; elapsedSec < 40; elapsedSec++) await capture(1000);

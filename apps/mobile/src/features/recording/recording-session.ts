@@ -66,7 +66,7 @@ export class RecordingSession {
   ) {}
 
   /** Starts or resumes the recording in a new segment. */
-  record(recorder: SegmentRecorder): Promise<void> {
+  startCapture(recorder: SegmentRecorder): Promise<void> {
     return this.runOperation(async () => {
       if (!this.openSegment) await this.startSegment(recorder);
     });
@@ -81,11 +81,11 @@ export class RecordingSession {
   }
 
   stop(reason: StopReason = 'user'): Promise<void> {
-    return this.runOperation(() => this.finish(reason));
+    return this.runOperation(() => this.finishRecording(reason));
   }
 
   /** For a loss of the device that the capture's status does not show. */
-  interrupt(): Promise<void> {
+  handleInterruption(): Promise<void> {
     return this.runOperation(async () => {
       if (this.openSegment) await this.handleCaptureEnd();
       else if (this.store.getState().status === 'starting') {
@@ -95,7 +95,7 @@ export class RecordingSession {
   }
 
   /** Reads the recorder's status and applies the limits. iOS sends no event for an interruption. */
-  poll(): Promise<void> {
+  pollStatus(): Promise<void> {
     return this.runOperation(async () => {
       if (!this.openSegment) return;
       const { capture, recorder } = this.openSegment;
@@ -107,10 +107,11 @@ export class RecordingSession {
       const silence = levelDb === null ? null : this.silenceDetector.addLevel(durationMs, levelDb);
       this.store.setState({ durationMs, levelDb, isSilent: silence?.isSilent ?? false });
 
-      if (durationMs >= this.limit.maxDurationSec * 1000) return this.finish(this.limit.reason);
+      if (durationMs >= this.limit.maxDurationSec * 1000)
+        return this.finishRecording(this.limit.reason);
       if (durationMs >= this.nextStorageCheckAtMs) {
         this.nextStorageCheckAtMs = durationMs + STORAGE_CHECK_INTERVAL_MS;
-        if (!(await this.checkFreeStorage())) return this.finish('storage_full');
+        if (!(await this.checkFreeStorage())) return this.finishRecording('storage_full');
       }
       if (silence?.shouldRestartCapture && capture.canRecoverByRestart) {
         await this.closeSegment();
@@ -137,12 +138,12 @@ export class RecordingSession {
   }
 
   private async startSegment(recorder: SegmentRecorder): Promise<void> {
-    if (this.getRemainingMs() <= 0) return this.finish(this.limit.reason);
+    if (this.getRemainingMs() <= 0) return this.finishRecording(this.limit.reason);
     if (this.closedSegments.length >= MAX_SEGMENTS_PER_RECORDING) {
-      return this.finish('segment_limit');
+      return this.finishRecording('segment_limit');
     }
     try {
-      if (!(await this.checkFreeStorage())) return await this.finish('storage_full');
+      if (!(await this.checkFreeStorage())) return await this.finishRecording('storage_full');
       const capture = await recorder.prepareSegment(this.getRemainingMs() / 1000);
       const { path, contentType } = capture;
       const segment = { id: this.dependencies.createId(), path, contentType, durationMs: null };
@@ -160,9 +161,9 @@ export class RecordingSession {
 
   private async handleCaptureEnd(): Promise<void> {
     await this.closeSegment();
-    if (this.getRemainingMs() <= LIMIT_TOLERANCE_MS) return this.finish(this.limit.reason);
-    if (!(await this.checkFreeStorage())) return this.finish('storage_full');
-    if (this.draft.mediaType === 'video') return this.finish('interruption');
+    if (this.getRemainingMs() <= LIMIT_TOLERANCE_MS) return this.finishRecording(this.limit.reason);
+    if (!(await this.checkFreeStorage())) return this.finishRecording('storage_full');
+    if (this.draft.mediaType === 'video') return this.finishRecording('interruption');
     this.store.setState({ status: 'interrupted' });
   }
 
@@ -197,7 +198,7 @@ export class RecordingSession {
     await draftStore.writeDraft(draft).catch(reportError);
   }
 
-  private async finish(stopReason: StopReason): Promise<void> {
+  private async finishRecording(stopReason: StopReason): Promise<void> {
     await this.closeSegment().catch(this.dependencies.reportError);
     await this.updateManifest(stopReason);
     this.store.setState({ status: 'stopped', stopReason });

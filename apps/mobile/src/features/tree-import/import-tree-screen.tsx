@@ -55,11 +55,11 @@ function ChooseStep({
   );
 }
 
-function ReadingStep({ state, reset }: StepProps<'reading'>): ReactElement {
+function ReadingStep({ state, resetImport }: StepProps<'reading'>): ReactElement {
   return (
     <Screen
       header={header}
-      footer={<Button variant="secondary" label={commonText('cancel')} onPress={reset} />}
+      footer={<Button variant="secondary" label={commonText('cancel')} onPress={resetImport} />}
     >
       <ImportPreviewSkeleton fileName={state.fileName} />
     </Screen>

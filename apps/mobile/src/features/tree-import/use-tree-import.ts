@@ -33,7 +33,7 @@ export interface TreeImport {
   chooseFile(): void;
   retryPreview(): void;
   startImport(): void;
-  reset(): void;
+  resetImport(): void;
 }
 
 export function useTreeImport(): TreeImport {
@@ -62,7 +62,7 @@ export function useTreeImport(): TreeImport {
   });
   const file = readMutation.data;
 
-  function reset(): void {
+  function resetImport(): void {
     readMutation.reset();
     previewMutation.reset();
     importMutation.reset();
@@ -71,7 +71,7 @@ export function useTreeImport(): TreeImport {
   async function chooseFile(): Promise<void> {
     const [pickedFile] = await filePickers.pickDocuments(PICKER_OPTIONS);
     if (!pickedFile) return;
-    reset();
+    resetImport();
     readMutation.mutate(pickedFile, { onSuccess: (readFile) => previewMutation.mutate(readFile) });
   }
 
@@ -99,6 +99,6 @@ export function useTreeImport(): TreeImport {
       ),
     retryPreview: () => file && previewMutation.mutate(file),
     startImport: () => file && importMutation.mutate(file),
-    reset,
+    resetImport,
   };
 }

@@ -15,7 +15,7 @@ import { createThemedStyles } from '../../shared/theme';
 import { joinLabels } from '../story/story-labels';
 import { StoredRecordingPlayer } from './stored-recording-player';
 import { getTotalSizeBytes } from './upload-manifest';
-import { UploadRemedy } from './upload-remedy';
+import { UploadRecoveryAction } from './upload-recovery-action';
 import { isUploadFailure, type Upload, type UploadStatus } from './upload-status';
 import { getUploadStatusText, getUploadTitle } from './upload-status-text';
 import { t } from './upload-text';
@@ -93,7 +93,7 @@ export function UploadCard({ upload, tellerName, hasFamily }: UploadCardProps): 
       )}
 
       <View style={styles.actions}>
-        <View>{hasFamily && <UploadRemedy upload={upload} />}</View>
+        <View>{hasFamily && <UploadRecoveryAction upload={upload} />}</View>
         <View style={styles.fileActions}>
           {recording && hasFiles && hasFamily && (
             <IconButton

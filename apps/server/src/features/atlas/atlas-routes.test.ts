@@ -21,16 +21,16 @@ async function createFixture() {
   const { familyId, owner } = family;
   const personId = await addPerson(server, family);
   const getPlaceId = (location: Location) => findOrCreatePlace(server.database, familyId, location);
-  const tellStory = (fixture: Partial<StoryFixture>) =>
+  const addStoryAt = (fixture: Partial<StoryFixture>) =>
     addStory(server, family, { tellerPersonId: personId, places: [LISBON], ...fixture });
 
   return {
     family,
     personId,
     getPlaceId,
-    tellStory,
-    async sayResidence(residence: Residence, fixture: Partial<StoryFixture> = {}) {
-      const sourceStoryId = await tellStory(fixture);
+    addStoryAt,
+    async addResidenceStory(residence: Residence, fixture: Partial<StoryFixture> = {}) {
+      const sourceStoryId = await addStoryAt(fixture);
       await server.database
         .insertInto('personPlaces')
         .values({ ...residence, personId, placeId: await getPlaceId(LISBON), sourceStoryId })
@@ -54,9 +54,9 @@ async function createFixture() {
 
 describe('getAtlas', () => {
   it('gives a place the span of its stories', async () => {
-    const { tellStory, listPlaces } = await createFixture();
-    await tellStory({ yearStart: 1970, yearEnd: 1972 });
-    await tellStory({ yearStart: 1962 });
+    const { addStoryAt, listPlaces } = await createFixture();
+    await addStoryAt({ yearStart: 1970, yearEnd: 1972 });
+    await addStoryAt({ yearStart: 1962 });
 
     expect(await listPlaces()).toMatchObject([
       {
@@ -70,10 +70,10 @@ describe('getAtlas', () => {
   });
 
   it('orders places by year, undated last', async () => {
-    const { tellStory, listPlaces } = await createFixture();
-    await tellStory({ places: [FARM] });
-    await tellStory({ yearStart: 1962 });
-    await tellStory({ yearStart: 1948, places: [PORTO] });
+    const { addStoryAt, listPlaces } = await createFixture();
+    await addStoryAt({ places: [FARM] });
+    await addStoryAt({ yearStart: 1962 });
+    await addStoryAt({ yearStart: 1948, places: [PORTO] });
 
     expect((await listPlaces()).map((place) => place.name)).toEqual([
       'Porto',
@@ -83,31 +83,31 @@ describe('getAtlas', () => {
   });
 
   it('merges the years of residence that stories give', async () => {
-    const { sayResidence, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: 1958, yearTo: null }, { yearStart: 1962 });
-    await sayResidence({ yearFrom: null, yearTo: 1966 });
+    const { addResidenceStory, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: 1958, yearTo: null }, { yearStart: 1962 });
+    await addResidenceStory({ yearFrom: null, yearTo: 1966 });
 
     expect(await listPlaces()).toMatchObject([{ yearFrom: 1958, yearTo: 1966, isResidence: true }]);
   });
 
   it('leaves the end open when a later stay follows a departure', async () => {
-    const { sayResidence, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: null, yearTo: 1950 });
-    await sayResidence({ yearFrom: 1970, yearTo: null });
+    const { addResidenceStory, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: null, yearTo: 1950 });
+    await addResidenceStory({ yearFrom: 1970, yearTo: null });
 
     expect(await listPlaces()).toMatchObject([{ yearFrom: 1970, yearTo: null }]);
   });
 
   it('ignores a deleted story and the residence that it gave', async () => {
-    const { sayResidence, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: 1958, yearTo: 1966 }, { deletedAt: new Date() });
+    const { addResidenceStory, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: 1958, yearTo: 1966 }, { deletedAt: new Date() });
 
     expect(await listPlaces()).toEqual([]);
   });
 
   it('ignores a place that a user removed from the story', async () => {
-    const { sayResidence, getPlaceId, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: 1958, yearTo: 1966 });
+    const { addResidenceStory, getPlaceId, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: 1958, yearTo: 1966 });
     await server.database
       .updateTable('storyPlaces')
       .set({ source: 'user', isRemoved: true })
@@ -118,8 +118,8 @@ describe('getAtlas', () => {
   });
 
   it("includes another teller's story in which the person was present", async () => {
-    const { family, personId, tellStory, listPlaces } = await createFixture();
-    const storyId = await tellStory({ tellerPersonId: await addPerson(server, family) });
+    const { family, personId, addStoryAt, listPlaces } = await createFixture();
+    const storyId = await addStoryAt({ tellerPersonId: await addPerson(server, family) });
     await server.database
       .insertInto('storyPersons')
       .values({ storyId, personId, role: 'present', source: 'ai' })
@@ -129,8 +129,8 @@ describe('getAtlas', () => {
   });
 
   it("omits another teller's story that only mentions the person", async () => {
-    const { family, personId, tellStory, listPlaces } = await createFixture();
-    await tellStory({
+    const { family, personId, addStoryAt, listPlaces } = await createFixture();
+    await addStoryAt({
       tellerPersonId: await addPerson(server, family),
       mentionedPersonIds: [personId],
     });
@@ -149,8 +149,8 @@ describe('getAtlas', () => {
 
 describe('updateResidence', () => {
   it('overrides what stories said and any earlier edit', async () => {
-    const { sayResidence, editResidence, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: 1950, yearTo: 1990 });
+    const { addResidenceStory, editResidence, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: 1950, yearTo: 1990 });
     await editResidence({ yearFrom: 1955, yearTo: 1980 });
 
     await editResidence({ yearFrom: 1960, yearTo: 1965 });
@@ -159,8 +159,8 @@ describe('updateResidence', () => {
   });
 
   it('falls back to the span of the stories when both years are null', async () => {
-    const { sayResidence, editResidence, listPlaces } = await createFixture();
-    await sayResidence({ yearFrom: 1950, yearTo: 1990 }, { yearStart: 1962 });
+    const { addResidenceStory, editResidence, listPlaces } = await createFixture();
+    await addResidenceStory({ yearFrom: 1950, yearTo: 1990 }, { yearStart: 1962 });
 
     await editResidence({ yearFrom: null, yearTo: null });
 
@@ -180,8 +180,8 @@ describe('updateResidence', () => {
 
 describe('updatePlacePosition', () => {
   it('positions a place without coordinates', async () => {
-    const { tellStory, getPlaceId, movePlace, listPlaces } = await createFixture();
-    await tellStory({ places: [FARM] });
+    const { addStoryAt, getPlaceId, movePlace, listPlaces } = await createFixture();
+    await addStoryAt({ places: [FARM] });
 
     await movePlace(await getPlaceId(FARM));
 

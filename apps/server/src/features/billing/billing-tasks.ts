@@ -3,7 +3,7 @@ import { createTask, defineJob, type Task } from '../../infrastructure/queue/job
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { resumeStoriesAwaitingQuota } from './subscription-service';
 
-/** A renewal is only the passing of time, so no request announces it. */
+/** A renewal depends only on the clock, so no request triggers it. */
 const resumeStoriesAwaitingQuotaJob = defineJob({
   name: 'resumeStoriesAwaitingQuota',
   payloadSchema: z.object({}),

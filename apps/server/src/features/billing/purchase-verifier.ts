@@ -10,7 +10,7 @@ export interface VerifiedPurchase {
 }
 
 export interface PurchaseVerifier {
-  /** Resolves to null when the store does not vouch for `purchaseToken`. */
+  /** Resolves to null when the store rejects `purchaseToken`. */
   verifyPurchase(purchaseToken: string): Promise<VerifiedPurchase | null>;
 }
 

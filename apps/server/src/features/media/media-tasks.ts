@@ -11,9 +11,9 @@ const MS_PER_DAY = 24 * 60 * 60 * 1000;
 async function runNightlyVerification(dependencies: ServerDependencies): Promise<void> {
   const dayIndex =
     Math.floor(dependencies.clock.getNow().getTime() / MS_PER_DAY) % CHECKSUM_CYCLE_DAYS;
-  const isDueTonight = (mediaFileId: string): boolean =>
+  const isDueForHashing = (mediaFileId: string): boolean =>
     parseInt(mediaFileId.slice(0, 2), 16) % CHECKSUM_CYCLE_DAYS === dayIndex;
-  const report = await verifyMedia(dependencies, isDueTonight);
+  const report = await verifyMedia(dependencies, isDueForHashing);
   if (hasProblems(report)) dependencies.logger.error(report, 'Media verification found problems');
   else dependencies.logger.info(report, 'Media verification passed');
 }

@@ -17,7 +17,7 @@ describe('findMatchingPlace', () => {
     expect(findMatchingPlace([LISBON], { ...LISBON, gazetteerId: '1', lat: 39 })).toBeUndefined();
   });
 
-  it('separates neighbouring towns with different names', () => {
+  it('separates neighboring towns with different names', () => {
     expect(
       findMatchingPlace([LISBON], { ...LISBON, gazetteerId: '1', name: 'Almada' }),
     ).toBeUndefined();

@@ -26,13 +26,13 @@ async function createFixture(adaFields = {}) {
     await detectGaps(server.dependencies, family.familyId);
     return user.callRoute(routes.getPromptInbox, { params });
   }
-  function askAda(text = 'Who taught you to sew?') {
+  function createQuestionForAda(text = 'Who taught you to sew?') {
     return family.owner.callRoute(routes.askQuestion, {
       params,
       body: { targetPersonId: adaId, text },
     });
   }
-  return { family, recorder: family.owner, reader, adaId, params, getInbox, askAda };
+  return { family, recorder: family.owner, reader, adaId, params, getInbox, createQuestionForAda };
 }
 
 async function addMentionOfBen(
@@ -118,16 +118,16 @@ describe('getPromptInbox', () => {
   });
 
   it('hides a question while its answer is still uploading', async () => {
-    const { family, adaId, reader, params, askAda } = await createFixture();
-    const { promptId } = await askAda();
+    const { family, adaId, reader, params, createQuestionForAda } = await createFixture();
+    const { promptId } = await createQuestionForAda();
     await addStory(server, family, { tellerPersonId: adaId, promptId, status: 'uploading' });
 
     expect((await reader.callRoute(routes.getPromptInbox, { params })).prompts).toEqual([]);
   });
 
   it("lists a member's question before gap prompts", async () => {
-    const { reader, getInbox, askAda } = await createFixture({ birthYear: 1940 });
-    await askAda();
+    const { reader, getInbox, createQuestionForAda } = await createFixture({ birthYear: 1940 });
+    await createQuestionForAda();
 
     expect((await getInbox(reader)).prompts).toMatchObject([
       { kind: 'member_question', askedByName: 'Clara' },
@@ -138,8 +138,8 @@ describe('getPromptInbox', () => {
 
 describe('askQuestion', () => {
   it('lists the question for its asker while it waits', async () => {
-    const { recorder, getInbox, askAda } = await createFixture();
-    await askAda();
+    const { recorder, getInbox, createQuestionForAda } = await createFixture();
+    await createQuestionForAda();
 
     expect(await getInbox(recorder)).toMatchObject({
       totalCount: 0,
@@ -148,19 +148,19 @@ describe('askQuestion', () => {
   });
 
   it('returns the same prompt when the request is repeated', async () => {
-    const { askAda } = await createFixture();
+    const { createQuestionForAda } = await createFixture();
 
-    const [first, second] = await Promise.all([askAda(), askAda()]);
+    const [first, second] = await Promise.all([createQuestionForAda(), createQuestionForAda()]);
 
     expect(second).toEqual(first);
   });
 
   it('refuses a question past MAX_OPEN_QUESTIONS_PER_MEMBER', async () => {
-    const { askAda } = await createFixture();
+    const { createQuestionForAda } = await createFixture();
     for (let index = 0; index < MAX_OPEN_QUESTIONS_PER_MEMBER; index++)
-      await askAda(`Question ${index}`);
+      await createQuestionForAda(`Question ${index}`);
 
-    await expect(askAda()).rejects.toMatchObject({ code: 'limit_exceeded' });
+    await expect(createQuestionForAda()).rejects.toMatchObject({ code: 'limit_exceeded' });
   });
 
   it('returns not_found for a person of another family', async () => {
@@ -266,7 +266,7 @@ describe('dismissPrompt', () => {
 
   it('returns not_found for a prompt of another family', async () => {
     const [{ recorder, params }, other] = [await createFixture(), await createFixture()];
-    const { promptId } = await other.askAda();
+    const { promptId } = await other.createQuestionForAda();
 
     await expect(
       recorder.callRoute(routes.dismissPrompt, { params: { ...params, promptId } }),
@@ -341,7 +341,7 @@ describe('findAnsweredPrompt', () => {
   });
 
   it('returns null for a prompt of another family', async () => {
-    const { promptId } = await (await createFixture()).askAda();
+    const { promptId } = await (await createFixture()).createQuestionForAda();
 
     expect(await findAnsweredPrompt(server.database, randomUUID(), promptId)).toBeNull();
   });

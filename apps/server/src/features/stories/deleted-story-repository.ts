@@ -34,7 +34,7 @@ export async function removeStoriesDeletedBefore(
   return stories.map((story) => story.recordingId);
 }
 
-/** A recording that was split stays for as long as any of its stories does. */
+/** A recording that was split is retained until its last story is purged. */
 export async function removeRecordingsWithoutStories(
   database: Database,
   recordingIds: string[],

@@ -85,8 +85,8 @@ export async function getOrCreateStoryClip(
 
   const object = await writeClipObject(dependencies, playbackCopy, story);
   await database.transaction().execute(async (transaction) => {
-    const wasSplitMeanwhile = (await lockStory(transaction, storyKey)).endMs !== story.endMs;
-    if (wasSplitMeanwhile) return;
+    const wasSplitConcurrently = (await lockStory(transaction, storyKey)).endMs !== story.endMs;
+    if (wasSplitConcurrently) return;
     await insertClipIfAbsent(transaction, {
       ...object,
       ...storyKey,

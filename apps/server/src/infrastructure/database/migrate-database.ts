@@ -7,7 +7,7 @@ import { MIGRATIONS } from './migrations';
 
 const MIGRATION_LOCK_ID = 7_310_001;
 
-/** Brings the job queue's schema and ours up to date. Processes that start together take turns. */
+/** Brings the job queue's schema and ours up to date. A lock serializes concurrent processes. */
 export async function migrateDatabase(pool: pg.Pool, logger: Logger): Promise<void> {
   const lockClient = await pool.connect();
   try {

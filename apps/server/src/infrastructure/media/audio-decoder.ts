@@ -47,7 +47,7 @@ export async function* decodeAudio(path: string, format: PcmFormat): AsyncGenera
       const samples = new Int16Array(frame.nbSamples * format.channelCount);
       new Uint8Array(samples.buffer).set(bytes.subarray(0, samples.byteLength));
       yield samples;
-      // The synchronous calls are several times faster, but timers must get a turn between them.
+      // The synchronous calls are several times faster, but the event loop must run between them.
       await setImmediate();
     }
   } catch (error) {

@@ -59,7 +59,7 @@ async function* readAacPackets(segments: ProbedSegment[]): AsyncGenerator<AacPac
     if (!track || !decoderConfig) throw new Error(`path ${segment.path} has no AAC track`);
 
     for await (const packet of new EncodedPacketSink(track).packets()) {
-      // Priming and padding packets would overlap the neighbouring segments.
+      // Priming and padding packets would overlap the adjacent segments.
       if (packet.timestamp < 0 || packet.timestamp * 1000 >= segment.durationMs) continue;
       const timestamp = segment.startMs / 1000 + packet.timestamp;
       yield { packet: packet.clone({ timestamp }), decoderConfig };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTranscriptionRequest } from '../../../test/fake-transcriber';
-import { createHiss, createSilence, readFixtureSamples } from '../../../test/media-fixtures';
+import { createWhiteNoise, createSilence, readFixtureSamples } from '../../../test/media-fixtures';
 import { StartupError } from '../../infrastructure/startup-error';
 import { createConfiguredTranscriber, findInstalledTranscriber } from './configured-transcriber';
 import type { TranscriptionRequest } from './transcriber';
@@ -74,7 +74,7 @@ describe('the Whisper adapter', () => {
 
   it.each([
     ['silence', createSilence(5)],
-    ['hiss', createHiss(5)],
+    ['hiss', createWhiteNoise(5)],
   ])(
     "returns no words for %s and does not run the command with the family's names",
     async (_, samples) => {

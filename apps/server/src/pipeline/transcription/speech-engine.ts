@@ -4,7 +4,7 @@ import { createSpeechDetector } from './speech-detector';
 import type { TimedText, Transcriber, TranscriptionRequest } from './transcriber';
 
 export interface RecognitionRequest extends TranscriptionRequest {
-  /** The parts of `samples` to recognise. Never empty. */
+  /** The parts of `samples` to recognize. Never empty. */
   speechRanges: TimeRange[];
   /** An empty directory, deleted after the request. */
   workingDirectory: string;

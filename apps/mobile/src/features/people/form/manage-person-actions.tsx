@@ -26,7 +26,7 @@ export function ManagePersonActions({
   const name = person.displayName;
   const isAnotherMember = person.linkedUserId !== null && person.linkedUserId !== userId;
 
-  function explainStories(): Promise<void> {
+  function showHasStoriesDialog(): Promise<void> {
     return showAlert({
       title: formText('manage.hasStoriesTitle', { name }),
       message: formText('manage.hasStoriesMessage'),
@@ -34,7 +34,7 @@ export function ManagePersonActions({
   }
 
   async function deletePerson(): Promise<void> {
-    if (person.storyCount > 0) return explainStories();
+    if (person.storyCount > 0) return showHasStoriesDialog();
     const isConfirmed = await showConfirmation({
       title: formText('manage.deleteTitle', { name }),
       message: formText('manage.deleteMessage'),
@@ -48,7 +48,7 @@ export function ManagePersonActions({
         onDeleted();
       },
       onError: (error) =>
-        hasErrorCode(error, 'person_has_stories') ? explainStories() : showErrorToast(error),
+        hasErrorCode(error, 'person_has_stories') ? showHasStoriesDialog() : showErrorToast(error),
     });
   }
 

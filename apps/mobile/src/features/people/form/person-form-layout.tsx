@@ -13,7 +13,7 @@ import {
   StackHeader,
 } from '../../../shared/components';
 import { commonText, getErrorCode, getErrorMessage } from '../../../shared/i18n';
-import { findNamesake } from '../person-search';
+import { findPersonWithSameName } from '../person-search';
 import { LanguageField } from './language-field';
 import { GenderField, YearFields } from './life-fields';
 import { formText } from './person-form-text';
@@ -71,7 +71,9 @@ export function PersonFormLayout({
   const [saveError, setSaveError] = useState<unknown>(null);
   const [relativesY, setRelativesY] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
-  const namesake = storedPerson ? undefined : findNamesake(tree.persons, values.displayName);
+  const namesake = storedPerson
+    ? undefined
+    : findPersonWithSameName(tree.persons, values.displayName);
 
   async function savePerson(): Promise<void> {
     Keyboard.dismiss();

@@ -43,7 +43,7 @@ export function PhotoField({ person, value, onChange }: PhotoFieldProps): ReactE
         setError(formText('photo.tooLarge', { size: formatFileSize(MAX_PERSON_PHOTO_BYTES) }));
       } else onChange({ kind: 'picked', path, uri: await fileStore.getUri(path) });
     } catch {
-      // Pickers fail with platform-specific errors, and the user's remedy is the same for all.
+      // Pickers fail with platform-specific errors, which all map to one message.
       setError(formText('photo.pickFailed'));
     }
   }

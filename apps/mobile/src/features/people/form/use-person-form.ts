@@ -24,7 +24,7 @@ export interface PersonForm {
   /** Returns the request body for the values that differ from `baseline`. */
   readChanges: (baseline?: PersonFormValues) => Promise<PersonChanges>;
   /** Shows `baseline` in every field that the user has not changed. */
-  rebase: (baseline: PersonFormValues) => void;
+  replaceBaseline: (baseline: PersonFormValues) => void;
   allowNavigation: () => void;
 }
 
@@ -64,7 +64,7 @@ export function usePersonForm(
     };
   }
 
-  function rebase(baseline: PersonFormValues): void {
+  function replaceBaseline(baseline: PersonFormValues): void {
     setValues({ ...baseline, ...pickChangedValues(form.getValues(), currentBaseline) });
     setCurrentBaseline(baseline);
   }
@@ -79,7 +79,7 @@ export function usePersonForm(
     setValues,
     setRelatives,
     readChanges,
-    rebase,
+    replaceBaseline,
     allowNavigation,
   };
 }

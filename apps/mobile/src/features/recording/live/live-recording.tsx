@@ -41,7 +41,7 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
   const isCompact = useIsHeightLimited();
 
   function resumeRecording(): void {
-    if (recorderRef.current) void session.record(recorderRef.current);
+    if (recorderRef.current) void session.startCapture(recorderRef.current);
   }
 
   function handleCameraReady(recorder: SegmentRecorder): void {
@@ -52,7 +52,7 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
 
   useEffect(() => {
     triggerHaptic('impact');
-    if (!isVideo) void session.record(voiceRecorder);
+    if (!isVideo) void session.startCapture(voiceRecorder);
   }, [isVideo, session, voiceRecorder]);
 
   useEffect(() => {

@@ -79,7 +79,7 @@ export function VideoStage({
       <CameraPreview
         position={position}
         onReady={onReady}
-        onInterrupted={() => void session.interrupt()}
+        onInterrupted={() => void session.handleInterruption()}
       />
       {canFlipCamera && (
         <IconButton

@@ -23,11 +23,11 @@ export function useRecordingSession({ setup, availableSec }: RecordingRequest): 
   useEffect(() => acquireWakeLock(), [acquireWakeLock]);
 
   useEffect(() => {
-    const pollTimer = setInterval(() => void session.poll(), POLL_INTERVAL_MS);
-    // Android stops timers in the background, and neither platform lends the camera there.
+    const pollTimer = setInterval(() => void session.pollStatus(), POLL_INTERVAL_MS);
+    // Android stops timers in the background, and neither platform allows camera access there.
     const unsubscribe = appState.subscribe((isForeground) => {
       const isCameraLost = !isForeground && session.draft.mediaType === 'video';
-      void (isCameraLost ? session.interrupt() : session.poll());
+      void (isCameraLost ? session.handleInterruption() : session.pollStatus());
     });
     return () => {
       clearInterval(pollTimer);

@@ -67,7 +67,7 @@ export function ReviewForm({ draft, header }: ReviewFormProps): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // The Record tab gets the question back, for another take.
+    // The Record tab gets the question back, for the next recording.
     const params = {
       promptId: draft.promptId ?? undefined,
       promptText: draft.promptText ?? undefined,

@@ -12,7 +12,7 @@ interface SetupNoticeProps {
   deniedDevice: CaptureDevice | null;
 }
 
-/** Shows the one thing that most affects the next recording. */
+/** Shows the highest-priority notice for the next recording. */
 export function SetupNotice({
   availableSec,
   periodEnd,

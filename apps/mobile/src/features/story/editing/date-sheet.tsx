@@ -24,14 +24,14 @@ export function DateSheet(props: StoryEditorProps): ReactElement {
   });
 
   function saveDate(date: StoryUpdate['date']): void {
-    editor.save({ date }, (savedStory) => {
+    editor.saveChanges({ date }, (savedStory) => {
       form.reset(createDateFormValues(savedStory), { keepDirtyValues: false });
-      editor.close();
+      editor.closeEditor();
     });
   }
 
   return (
-    <Sheet isOpen={isOpen} title={t('date.heading')} onClose={editor.close}>
+    <Sheet isOpen={isOpen} title={t('date.heading')} onClose={editor.closeEditor}>
       <SaveErrorBanner editor={editor} currentValue={formatStoryDate(story)} />
       {story.dateSource === 'ai' && story.dateEvidence !== null && (
         <Card variant="muted">

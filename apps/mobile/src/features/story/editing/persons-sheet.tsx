@@ -21,17 +21,17 @@ export function PersonsSheet(props: StoryEditorProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function setRole(personId: string, role: StoryPersonRole): void {
-    editor.save({ addedPersons: [{ personId, role }] });
+    editor.saveChanges({ addedPersons: [{ personId, role }] });
   }
 
   function openBook(personId: string): void {
-    editor.close();
+    editor.closeEditor();
     router.push(`/book/${personId}`);
   }
 
   return (
     <>
-      <Sheet isOpen={isOpen} title={t('persons.heading')} onClose={editor.close}>
+      <Sheet isOpen={isOpen} title={t('persons.heading')} onClose={editor.closeEditor}>
         <SaveErrorBanner editor={editor} />
         {story.persons.length === 0 && <Text color="textSecondary">{t('persons.none')}</Text>}
         {story.persons.map(({ personId, role }) => {
@@ -44,7 +44,7 @@ export function PersonsSheet(props: StoryEditorProps): ReactElement {
                 role={role}
                 onOpen={() => openBook(personId)}
                 onChangeRole={(nextRole) => setRole(personId, nextRole)}
-                onRemove={() => editor.save({ removedPersonIds: [personId] })}
+                onRemove={() => editor.saveChanges({ removedPersonIds: [personId] })}
               />
             )
           );

@@ -14,11 +14,11 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
   const suggestionsQuery = usePlaceSuggestionsQuery(typedName);
 
   function addPlace(reference: PlaceReference): void {
-    editor.save({ addedPlaces: [reference] }, () => setSearchText(''));
+    editor.saveChanges({ addedPlaces: [reference] }, () => setSearchText(''));
   }
 
   return (
-    <Sheet isOpen={isOpen} size="tall" title={t('places.heading')} onClose={editor.close}>
+    <Sheet isOpen={isOpen} size="tall" title={t('places.heading')} onClose={editor.closeEditor}>
       <SaveErrorBanner editor={editor} />
       <TextField
         icon="search"
@@ -67,7 +67,7 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
                 <IconButton
                   icon="close"
                   label={t('remove', { name: place.name })}
-                  onPress={() => editor.save({ removedPlaceIds: [place.id] })}
+                  onPress={() => editor.saveChanges({ removedPlaceIds: [place.id] })}
                 />
               }
             />

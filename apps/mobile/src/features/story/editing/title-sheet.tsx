@@ -22,14 +22,14 @@ export function TitleSheet(props: StoryEditorProps): ReactElement {
   });
 
   const submit = form.handleSubmit((changes) =>
-    editor.save(changes, () => {
+    editor.saveChanges(changes, () => {
       form.reset(changes, { keepDirtyValues: false });
-      editor.close();
+      editor.closeEditor();
     }),
   );
 
   return (
-    <Sheet isOpen={isOpen} title={t('title.heading')} onClose={editor.close}>
+    <Sheet isOpen={isOpen} title={t('title.heading')} onClose={editor.closeEditor}>
       <SaveErrorBanner editor={editor} currentValue={getStoryTitle(story)} />
       <FormTextField
         control={form.control}

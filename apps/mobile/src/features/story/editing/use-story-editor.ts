@@ -10,8 +10,8 @@ export interface StoryEditorProps {
 }
 
 export interface StoryEditor {
-  save(changes: StoryChanges, onSaved?: (savedStory: Story) => void): void;
-  close(): void;
+  saveChanges(changes: StoryChanges, onSaved?: (savedStory: Story) => void): void;
+  closeEditor(): void;
   isSaving: boolean;
   hasConflict: boolean;
   error: Error | null;
@@ -29,11 +29,11 @@ export function useStoryEditor({ story, isOpen, onClose }: StoryEditorProps): St
   if (hasSeenCurrentVersion && baseVersion !== story.version) setBaseVersion(story.version);
 
   return {
-    save(changes, onSaved) {
+    saveChanges(changes, onSaved) {
       if (mutation.isPending) return;
       mutation.mutate({ ...changes, version: baseVersion }, { onSuccess: onSaved });
     },
-    close() {
+    closeEditor() {
       mutation.reset();
       onClose();
     },

@@ -8,7 +8,7 @@ import { useReprocessStoryMutation } from '../story-mutations';
 import { formatStoryStatus } from '../story-status-chip';
 import { t } from '../story-text';
 
-/** The most important thing to know about the story's state, if there is one. */
+/** Shows the highest-priority notice for the story's state, if there is one. */
 export function StoryNotice({ story }: { story: Story }): ReactElement | null {
   if (story.status === 'ready') return <TranscriptNotice story={story} />;
   if (story.status === 'failed') return <FailureNotice story={story} />;

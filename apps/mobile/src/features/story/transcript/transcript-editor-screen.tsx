@@ -50,11 +50,11 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
     navigateBack();
   }
 
-  async function save(): Promise<void> {
+  async function handleSave(): Promise<void> {
     const invalidIndex = editor.sentences.findIndex(isSentenceTooLong);
     if (invalidIndex !== -1) return setSelectedIndex(invalidIndex);
     setSelectedIndex(null);
-    const corrections = await editor.save();
+    const corrections = await editor.saveTranscript();
     if (corrections === null) return;
     if (corrections.length === 0) showToast({ message: t('editor.saved') });
     offerCorrectionsOrLeave(corrections);
@@ -73,7 +73,7 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
         time={time}
         isPlaying={isPlaying}
         isEditable={!editor.isSaving}
-        onChange={(changes) => editor.edit(index, changes)}
+        onChange={(changes) => editor.editSentence(index, changes)}
         onTogglePlayback={() => (isPlaying ? player.pause() : playSentence(item))}
       />
     );
@@ -86,7 +86,7 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
       isDisabled={!editor.isDirty}
       isBusy={editor.isSaving}
       style={styles.saveButton}
-      onPress={save}
+      onPress={handleSave}
     />
   );
 

@@ -20,9 +20,9 @@ export interface TranscriptEditor {
   isDirty: boolean;
   isSaving: boolean;
   hasConflict: boolean;
-  edit(index: number, changes: Partial<Sentence>): void;
+  editSentence(index: number, changes: Partial<Sentence>): void;
   /** Resolves to null when nothing was saved. The draft is kept, and the reason is shown. */
-  save(): Promise<NameCorrection[] | null>;
+  saveTranscript(): Promise<NameCorrection[] | null>;
 }
 
 export function useTranscriptEditor(story: Story): TranscriptEditor {
@@ -41,7 +41,7 @@ export function useTranscriptEditor(story: Story): TranscriptEditor {
     setHasConflict(true);
   }
 
-  async function save(): Promise<NameCorrection[] | null> {
+  async function saveTranscript(): Promise<NameCorrection[] | null> {
     try {
       const { nameCorrections } = await updateMutation.mutateAsync({
         baseRevisionId: draft.baseRevisionId,
@@ -65,8 +65,8 @@ export function useTranscriptEditor(story: Story): TranscriptEditor {
     isDirty: draft.sentences.some(isSentenceEdited),
     isSaving: updateMutation.isPending,
     hasConflict,
-    edit: (index, changes) =>
+    editSentence: (index, changes) =>
       setEditedDraft((latestDraft) => editSentence(latestDraft ?? draft, index, changes)),
-    save,
+    saveTranscript,
   };
 }

@@ -15,7 +15,7 @@ export interface Size {
 
 export type Rectangle = Point & Size;
 
-export function intersects(first: Rectangle, second: Rectangle): boolean {
+export function areIntersecting(first: Rectangle, second: Rectangle): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&

@@ -2,10 +2,14 @@ import type { RelationFields } from '@oftentold/contracts';
 import fc from 'fast-check';
 import { createSyntheticTree } from '../../../../../server/test/synthetic-tree';
 import { listConnectorShapes } from './connector-shapes';
-import { intersects, NODE_HEIGHT, NODE_WIDTH } from './geometry';
+import { areIntersecting, NODE_HEIGHT, NODE_WIDTH } from './geometry';
 import { layOutTree, type TreeLayout } from './tree-layout';
 
-function marry(fromPersonId: string, toPersonId: string, isFormer = false): RelationFields {
+function createSpouseRelation(
+  fromPersonId: string,
+  toPersonId: string,
+  isFormer = false,
+): RelationFields {
   return { fromPersonId, toPersonId, kind: 'spouse', isFormer };
 }
 
@@ -32,7 +36,8 @@ function getCenter(layout: TreeLayout, personId: string) {
 }
 
 function findPersonAt(layout: TreeLayout, point: { x: number; y: number }) {
-  return layout.nodes.find((node) => intersects(node, { ...point, width: 1, height: 1 }))?.personId;
+  return layout.nodes.find((node) => areIntersecting(node, { ...point, width: 1, height: 1 }))
+    ?.personId;
 }
 
 /** Follows the line from a child up to a partner line, and returns the persons at its two ends. */
@@ -45,7 +50,7 @@ function traceParents(layout: TreeLayout, childId: string) {
     (connector) =>
       connector.kind !== 'child' &&
       listConnectorShapes([{ kind: 'partner', points: connector.points.slice(-2) }]).some((shape) =>
-        intersects(shape, origin),
+        areIntersecting(shape, origin),
       ),
   )!;
   return [partnerLine.points[0], partnerLine.points.at(-1)!]
@@ -55,7 +60,7 @@ function traceParents(layout: TreeLayout, childId: string) {
 
 function countOverlaps({ nodes }: TreeLayout) {
   return nodes.flatMap((node, index) =>
-    nodes.slice(index + 1).filter((other) => intersects(node, other)),
+    nodes.slice(index + 1).filter((other) => areIntersecting(node, other)),
   ).length;
 }
 
@@ -87,7 +92,10 @@ const familyArbitrary = fc.integer({ min: 1, max: 30 }).chain((personCount) => {
 
 describe('layOutTree', () => {
   it('centers an only child below the couple', () => {
-    const layout = layOutRelations([marry('ada', 'ben'), ...addChild('rosa', 'ada', 'ben')]);
+    const layout = layOutRelations([
+      createSpouseRelation('ada', 'ben'),
+      ...addChild('rosa', 'ada', 'ben'),
+    ]);
 
     expect(getCenter(layout, 'rosa').x).toBe(
       (getCenter(layout, 'ada').x + getCenter(layout, 'ben').x) / 2,
@@ -108,7 +116,7 @@ describe('layOutTree', () => {
 
   it("places each partner's parents on that partner's side", () => {
     const layout = layOutRelations([
-      marry('rosa', 'tomas'),
+      createSpouseRelation('rosa', 'tomas'),
       ...addChild('tomas', 'eva', 'rui'),
       ...addChild('rosa', 'ada', 'ben'),
     ]);
@@ -126,9 +134,9 @@ describe('layOutTree', () => {
     'connects half-sibling %s to the right one of three marriages',
     (childId, expectedParentIds) => {
       const layout = layOutRelations([
-        marry('otto', 'greta', true),
-        marry('otto', 'irene', true),
-        marry('otto', 'maud'),
+        createSpouseRelation('otto', 'greta', true),
+        createSpouseRelation('otto', 'irene', true),
+        createSpouseRelation('otto', 'maud'),
         ...addChild('karl', 'otto', 'greta'),
         ...addChild('nina', 'otto', 'irene'),
         ...addChild('peter', 'otto', 'maud'),
@@ -140,9 +148,9 @@ describe('layOutTree', () => {
 
   it('keeps the current spouse adjacent when there are two former ones', () => {
     const layout = layOutRelations([
-      marry('otto', 'greta', true),
-      marry('otto', 'irene', true),
-      marry('otto', 'maud'),
+      createSpouseRelation('otto', 'greta', true),
+      createSpouseRelation('otto', 'irene', true),
+      createSpouseRelation('otto', 'maud'),
     ]);
 
     const personIds = layout.nodes
@@ -161,8 +169,8 @@ describe('layOutTree', () => {
     const layout = layOutRelations([
       ...addChild('ben', 'eva'),
       ...addChild('rui', 'eva'),
-      marry('ada', 'ben', true),
-      marry('ada', 'rui'),
+      createSpouseRelation('ada', 'ben', true),
+      createSpouseRelation('ada', 'rui'),
     ]);
 
     expect(getCenter(layout, 'ada').x).toBe(

@@ -10,7 +10,7 @@ import {
 import {
   BLOCK_GAP,
   getBounds,
-  intersects,
+  areIntersecting,
   NODE_HEIGHT,
   NODE_WIDTH,
   type Point,
@@ -135,5 +135,5 @@ export function layOutTree(input: LayoutInput, focusPersonId: string | null): Tr
 }
 
 export function selectIntersecting<Item extends Rectangle>(items: Item[], area: Rectangle): Item[] {
-  return items.filter((item) => intersects(item, area));
+  return items.filter((item) => areIntersecting(item, area));
 }

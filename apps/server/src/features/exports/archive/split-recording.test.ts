@@ -3,7 +3,7 @@ import path from 'node:path';
 import { routes } from '@oftentold/contracts';
 import { expect, it } from 'vitest';
 import { downloadArchive } from '../../../../test/archive-fixtures';
-import { createHiss, createSilence } from '../../../../test/media-fixtures';
+import { createWhiteNoise, createSilence } from '../../../../test/media-fixtures';
 import { uploadStory } from '../../../../test/pipeline-fixtures';
 import { useTestServer } from '../../../../test/use-test-server';
 import { decodeAudio } from '../../../infrastructure/media/audio-decoder';
@@ -16,7 +16,7 @@ const server = useTestServer();
 /** Splits a recording at 3 s. Only the first part has sound, from 0 to 2 s. */
 async function createSplitRecording() {
   const { family, owner, params, getStory } = await uploadStory(server, {
-    files: [encodeSpeechWav([createHiss(2), createSilence(4)])],
+    files: [encodeSpeechWav([createWhiteNoise(2), createSilence(4)])],
     contentType: 'audio/wav',
     durationSec: 6,
   });

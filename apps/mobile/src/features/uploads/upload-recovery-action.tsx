@@ -22,8 +22,8 @@ function TellerChoice({ uploadId }: { uploadId: string }): ReactElement {
   );
 }
 
-/** The action that can get a failed upload going again, if there is one. */
-export function UploadRemedy({ upload }: { upload: Upload }): ReactElement | null {
+/** The action that resumes a failed upload, if there is one. */
+export function UploadRecoveryAction({ upload }: { upload: Upload }): ReactElement | null {
   const uploadQueue = useUploadQueue();
   switch (upload.uploadStatus) {
     case 'quota_exceeded':
