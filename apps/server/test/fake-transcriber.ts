@@ -52,3 +52,7 @@ export function createTranscriptionRequest(
   const { signal } = new AbortController();
   return { vocabulary: [], language: null, signal, onProgress: () => undefined, ...fields };
 }
+
+export function createFailingTranscriber() {
+  return Object.assign(createFakeTranscriber(), { error: new Error('Engine is unreachable') });
+}
