@@ -7,7 +7,6 @@ export const peopleText = createTranslator({
   spokenBornYear: 'born %{year}',
   spokenDiedYear: 'died %{year}',
   storyCount: { zero: 'No stories yet', one: '1 story', other: '%{count} stories' },
-  you: 'You',
   picker: {
     search: 'Search by name',
     searchOrAdd: 'Search or add a name',

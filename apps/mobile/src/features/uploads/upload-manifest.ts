@@ -33,7 +33,6 @@ const recordingTargetSchema = z.object({
   promptId: idSchema.nullable(),
   promptText: z.string().nullable(),
 });
-export type RecordingTarget = z.infer<typeof recordingTargetSchema>;
 
 const attachmentTargetSchema = z.object({
   kind: z.literal('attachment'),
