@@ -254,6 +254,24 @@ describe("the family's other stories", () => {
     expect(secondStory).toMatchObject({ yearStart: 1962, yearEnd: 1970, isDateApproximate: true });
   });
 
+  it('date an undated story when a user adds the place of residence', async () => {
+    const overrides = {
+      extractor: createFakeExtractor({ date: null }),
+      geocoder: createFakeGeocoder([]),
+    };
+    const [firstStory, story, { owner, params }] = await fileSecondStory(overrides);
+    const storyParams = { ...params, storyId: story.id };
+    const body = { version: story.version, addedPlaces: [{ placeId: firstStory.places[0].id }] };
+
+    await owner.callRoute(routes.updateStory, { params: storyParams, body });
+    await server.runJobs(overrides);
+
+    expect(await owner.callRoute(routes.getStory, { params: storyParams })).toMatchObject({
+      yearStart: 1962,
+      yearEnd: 1970,
+    });
+  });
+
   describe('when a user removes the place that gave the range', () => {
     const extractor = createFakeExtractor({ date: null });
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { PLACE_COLUMNS } from '../features/places/place-repository';
 import { enqueueGapDetection } from '../features/prompts/prompt-jobs';
 import type { Database } from '../infrastructure/database/database';
 import { applyFiling } from './apply-filing';
@@ -71,7 +72,7 @@ async function loadEvidence(database: Database, story: StoryRow): Promise<StoryE
     tellerPersonId: story.tellerPersonId,
     userTitle: story.titleSource === 'user' ? story.title : null,
     userDate: getUserDate(story),
-    userPlaceName: await findUserPlaceName(database, story.id),
+    userPlace: await findUserPlace(database, story.id),
     promptText: story.promptText,
     recordedAt: story.createdAt,
   };
@@ -89,17 +90,17 @@ function getUserDate({
 }
 
 /** Undefined unless a user has added or removed a place. */
-async function findUserPlaceName(
+async function findUserPlace(
   database: Database,
   storyId: string,
-): Promise<FilingInput['userPlaceName']> {
+): Promise<FilingInput['userPlace']> {
   const places = await database
     .selectFrom('storyPlaces')
     .innerJoin('places', 'places.id', 'storyPlaces.placeId')
-    .select(['name', 'source', 'isRemoved'])
+    .select([...PLACE_COLUMNS, 'source', 'isRemoved'])
     .where('storyId', '=', storyId)
     .orderBy('sortIndex')
     .execute();
   if (!places.some((place) => place.source === 'user')) return undefined;
-  return places.find((place) => !place.isRemoved)?.name ?? null;
+  return places.find((place) => !place.isRemoved) ?? null;
 }

@@ -1,6 +1,7 @@
+import type { Location } from '@oftentold/contracts';
 import type { Extractor } from './extraction/extractor';
 import { createSettingTitle } from './extraction/titles/setting-title';
-import type { FiledDate, FiledPlace, Filing, FilingInput, KnownPlace } from './filing';
+import type { FiledDate, Filing, FilingInput, KnownPlace } from './filing';
 import type { Geocoder } from './geocoding/geocoder';
 
 export interface FilingStages {
@@ -16,12 +17,11 @@ export async function fileTranscript(
     await extractor.extract(input);
   const { knownPlaces } = input;
   const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
-  const date = extraction.date ?? inferDateFromResidence(places[0], knownPlaces);
+  const mainPlace = input.userPlace === undefined ? places[0] : (input.userPlace ?? undefined);
+  const date = extraction.date ?? inferDateFromResidence(mainPlace, knownPlaces);
   const placeNames = places.map(({ name }) => name);
-  const { userDate: titleDate = date, userPlaceName } = input;
-  const userPlace = userPlaceName ? { name: userPlaceName } : undefined;
-  const titlePlace = userPlaceName === undefined ? places[0] : userPlace;
-  const settingTitle = isTitleWeak ? createSettingTitle(titlePlace, titleDate) : null;
+  const { userDate: titleDate = date } = input;
+  const settingTitle = isTitleWeak ? createSettingTitle(mainPlace, titleDate) : null;
   return {
     ...extraction,
     title: settingTitle ?? placeNames.reduce(restoreCase, extraction.title),
@@ -43,7 +43,7 @@ function restoreCase(title: string, placeName: string): string {
 
 /** An undated story inherits the teller's only known range of residence at its main place. */
 function inferDateFromResidence(
-  mainPlace: FiledPlace | undefined,
+  mainPlace: Location | undefined,
   knownPlaces: KnownPlace[],
 ): FiledDate | null {
   if (!mainPlace) return null;

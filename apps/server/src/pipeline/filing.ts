@@ -32,7 +32,7 @@ export interface FilingInput {
   userTitle: string | null;
   /** The date and the main place as a user has corrected them. A generated title agrees with them. */
   userDate?: Omit<FiledDate, 'evidence'> | null;
-  userPlaceName?: string | null;
+  userPlace?: Location | null;
   promptText: string | null;
   recordedAt: Date;
 }
