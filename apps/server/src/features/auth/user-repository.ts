@@ -16,7 +16,7 @@ export function getUser(database: Database, userId: string): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-/** Serializes changes to the user's set of families. Take it before any family lock. */
+/** Serializes changes to the user's families and plan. Take it before any family lock. */
 export function lockUser(transaction: Database, userId: string): Promise<UserRow> {
   return transaction
     .selectFrom('users')

@@ -50,16 +50,6 @@ export async function saveSubscription(
     .execute();
 }
 
-/** Serializes changes to one user's subscription, which may not have a row to lock yet. */
-export async function lockUser(database: Database, userId: string): Promise<void> {
-  await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Locks, in a fixed order, every subscription that the user holds a seat of. */
 export async function lockHeldSubscriptions(database: Database, userId: string): Promise<void> {
   await sql`

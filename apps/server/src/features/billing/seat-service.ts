@@ -2,7 +2,8 @@ import { ApiError, isFamilyPlan, PLANS, type Seats } from '@oftentold/contracts'
 import type { Database } from '../../infrastructure/database/database';
 import { type MemberActor, requireMembership } from '../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findSubscription, listMemberUserIds, lockUser } from './billing-repository';
+import { lockUser } from '../auth/user-repository';
+import { findSubscription, listMemberUserIds } from './billing-repository';
 import { deleteFamilySeats, getOwnerUserId, listSeats, saveSeat } from './seat-repository';
 import { getActiveSubscription } from './subscription-rules';
 import { resumeStoriesAwaitingQuota } from './subscription-service';

@@ -2,13 +2,13 @@ import { ApiError, type Entitlement, isFamilyPlan, type PlanId } from '@oftentol
 import type { Database } from '../../infrastructure/database/database';
 import { enqueueJob } from '../../infrastructure/queue/jobs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { lockUser } from '../auth/user-repository';
 import { processStoryJob } from '../stories/story-jobs';
 import {
   bindPurchase,
   findSubscription,
   isFamilyOwner,
   listStoriesAwaitingQuota,
-  lockUser,
   saveSubscription,
 } from './billing-repository';
 import { getEntitlement } from './entitlement-service';
