@@ -30,8 +30,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 
-// The first test of a file also loads the app.
-jest.setTimeout(180_000);
+// The first test of a file also loads the app, which takes minutes when the transform cache is empty.
+jest.setTimeout(600_000);
 configure({ asyncUtilTimeout: 5_000 });
 
 afterEach(resetFeedback);
