@@ -40,7 +40,8 @@ export async function buildServer(outputDirectory: string): Promise<string[]> {
     splitting: true,
     format: 'esm',
     platform: 'node',
-    target: 'node20',
+    // A plain node20 target would strip the import attributes that JSON modules need.
+    target: 'node20.19',
     sourcemap: true,
     metafile: true,
   });
