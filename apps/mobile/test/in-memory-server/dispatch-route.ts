@@ -32,7 +32,7 @@ function parseRequestPart(schema: z.ZodType | undefined, value: unknown) {
   return result?.data;
 }
 
-function authorize(
+function authorizeRequest(
   state: ServerState,
   route: RouteDefinition,
   { user, headers }: RawRequest,
@@ -61,7 +61,7 @@ export async function dispatchRoute(
   query: Record<string, string>,
 ): Promise<unknown> {
   const route: RouteDefinition = routes[name];
-  const actor = authorize(state, route, request, params.familyId);
+  const actor = authorizeRequest(state, route, request, params.familyId);
   const handleRoute = handlers[name] as ((input: unknown) => unknown) | undefined;
   if (!handleRoute) throw new Error(`The in-memory server has no handler for route ${name}`);
 

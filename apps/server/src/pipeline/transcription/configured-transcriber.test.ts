@@ -30,7 +30,7 @@ function createEnvironment(overrides = {}) {
   };
 }
 
-async function transcribe(request: Partial<TranscriptionRequest>, environment = {}) {
+async function transcribeSamples(request: Partial<TranscriptionRequest>, environment = {}) {
   const transcriber = await findInstalledTranscriber(createEnvironment(environment));
   return transcriber.transcribe(createTranscriptionRequest({ samples: speech, ...request }));
 }
@@ -42,7 +42,7 @@ describe('the Whisper adapter', () => {
   it("times the command's words relative to the audio, including the skipped silence", async () => {
     const samples = Int16Array.from([...createSilence(3), ...speech, ...createSilence(2)]);
 
-    const sentences = await transcribe({ samples });
+    const sentences = await transcribeSamples({ samples });
 
     expect(sentences).toEqual([
       { text: expect.stringMatching(/^ubb/), startMs: 8888, endMs: 10_288 },
@@ -50,7 +50,7 @@ describe('the Whisper adapter', () => {
   });
 
   it('passes the language, and names as plain text', async () => {
-    await transcribe({
+    await transcribeSamples({
       language: 'pt-BR',
       vocabulary: [ada, { ...ada, spelling: '--João $(id)' }],
     });
@@ -59,7 +59,7 @@ describe('the Whisper adapter', () => {
   });
 
   it('omits a language that Whisper does not have', async () => {
-    await transcribe({ language: 'ga' });
+    await transcribeSamples({ language: 'ga' });
 
     expect(readArguments()).not.toHaveProperty('language');
   });
@@ -67,7 +67,7 @@ describe('the Whisper adapter', () => {
   it("reports the command's progress", async () => {
     const onProgress = vi.fn();
 
-    await transcribe({ onProgress });
+    await transcribeSamples({ onProgress });
 
     expect(onProgress).toHaveBeenCalledWith(0.4);
   });
@@ -78,28 +78,32 @@ describe('the Whisper adapter', () => {
   ])(
     "returns no words for %s and does not run the command with the family's names",
     async (_, samples) => {
-      expect(await transcribe({ samples, vocabulary: [ada] })).toEqual([]);
+      expect(await transcribeSamples({ samples, vocabulary: [ada] })).toEqual([]);
       expect(hasCommandRun()).toBe(false);
     },
   );
 
   it('rejects when the command exits with 0 and writes no transcript', async () => {
-    await expect(transcribe({}, { WHISPER_MODEL: 'skip' })).rejects.toThrow('Failed to load audio');
+    await expect(transcribeSamples({}, { WHISPER_MODEL: 'skip' })).rejects.toThrow(
+      'Failed to load audio',
+    );
   });
 
   it('rejects with the error output of a failed command', async () => {
-    await expect(transcribe({}, { WHISPER_MODEL: 'crash' })).rejects.toThrow('out of memory');
+    await expect(transcribeSamples({}, { WHISPER_MODEL: 'crash' })).rejects.toThrow(
+      'out of memory',
+    );
   });
 
   it('rejects when the command exceeds the timeout', async () => {
     const environment = { WHISPER_MODEL: 'hang', TRANSCRIBER_TIMEOUT_SEC: '1' };
 
-    await expect(transcribe({}, environment)).rejects.toThrow('exceeded timeoutSec 1');
+    await expect(transcribeSamples({}, environment)).rejects.toThrow('exceeded timeoutSec 1');
   });
 
   it('stops a running command when the signal aborts', async () => {
     const shutdown = new AbortController();
-    const result = transcribe({ signal: shutdown.signal }, { WHISPER_MODEL: 'hang' });
+    const result = transcribeSamples({ signal: shutdown.signal }, { WHISPER_MODEL: 'hang' });
     await vi.waitUntil(hasCommandRun, 30_000);
 
     shutdown.abort();

@@ -25,7 +25,7 @@ function renderCover({ id, displayName, photoPath }: ArchivePerson): Markup {
   </div>`;
 }
 
-export function renderShelfItem({ person, stories }: PageBook): Markup {
+export function renderBookListItem({ person, stories }: PageBook): Markup {
   const caption = stories.length > 0 ? formatStoryCount(stories.length) : TOLD_BY_OTHERS;
   return html`<a href="#book-${person.id}" aria-label="${person.displayName}, ${caption}">
     ${renderCover(person)}<span class="secondary">${caption}</span>

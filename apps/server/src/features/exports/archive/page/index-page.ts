@@ -1,13 +1,13 @@
 import { escapeHtml } from '../../../../infrastructure/escape-html';
 import type { ArchiveDocument } from '../archive-document';
-import { renderBook, renderShelfItem } from './book-markup';
+import { renderBook, renderBookListItem } from './book-markup';
 import { html, type Markup } from './html';
 import { formatDuration, formatLongDate, formatStoryCount } from './page-labels';
 import { createPageModel, type PageModel } from './page-model';
 import { PAGE_SCRIPT } from './page-script';
 import { PAGE_STYLES } from './page-styles';
 
-function renderShelf({ family, stories }: ArchiveDocument, { books }: PageModel): Markup {
+function renderBookList({ family, stories }: ArchiveDocument, { books }: PageModel): Markup {
   const durationSec = stories.reduce((sum, story) => sum + story.durationSec, 0);
   const tagline =
     stories.length > 0
@@ -18,7 +18,7 @@ function renderShelf({ family, stories }: ArchiveDocument, { books }: PageModel)
       <h1 dir="auto">${family.name}</h1>
       <p class="tagline">${tagline}</p>
     </header>
-    <nav class="shelf" aria-label="Books">${books.map(renderShelfItem)}</nav>`;
+    <nav class="shelf" aria-label="Books">${books.map(renderBookListItem)}</nav>`;
 }
 
 function renderFooter({ createdAt }: ArchiveDocument): Markup {
@@ -48,7 +48,7 @@ export function* renderIndexPage(document: ArchiveDocument): Iterable<string> {
 <script>${PAGE_SCRIPT}</script>
 </head>
 <body>
-${renderShelf(document, model).text}
+${renderBookList(document, model).text}
 <main>
 `;
   for (const book of model.books) yield `${renderBook(book, model, currentYear).text}\n`;
