@@ -13,7 +13,7 @@ import {
   SkeletonGroup,
   useIsOnline,
 } from '../../shared/components';
-import { announce } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { usePerson } from '../people/person-queries';
 import { useAnswerPrompt } from '../prompts/use-answer-prompt';
 import { formatDecade } from '../story/story-labels';
@@ -57,7 +57,7 @@ function AtlasContent({
 
   function chooseDecade(option: number | null): void {
     setChosenDecade(option);
-    announce(
+    announceMessage(
       t('placeCount', { count: places.filter((place) => isInDecade(place, option)).length }),
     );
   }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, FormTextField, Sheet, Text } from '../../shared/components';
-import { announce, confirmDiscardChanges } from '../../shared/feedback';
+import { announceMessage, confirmDiscardChanges } from '../../shared/feedback';
 import { commonText, getErrorMessage } from '../../shared/i18n';
 import { useIsLargeText } from '../../shared/theme';
 import { useUpdateResidenceMutation } from './atlas-queries';
@@ -35,7 +35,7 @@ export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps
   function saveResidence(residence: Residence): void {
     mutation.mutate(residence, {
       onSuccess() {
-        announce(t('residence.saved'));
+        announceMessage(t('residence.saved'));
         onClose();
       },
     });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner, Button, HeroCard, Text } from '../../shared/components';
-import { announce, showErrorToast } from '../../shared/feedback';
+import { announceMessage, showErrorToast } from '../../shared/feedback';
 import { useRequestRecordingMutation } from '../prompts/prompt-queries';
 import { t } from './billing-text';
 
@@ -21,7 +21,7 @@ export function RecordingRequestCard({ promptId, promptText }: RequestedPrompt):
     requestMutation.mutate(
       { promptId: promptId || null, promptText: promptText || null },
       {
-        onSuccess: (response) => announce(getConfirmationText(response)),
+        onSuccess: (response) => announceMessage(getConfirmationText(response)),
         onError: (error) => showErrorToast(error),
       },
     );

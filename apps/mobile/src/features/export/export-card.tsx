@@ -3,7 +3,7 @@ import { spacing } from '@oftentold/tokens';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, HeroCard, ProgressBar, Text } from '../../shared/components';
-import { announce } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { commonText, formatDayMonth, formatFileSize } from '../../shared/i18n';
 import { joinLabels } from '../story/story-labels';
 import { useDeleteExportMutation } from './export-queries';
@@ -51,7 +51,7 @@ function ReadyCard({
   const title = exportText(`ready.${kind}`);
   const size = formatFileSize(file.sizeBytes);
 
-  useEffect(() => announce(title), [title]);
+  useEffect(() => announceMessage(title), [title]);
 
   function deleteExport(): void {
     sharing.removeDownload();

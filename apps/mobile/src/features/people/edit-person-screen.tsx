@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '../../infrastructure/api/api-errors';
 import { useUser } from '../../infrastructure/session/session-context';
 import { navigateBack } from '../../shared/components';
-import { announce, showToast } from '../../shared/feedback';
+import { announceMessage, showToast } from '../../shared/feedback';
 import { ManagePersonActions } from './form/manage-person-actions';
 import { PersonFormLayout } from './form/person-form-layout';
 import { formText } from './form/person-form-text';
@@ -47,7 +47,7 @@ function EditPersonForm({ person, tree }: { person: Person; tree: Tree }): React
       });
     const isClaimPending = changes.isSelf === true && savedPerson.linkedUserId !== userId;
     if (isClaimPending) showToast({ message: formText('claimSent') });
-    else announce(formText('saved'));
+    else announceMessage(formText('saved'));
     personForm.allowNavigation();
     navigateBack();
   }

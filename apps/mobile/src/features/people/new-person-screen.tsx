@@ -6,7 +6,7 @@ import { useApi } from '../../infrastructure/api/api-context';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { useFamilyId } from '../../infrastructure/session/family-context';
 import { navigateBack } from '../../shared/components';
-import { announce, showToast } from '../../shared/feedback';
+import { announceMessage, showToast } from '../../shared/feedback';
 import { PersonFormLayout } from './form/person-form-layout';
 import { formText } from './form/person-form-text';
 import { EMPTY_FORM_VALUES } from './form/person-form-values';
@@ -58,7 +58,7 @@ function NewPersonForm({ title, tree, params }: NewPersonFormProps): ReactElemen
       id: personId,
       displayName: personForm.values.displayName,
     });
-    announce(formText('added', { name: person.displayName }));
+    announceMessage(formText('added', { name: person.displayName }));
     await addToStory(person);
     personForm.allowNavigation();
     navigateBack();

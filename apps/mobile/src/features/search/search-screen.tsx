@@ -10,7 +10,7 @@ import {
   SearchField,
   useIsOnline,
 } from '../../shared/components';
-import { announce } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
 import { QueryListFallback } from '../story/query-list-fallback';
 import { useSearchQuery } from './search-queries';
@@ -27,7 +27,7 @@ export function SearchScreen(): ReactElement {
     results && results.personIds.length + results.places.length + results.totalStoryCount;
 
   useEffect(() => {
-    if (resultCount !== undefined) announce(t('resultCount', { count: resultCount }));
+    if (resultCount !== undefined) announceMessage(t('resultCount', { count: resultCount }));
   }, [resultCount]);
 
   const header = (

@@ -1,6 +1,6 @@
 import type { StorySummary } from '@oftentold/contracts';
 import { useEffect, useRef } from 'react';
-import { announce } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { isStoryProcessing, useInvalidateStoryQueries } from './story-queries';
 import { t } from './story-text';
 
@@ -20,8 +20,8 @@ export function useRefreshAfterProcessing(stories: StorySummary[]): void {
     );
     previousPendingIds.current = pendingIds;
     if (!finishedStory) return;
-    if (finishedStory.status === 'ready') announce(t('status.ready'));
-    if (finishedStory.status === 'failed') announce(t('notice.failedTitle'));
+    if (finishedStory.status === 'ready') announceMessage(t('status.ready'));
+    if (finishedStory.status === 'failed') announceMessage(t('notice.failedTitle'));
     void invalidateQueries();
   }, [stories, invalidateQueries]);
 }

@@ -10,7 +10,7 @@ import {
   StackHeader,
   useIsOnline,
 } from '../../shared/components';
-import { announce } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
 import { ImportHero, ImportSteps } from './import-intro';
 import { hasChanges, ImportPreview, ImportPreviewSkeleton } from './import-preview';
@@ -104,7 +104,7 @@ function PreviewStep({ state, chooseFile, startImport }: StepProps<'preview'>): 
 
 function ImportedStep({ summary }: { summary: GedcomSummary }): ReactElement {
   const title = importText('result.title', { count: summary.newPersonCount });
-  useEffect(() => announce(title), [title]);
+  useEffect(() => announceMessage(title), [title]);
 
   return (
     <Screen header={header}>

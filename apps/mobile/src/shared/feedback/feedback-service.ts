@@ -90,13 +90,13 @@ export function hideActionMenu(): void {
 }
 
 /** Speaks `message` through the screen reader. */
-export function announce(message: string): void {
+export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Replaces the visible toast and announces `message`. */
 export function showToast(options: ToastOptions): void {
-  announce(options.message);
+  announceMessage(options.message);
   useFeedbackStore.setState({ toast: { ...options, id: nextRequestId++ } });
 }
 

@@ -1,6 +1,6 @@
 export * from './feedback-provider';
 export {
-  announce,
+  announceMessage,
   hideToast,
   type MenuAction,
   resetFeedback,

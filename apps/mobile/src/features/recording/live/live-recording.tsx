@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { SegmentRecorder } from '../../../infrastructure/platform/recording-services';
 import { useServices } from '../../../infrastructure/platform/services-context';
 import { navigateBack, Screen, Text, useBackHandler } from '../../../shared/components';
-import { announce, showToast } from '../../../shared/feedback';
+import { announceMessage, showToast } from '../../../shared/feedback';
 import { triggerHaptic } from '../../../shared/haptics';
 import { useIsHeightLimited } from '../../../shared/theme';
 import { PersonAvatar } from '../../people/person-avatar';
@@ -57,7 +57,7 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
 
   useEffect(() => {
     if (status === 'stopped') leaveStoppedSession(session);
-    if (status === 'recording' || status === 'paused') announce(t(`live.${status}`));
+    if (status === 'recording' || status === 'paused') announceMessage(t(`live.${status}`));
   }, [status, session]);
 
   useBackHandler(() => void session.stop());
