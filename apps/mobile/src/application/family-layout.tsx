@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { MiniPlayerLayout } from '../features/playback/mini-player-layout';
 import { PlaybackProvider } from '../features/playback/playback-provider';
 import { DraftRecovery } from '../features/recording/draft-recovery';
-import { AppStack } from './app-stack';
+import { SheetProvider } from '../shared/components';
+import { ScreenStack } from './app-stack';
 import { FamilyGuard } from './family-guard';
 import { SessionGuard } from './session-guard';
 
@@ -11,9 +12,11 @@ export function FamilyLayout(): ReactElement {
     <SessionGuard>
       <FamilyGuard>
         <PlaybackProvider>
-          <MiniPlayerLayout>
-            <AppStack />
-          </MiniPlayerLayout>
+          <SheetProvider>
+            <MiniPlayerLayout>
+              <ScreenStack />
+            </MiniPlayerLayout>
+          </SheetProvider>
           <DraftRecovery />
         </PlaybackProvider>
       </FamilyGuard>
