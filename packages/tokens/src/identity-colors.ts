@@ -1,4 +1,4 @@
-export interface BookCoverColors {
+interface BookCoverColors {
   fill: string;
   frame: string;
   text: string;

@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './dimensions';
 export * from './identity-colors';
+export * from './monogram';
 export * from './typography';

@@ -5,17 +5,17 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   OfflineNotice,
+  QueryListFallback,
   Screen,
+  ScreenList,
   SegmentedControl,
   StackHeader,
+  useIsScrolled,
   useRefreshControl,
 } from '../../shared/components';
 import { AtlasTab } from '../atlas/atlas-tab';
 import { GapsTab } from '../prompts/gaps-tab';
-import { QueryListFallback } from '../story/query-list-fallback';
-import { ScreenList } from '../story/screen-list';
 import { useInvalidateStoryQueries } from '../story/story-queries';
-import { useIsScrolled } from '../story/use-is-scrolled';
 import { useRefreshAfterProcessing } from '../story/use-refresh-after-processing';
 import { BookActions } from './book-actions';
 import { BookHeading } from './book-heading';
@@ -25,7 +25,8 @@ import { BookRow } from './book-row';
 import { t } from './book-text';
 import type { Grouping } from './chapters';
 import { DownloadStatus } from './download-status';
-import { FirstStoryCard, GroupingChips } from './stories-intro';
+import { FirstStoryCard } from './first-story-card';
+import { GroupingChips } from './grouping-chips';
 import { useBookDownload } from './use-book-download';
 import { useBookItems } from './use-book-items';
 import { useOfflineTranscripts } from './use-offline-transcripts';

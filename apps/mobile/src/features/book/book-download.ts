@@ -5,7 +5,7 @@ import { parseStoredJson } from '../../infrastructure/storage/parse-stored-json'
 import { getDownloadFileName } from '../story/media-downloads';
 
 const INDEX_FILE_NAME = 'index.json';
-/** A download leaves this much free, so that it cannot prevent a recording. */
+/** The free space that a download reserves for recordings. */
 const RESERVED_BYTES = 200 * 1024 * 1024;
 
 const downloadIndexSchema = z.object({ version: z.literal(1), storyIds: z.array(z.string()) });
@@ -25,7 +25,7 @@ export async function readDownloadedStoryIds(
   return parseStoredJson(downloadIndexSchema, text)?.storyIds ?? [];
 }
 
-export interface BookDownloadInput {
+interface BookDownloadInput {
   storyIds: string[];
   outputDirectory: string;
   fileStore: FileStore;

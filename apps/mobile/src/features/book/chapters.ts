@@ -1,6 +1,6 @@
 import { type BookStory, getDecade, type LifeDecade, type Person } from '@oftentold/contracts';
-import { formatStoryCount } from '../people/person-labels';
-import { formatAgeRange, formatDecade, getPersonName, type LifeYears } from '../story/story-labels';
+import { formatStoryCount, type LifeYears } from '../people/person-labels';
+import { formatAgeRange, formatDecade, getPersonName } from '../story/story-labels';
 import { t } from './book-text';
 
 export type Grouping = 'year' | 'place' | 'person';

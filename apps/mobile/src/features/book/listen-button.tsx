@@ -26,7 +26,7 @@ export function ListenButton({ tellerPersonId, stories }: ListenButtonProps): Re
     const unfinishedIndex = stories.findIndex((story) => story.id in savedPositions);
     const startIndex = loadedIndex === -1 ? Math.max(0, unfinishedIndex) : loadedIndex;
     const [firstTrack, ...upcomingTracks] = stories.slice(startIndex).map(createTrack);
-    if (firstTrack) player.play(firstTrack, { upcomingTracks });
+    if (firstTrack) player.playTrack(firstTrack, { upcomingTracks });
   }
 
   return (
@@ -35,7 +35,7 @@ export function ListenButton({ tellerPersonId, stories }: ListenButtonProps): Re
       icon={isPlaying ? 'pause' : 'play'}
       label={t(isPlaying ? 'pause' : 'listen')}
       style={styles.button}
-      onPress={isPlaying ? () => player.pause() : playBook}
+      onPress={isPlaying ? () => player.pausePlayback() : playBook}
     />
   );
 }

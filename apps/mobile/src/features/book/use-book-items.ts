@@ -1,7 +1,7 @@
 import type { Book, BookStory, Person } from '@oftentold/contracts';
 import { useMemo } from 'react';
+import { usePersonsById } from '../people/person-queries';
 import { useGapsQuery } from '../prompts/prompt-queries';
-import { usePersonsById } from '../story/use-persons-by-id';
 import { useQueuedRecordings } from '../uploads/upload-hooks';
 import { type BookItem, isAwaitingChapter, listBookItems } from './book-items';
 import { type Chapter, groupByPerson, groupByPlace, groupByYear, type Grouping } from './chapters';

@@ -48,7 +48,7 @@ export function useOfflineTranscripts(personId: string, book: Book | undefined):
       }
     }
 
-    // The user did not ask for this work, and it continues when the book is next opened.
+    // A failed prefetch is not reported, because it resumes when the book is next opened.
     cacheChangedStories().catch(() => undefined);
     return () => controller.abort();
   }, [book, isOnline, appVersion, callRoute, familyId, fileStore, indexPath, queryClient]);

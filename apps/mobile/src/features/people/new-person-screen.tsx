@@ -1,12 +1,9 @@
-import { type Person, routes, type Tree } from '@oftentold/contracts';
-import { useQueryClient } from '@tanstack/react-query';
+import type { Tree } from '@oftentold/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useApi } from '../../infrastructure/api/api-context';
 import { useServices } from '../../infrastructure/platform/services-context';
-import { useFamilyId } from '../../infrastructure/session/family-context';
 import { navigateBack } from '../../shared/components';
-import { announceMessage, showToast } from '../../shared/feedback';
+import { announceMessage } from '../../shared/feedback';
 import { PersonFormLayout } from './form/person-form-layout';
 import { formText } from './form/person-form-text';
 import { EMPTY_FORM_VALUES } from './form/person-form-values';
@@ -14,6 +11,7 @@ import { usePersonForm } from './form/use-person-form';
 import { useCreatePersonMutation } from './person-mutations';
 import { usePerson, useTreeQuery } from './person-queries';
 import { PersonScreenFallback } from './person-screen-fallback';
+import { useAddPersonToStory } from './use-add-person-to-story';
 
 type NewPersonParams = {
   displayName?: string;
@@ -45,7 +43,7 @@ function NewPersonForm({ title, tree, params }: NewPersonFormProps): ReactElemen
   const [personId] = useState(createId);
   const anchor = usePerson(params.relativeId);
   const createMutation = useCreatePersonMutation();
-  const addToStory = useAddToStory(params);
+  const addPersonToStory = useAddPersonToStory(params);
   const personForm = usePersonForm(personId, tree, {
     ...EMPTY_FORM_VALUES,
     displayName: params.displayName ?? '',
@@ -59,7 +57,7 @@ function NewPersonForm({ title, tree, params }: NewPersonFormProps): ReactElemen
       displayName: personForm.values.displayName,
     });
     announceMessage(formText('added', { name: person.displayName }));
-    await addToStory(person);
+    await addPersonToStory(person);
     personForm.allowNavigation();
     navigateBack();
   }
@@ -67,36 +65,4 @@ function NewPersonForm({ title, tree, params }: NewPersonFormProps): ReactElemen
   return (
     <PersonFormLayout title={title} personForm={personForm} anchor={anchor} onSave={createPerson} />
   );
-}
-
-/** The person exists by then, so a failure is reported without failing the save. */
-function useAddToStory({
-  storyId,
-  displayName,
-}: NewPersonParams): (person: Person) => Promise<void> {
-  const familyId = useFamilyId();
-  const queryClient = useQueryClient();
-  const { callRoute } = useApi();
-
-  return async (person) => {
-    if (!storyId) return;
-    const params = { familyId, storyId };
-    try {
-      const { version } = await callRoute(routes.getStory, { params });
-      await callRoute(routes.updateStory, {
-        params,
-        body: {
-          version,
-          addedPersons: [{ personId: person.id, role: 'mentioned' }],
-          dismissedSuggestionNames: displayName ? [displayName] : [],
-        },
-      });
-      void queryClient.invalidateQueries({ queryKey: ['families', familyId] });
-    } catch {
-      showToast({
-        message: formText('storyLinkFailed', { name: person.displayName }),
-        tone: 'error',
-      });
-    }
-  };
 }

@@ -1,7 +1,7 @@
 import type { Person } from '@oftentold/contracts';
 import { peopleText } from './people-text';
 
-type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
+export type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
 
 /** Returns `b. 1940`, `d. 2019` or `1936–2019`, or null when both years are unknown. */
 export function formatLifeYears({ birthYear, deathYear }: LifeYears): string | null {

@@ -21,7 +21,7 @@ import { filterPersons, findPersonWithSameName, sortPersonsByName } from './pers
 
 const MAX_VISIBLE_PERSONS = 40;
 
-export interface PersonPickerSheetProps {
+interface PersonPickerSheetProps {
   isOpen: boolean;
   title: string;
   /** Also called just before `onSelect`. */

@@ -7,6 +7,8 @@ export const treeKeys = {
   tree: (familyId: string) => ['families', familyId, 'tree'] as const,
 };
 
+const NO_PERSONS: Person[] = [];
+
 // A screen can hold many usePerson calls, so they share one index per response.
 const personIndexes = new WeakMap<Person[], Map<string, Person>>();
 
@@ -25,8 +27,12 @@ export function useTreeQuery(): UseQueryResult<Tree> {
   });
 }
 
+export function usePersonsById(): Map<string, Person> {
+  return getPersonsById(useTreeQuery().data?.persons ?? NO_PERSONS);
+}
+
 /** Returns undefined while the tree is loading, and when it has no person with `personId`. */
 export function usePerson(personId: string | null | undefined): Person | undefined {
-  const tree = useTreeQuery().data;
-  return tree && personId ? getPersonsById(tree.persons).get(personId) : undefined;
+  const personsById = usePersonsById();
+  return personId ? personsById.get(personId) : undefined;
 }

@@ -6,7 +6,7 @@ import { MiniPlayer } from './mini-player';
 import { usePlayerState } from './player-context';
 
 /**
- * Docks the mini player below a stack of screens, and hands it their bottom inset. The tab layout
+ * Docks the mini player below a stack of screens, and moves their bottom inset to it. The tab layout
  * has its own above the tab bar, and the loaded story's page and the comparison have controls.
  */
 export function MiniPlayerLayout({ children }: PropsWithChildren): ReactElement {

@@ -50,7 +50,7 @@ export function MiniPlayer({ bottomInset = 0 }: { bottomInset?: number }): React
         {hasNextTrack && (
           <IconButton icon="next" label={t('next')} onPress={() => player.playNext()} />
         )}
-        <IconButton icon="close" label={t('stop')} onPress={() => player.stop()} />
+        <IconButton icon="close" label={t('stop')} onPress={() => player.stopPlayback()} />
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ export function PlaybackProvider({ children }: PropsWithChildren): ReactElement 
   useEffect(() => {
     const stopPersisting = persistPlayerSettings(player, services.keyValueStorage);
     return () => {
-      player.stop();
+      player.stopPlayback();
       stopPersisting();
     };
   }, [player, services]);

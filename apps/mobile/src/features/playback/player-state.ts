@@ -6,7 +6,7 @@ const PLAYBACK_RATES = [1, 1.25, 1.5, 2, 0.75];
 const MAX_SAVED_POSITION_COUNT = 200;
 
 /** Positions by track id, least recently saved first. */
-export type SavedPositions = Record<string, number>;
+type SavedPositions = Record<string, number>;
 
 export interface PlayerState {
   track: Track | null;

@@ -32,8 +32,8 @@ function createFixture() {
     services,
     player,
     getState: player.store.getState,
-    async play(...parameters: Parameters<Player['play']>) {
-      player.play(...parameters);
+    async playTrack(...parameters: Parameters<Player['playTrack']>) {
+      player.playTrack(...parameters);
       await flushPromises();
       return services.mediaPlayers.at(-1)!;
     },
@@ -42,14 +42,14 @@ function createFixture() {
 
 describe('Player', () => {
   it('passes the title and artist to the lock screen', async () => {
-    const mediaPlayer = await createFixture().play(createTrack('a'));
+    const mediaPlayer = await createFixture().playTrack(createTrack('a'));
 
     expect(mediaPlayer.source).toMatchObject({ title: 'Title of a', artist: 'Ada' });
   });
 
   it('reports positions relative to startMs', async () => {
-    const { play, getState } = createFixture();
-    const mediaPlayer = await play(createTrack('a', { startMs: 30_000 }));
+    const { playTrack, getState } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a', { startMs: 30_000 }));
 
     mediaPlayer.emitProgress(34_000);
 
@@ -57,8 +57,8 @@ describe('Player', () => {
   });
 
   it('stops at endMs', async () => {
-    const { play, getState } = createFixture();
-    const mediaPlayer = await play(createTrack('a', { endMs: 60_000 }));
+    const { playTrack, getState } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a', { endMs: 60_000 }));
 
     mediaPlayer.emitProgress(60_100);
 
@@ -71,7 +71,7 @@ describe('Player', () => {
       { uri: 'first', durationMs: 20_000 },
       { uri: 'second', durationMs: 40_000 },
     ];
-    const mediaPlayer = await createFixture().play(createTrack('a', { files }));
+    const mediaPlayer = await createFixture().playTrack(createTrack('a', { files }));
 
     mediaPlayer.listener.onEnded();
     await flushPromises();
@@ -84,29 +84,29 @@ describe('Player', () => {
   });
 
   it('measures earlier files to seek into a later one', async () => {
-    const { services, play } = createFixture();
+    const { services, playTrack } = createFixture();
     services.mediaDurationsMs.set('first', 20_000);
     const track = createTrack('a', { files: [{ uri: 'first' }, { uri: 'second' }] });
 
-    const mediaPlayer = await play(track, { positionMs: 25_000 });
+    const mediaPlayer = await playTrack(track, { positionMs: 25_000 });
 
     expect(mediaPlayer).toMatchObject({ source: { uri: 'second' }, positionMs: 5_000 });
   });
 
   it('resumes a track at its saved position after another track', async () => {
-    const { play } = createFixture();
-    const mediaPlayer = await play(createTrack('a'));
+    const { playTrack } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a'));
     mediaPlayer.emitProgress(12_000);
-    await play(createTrack('b'));
+    await playTrack(createTrack('b'));
 
-    await play(createTrack('a'));
+    await playTrack(createTrack('a'));
 
     expect(mediaPlayer.positionMs).toBe(12_000);
   });
 
   it('clears the saved position of a finished track', async () => {
-    const { play, getState } = createFixture();
-    const mediaPlayer = await play(createTrack('a'));
+    const { playTrack, getState } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a'));
     mediaPlayer.emitProgress(59_000);
 
     mediaPlayer.listener.onEnded();
@@ -115,8 +115,8 @@ describe('Player', () => {
   });
 
   it('plays the next queued track at the same rate', async () => {
-    const { player, play } = createFixture();
-    const mediaPlayer = await play(createTrack('a'), { upcomingTracks: [createTrack('b')] });
+    const { player, playTrack } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a'), { upcomingTracks: [createTrack('b')] });
     player.setRate(1.5);
 
     mediaPlayer.listener.onEnded();
@@ -130,13 +130,13 @@ describe('Player', () => {
   });
 
   it('resumes with a new URL at the same position when the URL expired during a pause', async () => {
-    const { player, play } = createFixture();
+    const { player, playTrack } = createFixture();
     const track = createTrack('a', { expiresAtMs: Date.now() - 1 });
-    const mediaPlayer = await play(track);
+    const mediaPlayer = await playTrack(track);
     mediaPlayer.emitProgress(42_000);
-    player.pause();
+    player.pausePlayback();
 
-    await play(track);
+    await playTrack(track);
 
     expect(mediaPlayer).toMatchObject({
       source: { uri: 'a?signature=2' },
@@ -146,7 +146,7 @@ describe('Player', () => {
   });
 
   it('fetches a new URL when playback stalls on an expired one', async () => {
-    const mediaPlayer = await createFixture().play(createTrack('a', { expiresAtMs: 0 }));
+    const mediaPlayer = await createFixture().playTrack(createTrack('a', { expiresAtMs: 0 }));
     mediaPlayer.emitProgress(42_000);
 
     mediaPlayer.listener.onProgress({ positionMs: 42_000, isPlaying: true, isBuffering: true });
@@ -156,7 +156,7 @@ describe('Player', () => {
   });
 
   it('retries a playback error with a new URL at the same position', async () => {
-    const mediaPlayer = await createFixture().play(createTrack('a'));
+    const mediaPlayer = await createFixture().playTrack(createTrack('a'));
     mediaPlayer.emitProgress(42_000);
 
     mediaPlayer.listener.onError(new Error('HTTP 403'));
@@ -170,10 +170,10 @@ describe('Player', () => {
   });
 
   it('reports the error when the retry fails too', async () => {
-    const { services, play, getState } = createFixture();
+    const { services, playTrack, getState } = createFixture();
     services.isUnplayableUri = () => true;
 
-    await play(createTrack('a'));
+    await playTrack(createTrack('a'));
 
     expect(getState()).toMatchObject({
       isPlaying: false,
@@ -181,29 +181,29 @@ describe('Player', () => {
     });
   });
 
-  it('stays paused when pause is called during loading', async () => {
+  it('stays paused when pausePlayback is called during loading', async () => {
     const { services, player } = createFixture();
 
-    player.play(createTrack('a'));
-    player.pause();
+    player.playTrack(createTrack('a'));
+    player.pausePlayback();
     await flushPromises();
 
     expect(services.mediaPlayers[0]?.isPlaying).toBe(false);
   });
 
-  it('loads nothing when stop is called during loading', async () => {
+  it('loads nothing when stopPlayback is called during loading', async () => {
     const { services, player } = createFixture();
 
-    player.play(createTrack('a'));
-    player.stop();
+    player.playTrack(createTrack('a'));
+    player.stopPlayback();
     await flushPromises();
 
     expect(services.mediaPlayers[0]?.source).toBeNull();
   });
 
   it('follows a pause from the lock screen', async () => {
-    const { play, getState } = createFixture();
-    const mediaPlayer = await play(createTrack('a'));
+    const { playTrack, getState } = createFixture();
+    const mediaPlayer = await playTrack(createTrack('a'));
 
     mediaPlayer.listener.onProgress({ positionMs: 3_000, isPlaying: false, isBuffering: false });
 
@@ -211,10 +211,10 @@ describe('Player', () => {
   });
 
   it('releases the audio player before a video track', async () => {
-    const { play } = createFixture();
-    const audioPlayer = await play(createTrack('a'));
+    const { playTrack } = createFixture();
+    const audioPlayer = await playTrack(createTrack('a'));
 
-    const videoPlayer = await play({ ...createTrack('b'), mediaType: 'video' });
+    const videoPlayer = await playTrack({ ...createTrack('b'), mediaType: 'video' });
 
     expect([audioPlayer.isReleased, videoPlayer.mediaType]).toEqual([true, 'video']);
   });

@@ -34,41 +34,41 @@ export class Player {
   }
 
   /** Starts at the saved position unless `positionMs` is given. */
-  play(track: Track, options: PlayOptions = {}): void {
+  playTrack(track: Track, options: PlayOptions = {}): void {
     const isCurrentTrack = this.state.track?.id === track.id;
     const positionMs = options.positionMs ?? getTrackPositionMs(this.state, track.id);
     const upcomingTracks =
       options.upcomingTracks ?? (isCurrentTrack ? this.state.upcomingTracks : []);
     // A changed duration means that the story was split, so its range is stale.
     if (!isCurrentTrack || this.state.track?.durationMs !== track.durationMs) {
-      this.pause();
+      this.pausePlayback();
       this.media = null;
     }
     this.retryPositionMs = null;
     this.store.setState({ track, upcomingTracks, isPlaying: true });
-    this.seek(track, positionMs);
+    this.seekTo(track, positionMs);
   }
 
-  pause(): void {
+  pausePlayback(): void {
     this.sequence?.mediaPlayer.pause();
     this.store.setState({ isPlaying: false });
     this.saveCurrentPosition();
   }
 
   togglePlayback(track: Track): void {
-    if (this.state.track?.id === track.id && this.state.isPlaying) this.pause();
-    else this.play(track);
+    if (this.state.track?.id === track.id && this.state.isPlaying) this.pausePlayback();
+    else this.playTrack(track);
   }
 
   /** For a track other than the current one, only moves its saved position. */
-  seek(track: Track, requestedPositionMs: number): void {
+  seekTo(track: Track, requestedPositionMs: number): void {
     const positionMs = Math.max(0, Math.min(requestedPositionMs, track.durationMs - END_MARGIN_MS));
     this.savePosition(track.id, positionMs);
-    if (this.state.track?.id === track.id) void this.moveTo(track, positionMs);
+    if (this.state.track?.id === track.id) void this.loadAndSeek(track, positionMs);
   }
 
   seekBy(track: Track, offsetMs: number): void {
-    this.seek(track, getTrackPositionMs(this.state, track.id) + offsetMs);
+    this.seekTo(track, getTrackPositionMs(this.state, track.id) + offsetMs);
   }
 
   setRate(rate: number): void {
@@ -78,11 +78,11 @@ export class Player {
 
   playNext(): void {
     const [nextTrack, ...upcomingTracks] = this.state.upcomingTracks;
-    if (nextTrack) this.play(nextTrack, { positionMs: 0, upcomingTracks });
+    if (nextTrack) this.playTrack(nextTrack, { positionMs: 0, upcomingTracks });
   }
 
   /** Releases the native player and removes the lock-screen controls. */
-  stop(): void {
+  stopPlayback(): void {
     this.saveCurrentPosition();
     this.pendingSeek?.abort();
     this.pendingSeek = null;
@@ -94,12 +94,12 @@ export class Player {
 
   /** Stops the track if it is current, and otherwise removes it from the queue. */
   removeTrack(trackId: string): void {
-    if (this.state.track?.id === trackId) return this.stop();
+    if (this.state.track?.id === trackId) return this.stopPlayback();
     const upcomingTracks = this.state.upcomingTracks.filter((track) => track.id !== trackId);
     this.store.setState({ upcomingTracks });
   }
 
-  private async moveTo(track: Track, positionMs: number): Promise<void> {
+  private async loadAndSeek(track: Track, positionMs: number): Promise<void> {
     this.pendingSeek?.abort();
     this.pendingSeek = new AbortController();
     const { signal } = this.pendingSeek;
@@ -112,7 +112,7 @@ export class Player {
         this.media = media;
         sequence.setFiles(media.files, { title: track.title, artist: track.artist });
       }
-      await sequence.seek(this.media.startMs + positionMs, signal);
+      await sequence.seekTo(this.media.startMs + positionMs, signal);
       if (signal.aborted) return;
       this.pendingSeek = null;
       this.store.setState({ isLoading: false });
@@ -162,14 +162,14 @@ export class Player {
   private handleFileEnded(timelineMs: number): void {
     if (!this.state.track || !this.media || this.pendingSeek) return;
     this.store.setState({ isPlaying: true });
-    void this.moveTo(this.state.track, timelineMs - this.media.startMs);
+    void this.loadAndSeek(this.state.track, timelineMs - this.media.startMs);
   }
 
   private handleEnded(): void {
     if (this.pendingSeek) return;
     this.store.setState({ positionMs: 0 });
     if (this.state.upcomingTracks.length > 0) this.playNext();
-    else this.stop();
+    else this.stopPlayback();
   }
 
   /** Retries once with new URLs at the same position, then reports the error. */
@@ -178,11 +178,11 @@ export class Player {
     this.media = null;
     if (track && this.retryPositionMs === null) {
       this.retryPositionMs = positionMs;
-      void this.moveTo(track, positionMs);
+      void this.loadAndSeek(track, positionMs);
       return;
     }
     this.pendingSeek = null;
-    this.pause();
+    this.pausePlayback();
     this.store.setState({ isLoading: false, error });
   }
 

@@ -37,7 +37,7 @@ export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
   const duration = formatTimer(Math.round(track.durationMs / 1000));
 
   function finishDrag(valueMs: number): void {
-    player.seek(track, valueMs);
+    player.seekTo(track, valueMs);
     setDragPositionMs(null);
   }
 

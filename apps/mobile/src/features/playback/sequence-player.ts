@@ -10,7 +10,7 @@ import type { TrackFile } from './track';
 
 type Metadata = Omit<MediaSource, 'uri'>;
 
-export interface SequencePlayerListener extends MediaPlayerListener {
+interface SequencePlayerListener extends MediaPlayerListener {
   /** A file other than the last has ended. The next one starts at `positionMs`. */
   onFileEnded(positionMs: number): void;
 }
@@ -43,7 +43,7 @@ export class SequencePlayer {
   }
 
   /** Loads the file that contains `positionMs`, and each earlier file of unknown duration. */
-  async seek(positionMs: number, signal: AbortSignal): Promise<void> {
+  async seekTo(positionMs: number, signal: AbortSignal): Promise<void> {
     let fileStartMs = 0;
     for (const [fileIndex, file] of this.files.entries()) {
       if (file.durationMs === undefined) await this.loadFile(fileIndex, file, signal);

@@ -1,9 +1,18 @@
+import { spacing } from '@oftentold/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EmptyState, Screen, StackHeader, useRefreshControl } from '../../shared/components';
+import { StyleSheet } from 'react-native';
+import {
+  EmptyState,
+  ListSeparator,
+  OfflineNotice,
+  QueryListFallback,
+  Screen,
+  ScreenList,
+  StackHeader,
+  useRefreshControl,
+} from '../../shared/components';
 import { formatStoryCount } from '../people/person-labels';
-import { QueryListFallback } from '../story/query-list-fallback';
-import { ListSeparator, ScreenList } from '../story/screen-list';
 import { StoryCard } from '../story/story-card';
 import { usePlaceStoriesQuery } from './search-queries';
 import { t } from './search-text';
@@ -30,6 +39,7 @@ export function PlaceStoriesScreen(): ReactElement {
         keyExtractor={(story) => story.id}
         renderItem={({ item }) => <StoryCard story={item} showTeller />}
         ItemSeparatorComponent={ListSeparator}
+        ListHeaderComponent={<OfflineNotice style={styles.notice} />}
         ListEmptyComponent={
           <QueryListFallback
             query={placeQuery}
@@ -41,3 +51,9 @@ export function PlaceStoriesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {
+    marginBottom: spacing.md,
+  },
+});

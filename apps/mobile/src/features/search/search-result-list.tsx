@@ -3,12 +3,17 @@ import { spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LabelledRule, ListGroup, ListRow } from '../../shared/components';
+import {
+  LabelledRule,
+  ListGroup,
+  ListRow,
+  ListSeparator,
+  ScreenList,
+} from '../../shared/components';
 import { formatNumber } from '../../shared/i18n';
 import { formatStoryCount } from '../people/person-labels';
+import { usePersonsById } from '../people/person-queries';
 import { PersonRow } from '../people/person-row';
-import { ListSeparator, ScreenList } from '../story/screen-list';
-import { usePersonsById } from '../story/use-persons-by-id';
 import { t } from './search-text';
 import { StoryResultCard } from './story-result-card';
 

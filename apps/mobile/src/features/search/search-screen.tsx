@@ -6,13 +6,13 @@ import {
   EmptyState,
   IconButton,
   navigateBack,
+  QueryListFallback,
   Screen,
   SearchField,
   useIsOnline,
 } from '../../shared/components';
 import { announceMessage } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
-import { QueryListFallback } from '../story/query-list-fallback';
 import { useSearchQuery } from './search-queries';
 import { SearchResultList } from './search-result-list';
 import { t } from './search-text';

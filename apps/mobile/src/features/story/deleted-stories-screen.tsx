@@ -6,8 +6,11 @@ import {
   Button,
   Card,
   EmptyState,
+  ListSeparator,
   OfflineNotice,
+  QueryListFallback,
   Screen,
+  ScreenList,
   StackHeader,
   Text,
   useRefreshControl,
@@ -15,8 +18,6 @@ import {
 import { showToast } from '../../shared/feedback';
 import { formatDayMonth } from '../../shared/i18n';
 import { usePerson } from '../people/person-queries';
-import { QueryListFallback } from './query-list-fallback';
-import { ListSeparator, ScreenList } from './screen-list';
 import { formatStoryDetails, getPersonName, getStoryTitle, joinLabels } from './story-labels';
 import { useRestoreStoryMutation } from './story-mutations';
 import { useDeletedStoriesQuery } from './story-queries';

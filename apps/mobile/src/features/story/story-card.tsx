@@ -7,9 +7,14 @@ import { PersonAvatar } from '../people/person-avatar';
 import { usePerson } from '../people/person-queries';
 import { PlayButton } from '../playback/play-button';
 import { StoryCardLayout } from './story-card-layout';
-import { formatStoryDetails, getPersonName, getStoryTitle } from './story-labels';
+import {
+  formatStoryDetails,
+  formatStoryStatus,
+  getPersonName,
+  getStoryTitle,
+} from './story-labels';
 import { useReprocessStoryMutation } from './story-mutations';
-import { formatStoryStatus, StoryStatusChip } from './story-status-chip';
+import { StoryStatusChip } from './story-status-chip';
 import { t } from './story-text';
 import { isStoryPlayable, useStoryTrack } from './use-story-track';
 
@@ -20,7 +25,7 @@ interface StoryCardProps {
   showTeller?: boolean;
   /** False where the surrounding layout already shows the whole date. */
   hasDate?: boolean;
-  /** Other tellers who have an account of the same moment. */
+  /** The other tellers of a linked story with `isSameMoment`. */
   sameMomentTellerIds?: string[];
   /** Defaults to opening the story. */
   onPress?: () => void;

@@ -7,9 +7,9 @@ import {
   type StorySummary,
 } from '@oftentold/contracts';
 import { formatDuration, formatTimer } from '../../shared/i18n';
+import type { LifeYears } from '../people/person-labels';
 import { t } from './story-text';
 
-export type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
 export type StoryDateFields = Pick<StorySummary, 'yearStart' | 'yearEnd' | 'isDateApproximate'>;
 
 export function getStoryTitle({ title, status }: Pick<StorySummary, 'title' | 'status'>): string {
@@ -18,6 +18,15 @@ export function getStoryTitle({ title, status }: Pick<StorySummary, 'title' | 's
 
 export function getPersonName(person: Pick<Person, 'displayName'> | undefined): string {
   return person?.displayName ?? t('unknownPerson');
+}
+
+export function formatStoryStatus(story: StorySummary): string | null {
+  if (story.status === 'ready') return null;
+  if (story.isAwaitingQuota) return t('status.awaitingQuota');
+  if (story.status === 'processing' && story.progressPercent > 0) {
+    return t('status.processingPercent', { percent: story.progressPercent });
+  }
+  return t(`status.${story.status}`);
 }
 
 export function formatDecade(decade: number): string {

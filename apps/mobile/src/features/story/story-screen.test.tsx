@@ -61,7 +61,7 @@ describe('reading a story', () => {
     await waitFor(() => expect(story.status).toBe('ready'));
   });
 
-  it('plays the other account in the side-by-side view', async () => {
+  it('plays the linked story in the side-by-side view', async () => {
     const { story, addBenStory, openStory, getMediaPlayer } = createStoryFixture();
     const persons = [{ personId: story.tellerPersonId, role: 'present' as const }];
     addBenStory({ title: 'The hill', yearStart: 1962, persons });

@@ -1,16 +1,7 @@
 import type { StorySummary } from '@oftentold/contracts';
 import type { ReactElement } from 'react';
 import { Chip } from '../../shared/components';
-import { t } from './story-text';
-
-export function formatStoryStatus(story: StorySummary): string | null {
-  if (story.status === 'ready') return null;
-  if (story.isAwaitingQuota) return t('status.awaitingQuota');
-  if (story.status === 'processing' && story.progressPercent > 0) {
-    return t('status.processingPercent', { percent: story.progressPercent });
-  }
-  return t(`status.${story.status}`);
-}
+import { formatStoryStatus } from './story-labels';
 
 export function StoryStatusChip({ story }: { story: StorySummary }): ReactElement | null {
   const label = formatStoryStatus(story);

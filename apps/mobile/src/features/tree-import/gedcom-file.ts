@@ -6,7 +6,7 @@ import { readBase64 } from '../../infrastructure/storage/read-base64';
 /** A later import replaces what a killed app left behind. */
 const STAGING_PATH = 'tree-import/staging';
 
-export class UnreadableFileError extends Error {
+class UnreadableFileError extends Error {
   readonly code = 'file_unreadable';
 }
 

@@ -8,13 +8,13 @@ import {
   HeroCard,
   LabelledRule,
   ListRow,
+  ScreenList,
   Skeleton,
   SkeletonGroup,
   Text,
 } from '../../shared/components';
 import { formatNumber } from '../../shared/i18n';
 import { createThemedStyles } from '../../shared/theme';
-import { ScreenList } from '../story/screen-list';
 import { importText } from './import-text';
 
 const AVATAR_SIZE = 40;

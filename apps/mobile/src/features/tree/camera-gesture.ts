@@ -14,7 +14,7 @@ const DOUBLE_TAP_ZOOM_FACTOR = 1.6;
 const DOUBLE_TAP_MAX_DISTANCE = 16;
 
 /** The camera's state on the UI thread. */
-export interface CameraValues {
+interface CameraValues {
   x: SharedValue<number>;
   y: SharedValue<number>;
   scale: SharedValue<number>;

@@ -4,12 +4,13 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFamily } from '../../infrastructure/session/family-context';
-import { ErrorState, IconButton, Screen, TabHeader } from '../../shared/components';
+import { IconButton, QueryFallback, Screen, TabHeader } from '../../shared/components';
 import { commonText } from '../../shared/i18n';
 import { treeKeys, useTreeQuery } from '../people/person-queries';
+import { EmptyTree } from './empty-tree';
 import { TreeContent } from './tree-content';
 import { openNewPerson } from './tree-navigation';
-import { EmptyTree, TreeSkeleton } from './tree-placeholders';
+import { TreeSkeleton } from './tree-skeleton';
 import { treeText } from './tree-text';
 
 const MIN_WIDTH_FOR_STORY_TOTAL = 360;
@@ -37,7 +38,8 @@ function useRefetchOnFocus(familyId: string): void {
 export function TreeScreen(): ReactElement {
   const family = useFamily();
   const { width: windowWidth } = useWindowDimensions();
-  const { data: tree, error, refetch } = useTreeQuery();
+  const treeQuery = useTreeQuery();
+  const { data: tree, refetch } = treeQuery;
   const persons = tree?.persons ?? [];
   useRefetchOnFocus(family.id);
 
@@ -81,8 +83,7 @@ export function TreeScreen(): ReactElement {
   }
   return (
     <Screen isTab header={header} onRefresh={refetch}>
-      {tree && <EmptyTree />}
-      {!tree && (error ? <ErrorState error={error} onRetry={refetch} /> : <TreeSkeleton />)}
+      {tree ? <EmptyTree /> : <QueryFallback query={treeQuery} skeleton={<TreeSkeleton />} />}
     </Screen>
   );
 }

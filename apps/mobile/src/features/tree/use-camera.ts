@@ -19,7 +19,7 @@ interface CameraView {
   scalePercent: number;
 }
 
-export interface CameraControls extends CameraView {
+interface CameraControls extends CameraView {
   gesture: ComposedGesture;
   contentStyle: AnimatedStyle<ViewStyle>;
   moveCamera: (camera: Camera) => void;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Monogram } from './monogram';
 
-export interface AvatarProps {
+interface AvatarProps {
   /** Selects the fill color. */
   id: string;
   name: string;

@@ -9,7 +9,7 @@ import { Monogram } from './monogram';
 const VIEW_WIDTH = 100;
 const VIEW_HEIGHT = 138;
 
-export interface BookCoverProps {
+interface BookCoverProps {
   /** Selects the cover colors. */
   id: string;
   name: string;

@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { Touchable } from './touchable';
 
-export interface CardProps {
+interface CardProps {
   /** `dashed` marks content that has not been recorded yet. */
   variant?: 'solid' | 'dashed' | 'muted';
   /** Makes the card one accessibility element, so it must not contain other controls. */

@@ -21,7 +21,7 @@ const TONES = {
   selected: { fill: 'primary', content: 'onPrimary' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   icon?: IconName;
   tone?: Exclude<keyof typeof TONES, 'selected'>;

@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon?: IconName;
   illustration?: ReactNode;
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { commonText, type ErrorMessageOverrides, getErrorMessage } from '../i18n';
 import { EmptyState } from './empty-state';
-import { useIsOnline } from './offline-notice';
+import { useIsOnline } from './use-is-online';
 
-export interface ErrorStateProps {
+interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
   messageOverrides?: ErrorMessageOverrides;

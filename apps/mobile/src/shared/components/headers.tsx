@@ -1,10 +1,10 @@
 import { sizes, spacing } from '@oftentold/tokens';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonText } from '../i18n';
 import { useIsHeightLimited } from '../theme';
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { Text } from './text';
 
 const MAX_HEADER_SCALE = 1.15;
@@ -41,7 +41,7 @@ export function PageTitle({ eyebrow, title, numberOfLines }: PageTitleProps): Re
   );
 }
 
-export interface TabHeaderProps {
+interface TabHeaderProps {
   eyebrow?: string;
   title: string;
   actions?: ReactNode;
@@ -58,18 +58,12 @@ export function TabHeader({ eyebrow, title, actions }: TabHeaderProps): ReactEle
   );
 }
 
-export interface StackHeaderProps extends Partial<TabHeaderProps> {
+interface StackHeaderProps extends Partial<TabHeaderProps> {
   /** Repeats, inside the bar, a heading that has scrolled out of view. */
   barTitle?: string;
   backIcon?: 'back' | 'close';
   /** Defaults to `navigateBack`. */
   onBack?: () => void;
-}
-
-/** Goes back, or to the first tab when a deep link left no history. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function StackHeader({

@@ -8,7 +8,7 @@ interface HeroSurfaceProps {
   children: ReactNode;
 }
 
-export interface HeroCardProps extends HeroSurfaceProps {
+interface HeroCardProps extends HeroSurfaceProps {
   /** `primary` fills the card and renders `children` with the inverse palette. */
   tone?: 'surface' | 'primary';
 }

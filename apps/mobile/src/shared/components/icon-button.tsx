@@ -12,7 +12,7 @@ const ICON_COLORS = {
   primary: 'onPrimary',
 } satisfies Record<string, ColorName>;
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   /** The accessibility label. */
   label: string;

@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { Text } from './text';
 
-export interface LabelledRuleProps {
+interface LabelledRuleProps {
   label: string;
   variant?: 'eyebrow' | 'section';
   /** A string is set in the monospace style. */

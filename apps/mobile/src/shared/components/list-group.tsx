@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { LabelledRule } from './labelled-rule';
 
-export interface ListGroupProps {
+interface ListGroupProps {
   title?: string;
   style?: StyleProp<ViewStyle>;
   /** The rows. A divider separates each from the next. */

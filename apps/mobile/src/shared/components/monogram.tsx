@@ -1,7 +1,6 @@
-import { fontFamilies, radius } from '@oftentold/tokens';
+import { fontFamilies, getInitial, radius } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { getInitial } from '../i18n';
 
 interface MonogramProps {
   name: string;

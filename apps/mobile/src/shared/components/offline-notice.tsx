@@ -1,16 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { commonText } from '../i18n';
 import { Banner } from './banner';
-
-function subscribeToOnlineState(onChange: () => void): () => void {
-  return onlineManager.subscribe(onChange);
-}
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
-}
+import { useIsOnline } from './use-is-online';
 
 interface OfflineNoticeProps {
   message?: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorState } from './error-state';
 
-export interface QueryFallbackProps {
+interface QueryFallbackProps {
   query: { error: unknown; refetch: () => unknown };
   skeleton: ReactElement;
 }

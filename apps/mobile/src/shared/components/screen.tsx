@@ -1,17 +1,17 @@
 import { spacing } from '@oftentold/tokens';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   type StyleProp,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles } from '../theme';
+import { useRefreshControl } from './use-refresh-control';
 
-export interface ScreenProps {
+interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
@@ -53,7 +53,7 @@ export function Screen({
       ]}
     >
       {header}
-      {/* The keyboard covers the bottom inset, so the offset takes that padding back. */}
+      {/* The keyboard covers the bottom inset, so the offset subtracts that padding. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={footer ? -bottomInset : 0}
@@ -81,34 +81,6 @@ export function Screen({
         ) : null}
       </KeyboardAvoidingView>
     </View>
-  );
-}
-
-/** Returns the `refreshControl` of a list, or undefined without `onRefresh`. */
-export function useRefreshControl(
-  onRefresh: (() => unknown) | undefined,
-): ReactElement<RefreshControl['props']> | undefined {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
-  if (!onRefresh) return undefined;
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={() => void handleRefresh()}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
-    />
   );
 }
 

@@ -3,7 +3,7 @@ import { commonText } from '../i18n';
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 
-export interface SearchFieldProps extends TextFieldProps {
+interface SearchFieldProps extends TextFieldProps {
   value: string;
   onChangeText: (text: string) => void;
 }

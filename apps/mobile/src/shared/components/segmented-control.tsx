@@ -10,14 +10,14 @@ import { Touchable } from './touchable';
 
 const TRACK_PADDING = 3;
 
-export interface SegmentOption<Value extends string> {
+interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   icon?: IconName;
   accessibilityLabel?: string;
 }
 
-export interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string> {
   /** The accessibility label of the group. */
   label: string;
   options: readonly SegmentOption<Value>[];

@@ -1,16 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { radius, spacing } from '@oftentold/tokens';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { spacing } from '@oftentold/tokens';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n';
-import { createThemedStyles } from '../theme';
 import { IconButton } from './icon-button';
+import {
+  DismissingBackdrop,
+  SheetBackground,
+  SheetHandle,
+  StaticBackdrop,
+} from './sheet-decoration';
 import { SheetContainer } from './sheet-provider';
 import { Text } from './text';
 import { useBackHandler } from './use-back-handler';
@@ -40,7 +40,6 @@ function PresentedSheet({
   isDismissible = true,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -77,59 +76,46 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       backdropComponent={isDismissible ? DismissingBackdrop : StaticBackdrop}
       containerComponent={SheetContainer}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="section" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={commonText('close')} onPress={onClose} />
-          </View>
+        <SheetContent title={title} onClose={onClose}>
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
-function DismissingBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
-}
+/** Reads the bottom inset at the `SheetProvider`, because the mini player sets a screen's to 0. */
+function SheetContent({
+  title,
+  onClose,
+  children,
+}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
 
-function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-    />
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, { paddingBottom }]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="section" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={commonText('close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
-  handleIndicator: {
-    width: 40,
-    backgroundColor: colors.controlOutline,
-  },
+const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
@@ -142,4 +128,4 @@ const useStyles = createThemedStyles((colors) => ({
   title: {
     flex: 1,
   },
-}));
+});

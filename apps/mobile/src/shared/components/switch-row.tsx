@@ -10,7 +10,7 @@ const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 const TRACK_INSET = 5;
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;

@@ -34,7 +34,7 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
 
 const IsNestedContext = createContext(false);
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** Defaults to `body`. Nested text without a variant inherits its parent's style. */
   variant?: TextVariant;
   color?: ColorName;

@@ -9,6 +9,7 @@ import { ModalOverlay } from './modal-overlay';
 
 export function ActionMenu({ title, actions }: ActionMenuOptions): ReactElement {
   const styles = useStyles();
+  const visibleActions = actions.filter((action) => action !== false);
   return (
     <ModalOverlay alignment="flex-end" onDismiss={hideActionMenu}>
       <View role="dialog" aria-label={title ?? commonText('more')} style={styles.menu}>
@@ -18,7 +19,7 @@ export function ActionMenu({ title, actions }: ActionMenuOptions): ReactElement 
               {title}
             </Text>
           ) : null}
-          {actions.map(({ label, icon, isDestructive, onPress }) => (
+          {visibleActions.map(({ label, icon, isDestructive, onPress }) => (
             <ListRow
               key={label}
               title={label}

@@ -3,13 +3,13 @@ import { create } from 'zustand';
 import type { IconName } from '../components';
 import { commonText, type ErrorMessageOverrides, getErrorMessage } from '../i18n';
 
-export interface AlertOptions {
+interface AlertOptions {
   title: string;
   message?: string;
   confirmLabel?: string;
 }
 
-export interface ConfirmationOptions extends AlertOptions {
+interface ConfirmationOptions extends AlertOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -29,10 +29,11 @@ export interface MenuAction {
 
 export interface ActionMenuOptions {
   title?: string;
-  actions: MenuAction[];
+  /** A `false` entry is omitted. */
+  actions: (MenuAction | false)[];
 }
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   /** `info` reports that nothing changed, so it has no check mark. */
   tone?: 'neutral' | 'info' | 'error';

@@ -10,4 +10,5 @@ export {
   showErrorToast,
   showToast,
 } from './feedback-service';
+export * from './form-sheet';
 export * from './use-unsaved-changes-guard';

@@ -6,8 +6,6 @@ export const commonText = createTranslator({
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
-  done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   more: 'More',
   ok: 'OK',

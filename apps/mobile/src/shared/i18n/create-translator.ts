@@ -11,15 +11,15 @@ interface Catalogue {
 }
 
 /** The dot-separated paths of all messages in a catalogue. */
-export type MessageKey<Messages> = {
+type MessageKey<Messages> = {
   [Key in keyof Messages & string]: Messages[Key] extends string | PluralForms
     ? Key
     : `${Key}.${MessageKey<Messages[Key]>}`;
 }[keyof Messages & string];
 
-export type MessageValues = Record<string, string | number>;
+type MessageValues = Record<string, string | number>;
 
-export type Translator<Messages> = (key: MessageKey<Messages>, values?: MessageValues) => string;
+type Translator<Messages> = (key: MessageKey<Messages>, values?: MessageValues) => string;
 
 /** Substitutes in one pass, so a `%{name}` inside a user's text is never expanded. */
 function interpolateValues(_i18n: I18n, message: string, values: Record<string, unknown>): string {

@@ -1,7 +1,7 @@
-import { createTranslator, formatDuration, formatTimer, getErrorMessage, getInitial } from '.';
+import { createTranslator, formatDuration, formatTimer, getErrorMessage } from '.';
 
 describe('createTranslator', () => {
-  const translate = createTranslator({
+  const translateMessage = createTranslator({
     greeting: { pair: '%{first} and %{second}' },
     storyCount: { one: '1 story', other: '%{count} stories' },
   });
@@ -11,11 +11,11 @@ describe('createTranslator', () => {
     [0, '0 stories'],
     [14, '14 stories'],
   ])('selects the plural form for count %d', (count, expectedText) => {
-    expect(translate('storyCount', { count })).toBe(expectedText);
+    expect(translateMessage('storyCount', { count })).toBe(expectedText);
   });
 
   it('does not expand a placeholder or a replacement pattern inside a value', () => {
-    expect(translate('greeting.pair', { first: '%{second}', second: '$&' })).toBe(
+    expect(translateMessage('greeting.pair', { first: '%{second}', second: '$&' })).toBe(
       '%{second} and $&',
     );
   });
@@ -50,14 +50,4 @@ it.each([
   [-3, '0:00'],
 ])('formats a position of %d seconds as %s', (elapsedSec, expectedText) => {
   expect(formatTimer(elapsedSec)).toBe(expectedText);
-});
-
-it.each([
-  ['élise', 'É'],
-  ['“Nana”', 'N'],
-  ['𠮷田', '𠮷'],
-  ['किरण', 'कि'],
-  ['', ''],
-])('returns the initial of "%s" as "%s"', (name, expectedInitial) => {
-  expect(getInitial(name)).toBe(expectedInitial);
 });

@@ -31,7 +31,7 @@ export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_TEXT_MIN_SCALE;
 }
 
-/** True on a short phone or with large text, where decoration must give way to content. */
+/** True on a short phone or with large text, where screens omit decoration. */
 export function useIsHeightLimited(): boolean {
   const { height } = useWindowDimensions();
   return useIsLargeText() || height <= SHORT_WINDOW_MAX_HEIGHT;

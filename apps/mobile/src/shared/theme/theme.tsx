@@ -2,9 +2,9 @@ import { type Colors, darkColors, inverseColors, lightColors } from '@oftentold/
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
-export type ColorScheme = 'light' | 'dark' | 'inverse';
+type ColorScheme = 'light' | 'dark' | 'inverse';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }

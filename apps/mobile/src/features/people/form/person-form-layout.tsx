@@ -3,6 +3,7 @@ import { spacing } from '@oftentold/tokens';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   Banner,
   Button,
@@ -14,14 +15,16 @@ import {
 } from '../../../shared/components';
 import { commonText, getErrorCode, getErrorMessage } from '../../../shared/i18n';
 import { findPersonWithSameName } from '../person-search';
+import { AnchorRelationField } from './anchor-relation-field';
+import { GenderField } from './gender-field';
 import { LanguageField } from './language-field';
-import { GenderField, YearFields } from './life-fields';
 import { formText } from './person-form-text';
 import type { PersonFormValues } from './person-form-values';
 import { PhotoField } from './photo-field';
-import { AnchorRelationField, RelativesField } from './relatives-field';
+import { RelativesField } from './relatives-field';
 import { StatusSwitches } from './status-switches';
 import type { PersonForm } from './use-person-form';
+import { YearFields } from './year-fields';
 
 interface PersonFormLayoutProps {
   title: string;
@@ -71,7 +74,8 @@ export function PersonFormLayout({
   const [saveError, setSaveError] = useState<unknown>(null);
   const [relativesY, setRelativesY] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
-  const namesake = storedPerson
+  const animated = !useReducedMotion();
+  const sameNamePerson = storedPerson
     ? undefined
     : findPersonWithSameName(tree.persons, values.displayName);
 
@@ -84,7 +88,7 @@ export function PersonFormLayout({
   // An invalid text field receives the focus. The relatives have no input that could.
   function revealRelativesError(fieldErrors: FieldErrors<PersonFormValues>): void {
     if (fieldErrors.addedRelatives && Object.keys(fieldErrors).length === 1) {
-      scrollRef.current?.scrollTo({ y: relativesY - spacing.md });
+      scrollRef.current?.scrollTo({ y: relativesY - spacing.md, animated });
     }
   }
 
@@ -124,8 +128,8 @@ export function PersonFormLayout({
         name="displayName"
         label={formText('name')}
         hint={
-          namesake && namesake.id !== personId
-            ? formText('namesake', { name: namesake.displayName })
+          sameNamePerson && sameNamePerson.id !== personId
+            ? formText('sameName', { name: sameNamePerson.displayName })
             : undefined
         }
         autoCapitalize="words"

@@ -19,7 +19,7 @@ export const formText = createTranslator({
     action: 'Go to the tree',
   },
   name: 'Name',
-  namesake: 'There’s already someone called %{name} in the tree.',
+  sameName: 'There’s already someone called %{name} in the tree.',
   aliases: 'Other names',
   aliasesHint: 'Nicknames or a birth name, such as “Nana, Ada Silva”.',
   birthYear: 'Year of birth',

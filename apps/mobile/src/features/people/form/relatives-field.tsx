@@ -1,4 +1,4 @@
-import type { Person, Relative, RelativeRole } from '@oftentold/contracts';
+import type { Relative, RelativeRole } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,6 @@ import {
   IconButton,
   LabelledRule,
   ListGroup,
-  SegmentedControl,
-  Text,
 } from '../../../shared/components';
 import { showActionMenu } from '../../../shared/feedback';
 import { PersonPickerSheet } from '../person-picker-sheet';
@@ -22,12 +20,9 @@ const ROLE_ORDER: RelativeRole[] = ['parent', 'spouse', 'former_spouse', 'child'
 
 type AddableRole = (typeof ADDABLE_ROLES)[number];
 
-interface RelativesProps {
+interface RelativesFieldProps {
   relatives: Relative[];
   onChange: (relatives: Relative[]) => void;
-}
-
-interface RelativesFieldProps extends RelativesProps {
   personId: string;
   error?: string;
 }
@@ -138,32 +133,6 @@ function RelativeRow({
   );
 }
 
-/** Asks what the new person is to `anchor`. Each option's value is the anchor's role in return. */
-export function AnchorRelationField({
-  anchor,
-  relatives,
-  onChange,
-}: RelativesProps & { anchor: Person }): ReactElement {
-  const label = formText('relatives.anchorLabel', { name: anchor.displayName });
-  const otherRelatives = relatives.filter(({ personId }) => personId !== anchor.id);
-  return (
-    <View style={styles.anchor}>
-      <Text variant="label">{label}</Text>
-      <SegmentedControl<RelativeRole>
-        label={label}
-        segmentRole="radio"
-        options={[
-          { value: 'child', label: formText('relatives.parent') },
-          { value: 'spouse', label: formText('relatives.spouse') },
-          { value: 'parent', label: formText('relatives.child') },
-        ]}
-        value={relatives.find(({ personId }) => personId === anchor.id)?.role ?? null}
-        onChange={(role) => onChange([...otherRelatives, { personId: anchor.id, role }])}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   field: {
     gap: spacing.md,
@@ -172,8 +141,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-  },
-  anchor: {
-    gap: 6,
   },
 });

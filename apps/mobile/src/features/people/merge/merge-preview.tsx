@@ -19,14 +19,17 @@ function getPlanErrorMessage(code: MergeErrorCode): string {
   return mergeText(hasOwnMessage ? `errors.${code}` : 'errors.years');
 }
 
-function listLosses(merged: Person, { birthYear, deathYear, photo }: Person): string[] {
-  const losses: string[] = [];
+function listDroppedValueMessages(
+  merged: Person,
+  { birthYear, deathYear, photo }: Person,
+): string[] {
+  const droppedValueMessages: string[] = [];
   if (birthYear !== null && birthYear !== merged.birthYear)
-    losses.push(mergeText('droppedBirthYear', { year: birthYear }));
+    droppedValueMessages.push(mergeText('droppedBirthYear', { year: birthYear }));
   if (deathYear !== null && deathYear !== merged.deathYear)
-    losses.push(mergeText('droppedDeathYear', { year: deathYear }));
-  if (photo && photo.id !== merged.photo?.id) losses.push(mergeText('droppedPhoto'));
-  return losses;
+    droppedValueMessages.push(mergeText('droppedDeathYear', { year: deathYear }));
+  if (photo && photo.id !== merged.photo?.id) droppedValueMessages.push(mergeText('droppedPhoto'));
+  return droppedValueMessages;
 }
 
 export function MergePreview({
@@ -51,7 +54,7 @@ export function MergePreview({
     photo: target.photo ?? duplicate.photo,
     storyCount: target.storyCount + duplicate.storyCount,
   };
-  const losses = listLosses(merged, duplicate);
+  const droppedValueMessages = listDroppedValueMessages(merged, duplicate);
 
   return (
     <View style={styles.preview}>
@@ -64,7 +67,9 @@ export function MergePreview({
           </Text>
         )}
       </HeroCard>
-      {losses.length > 0 && <Banner tone="warning" message={losses.join(' ')} />}
+      {droppedValueMessages.length > 0 && (
+        <Banner tone="warning" message={droppedValueMessages.join(' ')} />
+      )}
       {plan.addedRelatives.length > 0 && (
         <ListGroup title={mergeText('gains')}>
           {plan.addedRelatives.map(({ personId, role }) => {

@@ -67,7 +67,7 @@ export function RecordSetup({
 
   async function startRecording(): Promise<void> {
     if (!(await requestPermissions(mediaType))) return scrollRef.current?.scrollTo({ y: 0 });
-    player.stop();
+    player.stopPlayback();
     onTellerChange(teller.id);
     promptChoice.advancePrompt();
     recordingRequestStore.setState({ request: { setup, availableSec, cameraPosition } });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, IconButton, Sheet, Text, Touchable } from '../../../shared/components';
 import { PersonAvatar } from '../../people/person-avatar';
 import { PersonPickerSheet } from '../../people/person-picker-sheet';
-import { usePersonsById } from '../use-persons-by-id';
+import { usePersonsById } from '../../people/person-queries';
 import { t } from './editing-text';
 import { SaveErrorBanner } from './save-error-banner';
 import { type StoryEditorProps, useStoryEditor } from './use-story-editor';
@@ -61,10 +61,7 @@ export function PersonsSheet(props: StoryEditorProps): ReactElement {
         isOpen={isPickerOpen}
         title={t('persons.add')}
         excludedPersonIds={[story.tellerPersonId, ...story.persons.map(({ personId }) => personId)]}
-        onSelect={(person) => {
-          setIsPickerOpen(false);
-          setRole(person.id, 'mentioned');
-        }}
+        onSelect={(person) => setRole(person.id, 'mentioned')}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

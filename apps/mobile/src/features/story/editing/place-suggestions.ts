@@ -10,7 +10,7 @@ import { useApi } from '../../../infrastructure/api/api-context';
 import { useFamilyId } from '../../../infrastructure/session/family-context';
 import { joinLabels } from '../story-labels';
 
-export interface PlaceSuggestion {
+interface PlaceSuggestion {
   location: Location;
   reference: PlaceReference;
   /** The region and country, which tell locations of the same name apart. */

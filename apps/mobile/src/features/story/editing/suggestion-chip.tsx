@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { Chip } from '../../../shared/components';
 import { type MenuAction, showActionMenu } from '../../../shared/feedback';
 import { PersonPickerSheet } from '../../people/person-picker-sheet';
+import { usePersonsById } from '../../people/person-queries';
 import { getPersonName } from '../story-labels';
 import { showStoryErrorToast, useUpdateStoryMutation } from '../story-mutations';
 import { t } from '../story-text';
-import { usePersonsById } from '../use-persons-by-id';
 
 interface SuggestionChipProps {
   story: Story;
@@ -25,7 +25,6 @@ export function SuggestionChip({ story, suggestion }: SuggestionChipProps): Reac
   const addLabel = t('chips.unknownName', { name });
 
   function resolveSuggestion(personId: string | null): void {
-    setIsPickerOpen(false);
     updateMutation.mutate(
       {
         version: story.version,

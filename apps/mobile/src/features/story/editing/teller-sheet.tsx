@@ -10,7 +10,6 @@ export function TellerSheet({ story, isOpen, onClose }: StoryEditorProps): React
   const updateMutation = useUpdateStoryMutation(story.id);
 
   function changeTeller(teller: Person): void {
-    onClose();
     if (teller.id === story.tellerPersonId) return;
     updateMutation.mutate(
       { version: story.version, tellerPersonId: teller.id },

@@ -21,7 +21,7 @@ export function TitleSheet(props: StoryEditorProps): ReactElement {
     resetOptions: { keepDirtyValues: true },
   });
 
-  const submit = form.handleSubmit((changes) =>
+  const submitTitle = form.handleSubmit((changes) =>
     editor.saveChanges(changes, () => {
       form.reset(changes, { keepDirtyValues: false });
       editor.closeEditor();
@@ -38,9 +38,9 @@ export function TitleSheet(props: StoryEditorProps): ReactElement {
         errorText={t('title.invalid')}
         autoCapitalize="sentences"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitTitle()}
       />
-      <Button label={commonText('save')} isBusy={editor.isSaving} onPress={() => submit()} />
+      <Button label={commonText('save')} isBusy={editor.isSaving} onPress={() => submitTitle()} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { spacing } from '@oftentold/tokens';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Screen, StackHeader, Text, Touchable } from '../../../shared/components';
+import { Screen, ScreenList, StackHeader, Text, Touchable } from '../../../shared/components';
 import { createThemedStyles, useFontScale } from '../../../shared/theme';
 import { PersonAvatar } from '../../people/person-avatar';
 import { usePerson } from '../../people/person-queries';
@@ -12,7 +12,6 @@ import { findParagraphIndex, groupIntoParagraphs } from '../reader/paragraphs';
 import { TranscriptParagraph } from '../reader/transcript-paragraph';
 import { useFollowPlayback } from '../reader/use-follow-playback';
 import { useTranscriptPlayback } from '../reader/use-transcript-playback';
-import { ScreenList } from '../screen-list';
 import { formatDateAndPlace, getPersonName, getStoryTitle } from '../story-labels';
 import { StoryErrorState, StorySkeleton } from '../story-loader';
 import { useStoryQuery } from '../story-queries';
@@ -40,22 +39,22 @@ export function CompareScreen(): ReactElement {
 
   return (
     <Screen header={header} isScrollable={false} hasGutter={false}>
-      <View style={[styles.accounts, !isStacked && styles.columns]}>
-        <Account storyId={params.storyId} />
+      <View style={[styles.panes, !isStacked && styles.columns]}>
+        <StoryPane storyId={params.storyId} />
         <View style={styles.divider} />
-        <Account storyId={params.otherStoryId} />
+        <StoryPane storyId={params.otherStoryId} />
       </View>
     </Screen>
   );
 }
 
-function Account({ storyId }: { storyId: string }): ReactElement {
+function StoryPane({ storyId }: { storyId: string }): ReactElement {
   const styles = useStyles();
   const storyQuery = useStoryQuery(storyId);
-  if (storyQuery.data) return <AccountReader story={storyQuery.data} />;
+  if (storyQuery.data) return <StoryPaneContent story={storyQuery.data} />;
 
   return (
-    <View style={[styles.account, styles.fallback]}>
+    <View style={[styles.pane, styles.fallback]}>
       {storyQuery.isError ? (
         <StoryErrorState error={storyQuery.error} onRetry={() => void storyQuery.refetch()} />
       ) : (
@@ -65,7 +64,7 @@ function Account({ storyId }: { storyId: string }): ReactElement {
   );
 }
 
-function AccountReader({ story }: { story: Story }): ReactElement {
+function StoryPaneContent({ story }: { story: Story }): ReactElement {
   const styles = useStyles();
   const router = useRouter();
   const teller = usePerson(story.tellerPersonId);
@@ -87,7 +86,7 @@ function AccountReader({ story }: { story: Story }): ReactElement {
   );
 
   return (
-    <View style={styles.account}>
+    <View style={styles.pane}>
       <View style={styles.controls}>
         {teller && <PersonAvatar person={teller} size={AVATAR_SIZE} />}
         <Text variant="eyebrow" numberOfLines={1} style={styles.name}>
@@ -115,7 +114,7 @@ function AccountReader({ story }: { story: Story }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  accounts: {
+  panes: {
     flex: 1,
     marginTop: spacing.xs,
     borderTopWidth: 1,
@@ -129,7 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexBasis: 1,
     backgroundColor: colors.primaryContainerBorder,
   },
-  account: {
+  pane: {
     flex: 1,
   },
   fallback: {

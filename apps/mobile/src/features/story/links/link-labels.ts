@@ -13,7 +13,7 @@ export function formatLinkReason(link: LinkedStory, personsById: Map<string, Per
   return t('links.sameYears');
 }
 
-export interface LinkGroup {
+interface LinkGroup {
   label: string;
   links: LinkedStory[];
 }

@@ -6,16 +6,17 @@ import { StyleSheet } from 'react-native';
 import {
   EmptyState,
   LabelledRule,
+  ListSeparator,
   OfflineNotice,
+  QueryListFallback,
   Screen,
+  ScreenList,
   StackHeader,
   useRefreshControl,
 } from '../../../shared/components';
-import { QueryListFallback } from '../query-list-fallback';
-import { ListSeparator, ScreenList } from '../screen-list';
+import { usePersonsById } from '../../people/person-queries';
 import { useLinkedStoriesQuery } from '../story-queries';
 import { t } from '../story-text';
-import { usePersonsById } from '../use-persons-by-id';
 import { groupLinks } from './link-labels';
 import { LinkedStoryCard } from './linked-story-card';
 

@@ -16,7 +16,7 @@ interface LinkedStoryCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An account of the same moment opens beside the story. A weaker link opens by itself. */
+/** A link with `isSameMoment` opens the comparison. Any other link opens its story. */
 export function LinkedStoryCard({
   storyId,
   link,

@@ -9,19 +9,19 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, LabelledRule, Skeleton, SkeletonGroup, Text } from '../../../shared/components';
+import { usePersonsById } from '../../people/person-queries';
 import { type StoryLinks, useLinkedStoriesQuery } from '../story-queries';
 import { t } from '../story-text';
-import { usePersonsById } from '../use-persons-by-id';
 import { formatLinkReason } from './link-labels';
 import { LinkedStoryCard } from './linked-story-card';
 import { VersionRequestCard } from './version-request-card';
 
 const MAX_CARD_WIDTH = 320;
 /** Leaves part of the next card visible, which shows that the strip scrolls. */
-const CARD_WIDTH_SHARE = 0.74;
+const CARD_WIDTH_RATIO = 0.74;
 const MAX_REQUEST_CARD_COUNT = 5;
 
-/** Living people in the story who have no account of the same moment. */
+/** The living persons of `story` who are the teller of neither it nor one of `sameMomentLinks`. */
 function listPersonsToAsk(
   story: Story,
   sameMomentLinks: LinkedStory[],
@@ -67,7 +67,7 @@ function LinkCards({ story, links, totalCount }: StoryLinks & { story: Story }):
   const width =
     cardCount === 1
       ? windowWidth - 2 * spacing.gutter
-      : Math.min(MAX_CARD_WIDTH, windowWidth * CARD_WIDTH_SHARE);
+      : Math.min(MAX_CARD_WIDTH, windowWidth * CARD_WIDTH_RATIO);
   if (cardCount === 0) return <Text variant="secondary">{t('links.none')}</Text>;
 
   function renderLink(link: LinkedStory): ReactElement {

@@ -9,7 +9,7 @@ export interface TextRun {
   personId: string | null;
 }
 
-export interface ParagraphSentence extends Sentence {
+interface ParagraphSentence extends Sentence {
   index: number;
   runs: TextRun[];
 }

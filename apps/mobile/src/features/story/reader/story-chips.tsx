@@ -3,11 +3,11 @@ import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../shared/components';
+import { usePersonsById } from '../../people/person-queries';
 import type { StoryEditorName } from '../editing/story-editors';
 import { SuggestionChip } from '../editing/suggestion-chip';
 import { formatStoryDate, getPersonName } from '../story-labels';
 import { t } from '../story-text';
-import { usePersonsById } from '../use-persons-by-id';
 
 const MAX_CHIPS_PER_KIND = 3;
 

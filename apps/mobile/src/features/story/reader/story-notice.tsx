@@ -4,8 +4,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, HeroCard, ProgressBar, Text } from '../../../shared/components';
+import { formatStoryStatus } from '../story-labels';
 import { useReprocessStoryMutation } from '../story-mutations';
-import { formatStoryStatus } from '../story-status-chip';
 import { t } from '../story-text';
 
 /** Shows the highest-priority notice for the story's state, if there is one. */

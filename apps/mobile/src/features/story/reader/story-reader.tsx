@@ -3,14 +3,17 @@ import { spacing } from '@oftentold/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, useRefreshControl } from '../../../shared/components';
+import {
+  Button,
+  ScreenList,
+  type ScrollHandler,
+  useRefreshControl,
+} from '../../../shared/components';
 import { AttachmentsSection } from '../../attachments/attachments-section';
 import type { StoryEditorName } from '../editing/story-editors';
 import { SameMomentStrip } from '../links/same-moment-strip';
-import { ScreenList } from '../screen-list';
 import { useInvalidateStoryQueries } from '../story-queries';
 import { t } from '../story-text';
-import type { ScrollHandler } from '../use-is-scrolled';
 import { isStoryPlayable } from '../use-story-track';
 import { findParagraphIndex, groupIntoParagraphs } from './paragraphs';
 import { StoryHeading } from './story-heading';

@@ -3,10 +3,10 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Paragraph } from './paragraphs';
 
-/** The share of the free space that stays above the paragraph. */
+/** The fraction of the free space that stays above the paragraph. */
 const VIEW_POSITION = 0.3;
 
-export interface FollowPlayback {
+interface FollowPlayback {
   isFollowing: boolean;
   startFollowing(): void;
   listProps: Pick<

@@ -15,7 +15,7 @@ import { createFileName, formatStoryAsText } from './story-export';
 
 const CLIP_TIMEOUT_MS = 120_000;
 
-export interface StorySharing {
+interface StorySharing {
   shareText(): void;
   shareMedia(): void;
   isPreparingMedia: boolean;

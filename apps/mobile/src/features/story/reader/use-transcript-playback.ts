@@ -7,7 +7,7 @@ import { findSentenceIndex } from './paragraphs';
 /** A seek can land slightly before its target, which would highlight the previous sentence. */
 const SEEK_TOLERANCE_MS = 100;
 
-export interface TranscriptPlayback {
+interface TranscriptPlayback {
   track: Track;
   /** Null while another story, or none, is loaded. */
   spokenSentenceIndex: number | null;
@@ -28,6 +28,6 @@ export function useTranscriptPlayback(story: Story): TranscriptPlayback {
   return {
     track,
     spokenSentenceIndex,
-    playSentence: (sentence) => player.play(track, { positionMs: sentence.startMs - startMs }),
+    playSentence: (sentence) => player.playTrack(track, { positionMs: sentence.startMs - startMs }),
   };
 }

@@ -1,12 +1,17 @@
 import type { Story } from '@oftentold/contracts';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { Button, Screen, StackHeader, Text } from '../../../shared/components';
+import {
+  Button,
+  QueryListFallback,
+  Screen,
+  ScreenList,
+  StackHeader,
+  Text,
+} from '../../../shared/components';
 import { showToast } from '../../../shared/feedback';
-import { QueryListFallback } from '../query-list-fallback';
 import { groupIntoParagraphs } from '../reader/paragraphs';
 import { TranscriptParagraph } from '../reader/transcript-paragraph';
-import { ScreenList } from '../screen-list';
 import { StoryLoader } from '../story-loader';
 import { ListIntro } from './list-intro';
 import { formatRevisionAuthor } from './revision-labels';

@@ -7,14 +7,15 @@ import {
   Card,
   Chip,
   EmptyState,
+  ListSeparator,
+  QueryListFallback,
   Screen,
+  ScreenList,
   StackHeader,
   Text,
   useRefreshControl,
 } from '../../../shared/components';
 import { formatDateTime } from '../../../shared/i18n';
-import { QueryListFallback } from '../query-list-fallback';
-import { ListSeparator, ScreenList } from '../screen-list';
 import { formatRevisionAuthor } from './revision-labels';
 import { useRevisionsQuery } from './transcript-queries';
 import { t } from './transcript-text';

@@ -3,12 +3,19 @@ import { spacing } from '@oftentold/tokens';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Banner, Button, navigateBack, Screen, StackHeader } from '../../../shared/components';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  Banner,
+  Button,
+  navigateBack,
+  Screen,
+  ScreenList,
+  StackHeader,
+} from '../../../shared/components';
 import { showToast, useUnsavedChangesGuard } from '../../../shared/feedback';
 import { commonText } from '../../../shared/i18n';
 import { useIsTrackPlaying, usePlayer } from '../../playback/player-context';
 import { useTranscriptPlayback } from '../reader/use-transcript-playback';
-import { ScreenList } from '../screen-list';
 import { formatSentenceTime } from '../story-labels';
 import { StoryLoader } from '../story-loader';
 import { DraftSentenceRow, SentenceField } from './draft-sentence-row';
@@ -32,16 +39,17 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState(story.sentences.length === 0 ? 0 : null);
   const [nameCorrections, setNameCorrections] = useState<NameCorrection[]>([]);
   const [nameCorrection] = nameCorrections;
+  const animated = !useReducedMotion();
 
   // The keyboard shortens the list. At the top of it, the selected field stays visible.
   useEffect(() => {
     if (selectedIndex === null) return;
     const scrollToField = (): void =>
-      void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
+      void listRef.current?.scrollToIndex({ index: selectedIndex, animated });
     scrollToField();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
     return () => subscription.remove();
-  }, [selectedIndex]);
+  }, [selectedIndex, animated]);
 
   function offerCorrectionsOrLeave(corrections: NameCorrection[]): void {
     setNameCorrections(corrections);
@@ -74,7 +82,7 @@ function TranscriptEditor({ story }: { story: Story }): ReactElement {
         isPlaying={isPlaying}
         isEditable={!editor.isSaving}
         onChange={(changes) => editor.editSentence(index, changes)}
-        onTogglePlayback={() => (isPlaying ? player.pause() : playSentence(item))}
+        onTogglePlayback={() => (isPlaying ? player.pausePlayback() : playSentence(item))}
       />
     );
   }

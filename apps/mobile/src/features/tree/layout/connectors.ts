@@ -14,7 +14,7 @@ export interface Connector {
   points: Point[];
 }
 
-export interface RowMetrics {
+interface RowMetrics {
   rowTops: number[];
   /** The y of the horizontal line that joins the children of each port. */
   laneYs: Map<SourcePort, number>;

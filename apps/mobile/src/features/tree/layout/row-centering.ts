@@ -1,6 +1,6 @@
 import { type Block, type Edge, getPortX, type Port } from './blocks';
 import { calculateMean } from './geometry';
-import { combineTargets, placeRow, type Target } from './row-placement';
+import { combineTargets, positionRow, type Target } from './row-positioning';
 
 const CENTERING_PASS_COUNT = 16;
 const WEAK_WEIGHT = 0.001;
@@ -17,7 +17,7 @@ interface Alignment {
   weight: number;
 }
 
-/** A married child with two sets of parents can stand far from their siblings, and is then left out. */
+/** A married child with two sets of parents can be positioned far from their siblings, and is then left out. */
 function createAlignment(block: Block, childRow: Block[]): Alignment | null {
   const edges = block.outPorts.flatMap((port) => port.edges);
 
@@ -81,7 +81,7 @@ export function centerRows(rows: Block[][]): void {
 
   const rowsBottomUp = [...rows].reverse();
   for (let pass = 0; pass < CENTERING_PASS_COUNT; pass++) {
-    rowsBottomUp.forEach((row) => placeRow(row, getTargetAboveChildren));
-    rows.forEach((row) => placeRow(row, getTargetBelowParents));
+    rowsBottomUp.forEach((row) => positionRow(row, getTargetAboveChildren));
+    rows.forEach((row) => positionRow(row, getTargetBelowParents));
   }
 }

@@ -1,6 +1,6 @@
 import { type Block, type Edge, getPortX } from './blocks';
 import { calculateMean } from './geometry';
-import { combineTargets, placeRow, type Target } from './row-placement';
+import { combineTargets, positionRow, type Target } from './row-positioning';
 
 const ORDERING_PASS_COUNT = 4;
 const FOLLOWER_WEIGHT = 0.001;
@@ -50,13 +50,13 @@ function orderRow(row: Block[], getTarget: (block: Block) => Target | null): voi
   row.forEach((block, index) => {
     if (getTarget(block)) row[index] = attachedBlocks.shift() ?? block;
   });
-  placeRow(row, getTarget);
+  positionRow(row, getTarget);
 }
 
 /** Sorts each row in place by the barycenter heuristic, which avoids most crossings. */
 export function orderRows(rows: Block[][]): void {
   const rowsBottomUp = [...rows].reverse();
-  rows.forEach((row) => placeRow(row, () => ({ x: 0, weight: 1 })));
+  rows.forEach((row) => positionRow(row, () => ({ x: 0, weight: 1 })));
 
   for (let pass = 0; pass < ORDERING_PASS_COUNT; pass++) {
     rowsBottomUp.forEach((row) => orderRow(row, getChildrenTarget));

@@ -13,7 +13,7 @@ function createSpouseRelation(
   return { fromPersonId, toPersonId, kind: 'spouse', isFormer };
 }
 
-function addChild(childId: string, ...parentIds: string[]): RelationFields[] {
+function createParentRelations(childId: string, ...parentIds: string[]): RelationFields[] {
   return parentIds.map((fromPersonId) => ({
     fromPersonId,
     toPersonId: childId,
@@ -94,7 +94,7 @@ describe('layOutTree', () => {
   it('centers an only child below the couple', () => {
     const layout = layOutRelations([
       createSpouseRelation('ada', 'ben'),
-      ...addChild('rosa', 'ada', 'ben'),
+      ...createParentRelations('rosa', 'ada', 'ben'),
     ]);
 
     expect(getCenter(layout, 'rosa').x).toBe(
@@ -103,7 +103,9 @@ describe('layOutTree', () => {
   });
 
   it('orders siblings by birth year', () => {
-    const relations = ['youngest', 'eldest', 'middle'].flatMap((id) => addChild(id, 'ada'));
+    const relations = ['youngest', 'eldest', 'middle'].flatMap((id) =>
+      createParentRelations(id, 'ada'),
+    );
 
     const layout = layOutRelations(relations, { eldest: 1960, middle: 1962, youngest: 1964 });
 
@@ -114,11 +116,11 @@ describe('layOutTree', () => {
     expect(siblingIds).toEqual(['eldest', 'middle', 'youngest']);
   });
 
-  it("places each partner's parents on that partner's side", () => {
+  it("positions each partner's parents on that partner's side", () => {
     const layout = layOutRelations([
       createSpouseRelation('rosa', 'tomas'),
-      ...addChild('tomas', 'eva', 'rui'),
-      ...addChild('rosa', 'ada', 'ben'),
+      ...createParentRelations('tomas', 'eva', 'rui'),
+      ...createParentRelations('rosa', 'ada', 'ben'),
     ]);
 
     const getSide = (first: string, second: string) =>
@@ -137,9 +139,9 @@ describe('layOutTree', () => {
         createSpouseRelation('otto', 'greta', true),
         createSpouseRelation('otto', 'irene', true),
         createSpouseRelation('otto', 'maud'),
-        ...addChild('karl', 'otto', 'greta'),
-        ...addChild('nina', 'otto', 'irene'),
-        ...addChild('peter', 'otto', 'maud'),
+        ...createParentRelations('karl', 'otto', 'greta'),
+        ...createParentRelations('nina', 'otto', 'irene'),
+        ...createParentRelations('peter', 'otto', 'maud'),
       ]);
 
       expect(traceParents(layout, childId)).toEqual(expectedParentIds);
@@ -160,15 +162,15 @@ describe('layOutTree', () => {
   });
 
   it('joins unmarried parents of one child', () => {
-    const layout = layOutRelations(addChild('rosa', 'ada', 'ben'));
+    const layout = layOutRelations(createParentRelations('rosa', 'ada', 'ben'));
 
     expect(traceParents(layout, 'rosa')).toEqual(['ada', 'ben']);
   });
 
-  it('places a widow between the two brothers whom she married', () => {
+  it('positions a widow between the two brothers whom she married', () => {
     const layout = layOutRelations([
-      ...addChild('ben', 'eva'),
-      ...addChild('rui', 'eva'),
+      ...createParentRelations('ben', 'eva'),
+      ...createParentRelations('rui', 'eva'),
       createSpouseRelation('ada', 'ben', true),
       createSpouseRelation('ada', 'rui'),
     ]);
@@ -178,12 +180,12 @@ describe('layOutTree', () => {
     );
   });
 
-  it('places every person exactly once', () => {
+  it('positions every person exactly once', () => {
     fc.assert(
       fc.property(familyArbitrary, (family) => {
-        const placedIds = layOutTree(family, null).nodes.map(({ personId }) => personId);
+        const positionedIds = layOutTree(family, null).nodes.map(({ personId }) => personId);
 
-        expect(placedIds.sort()).toEqual(family.persons.map(({ id }) => id).sort());
+        expect(positionedIds.sort()).toEqual(family.persons.map(({ id }) => id).sort());
       }),
     );
   });
@@ -214,11 +216,11 @@ describe('layOutTree', () => {
 describe('layOutTree with more than MAX_LAYOUT_PERSONS', () => {
   const family = createSyntheticTree(1000);
 
-  it('places 300 persons, including the focused one', () => {
-    const placedIds = layOutTree(family, 'person-900').nodes.map(({ personId }) => personId);
+  it('positions 300 persons, including the focused one', () => {
+    const positionedIds = layOutTree(family, 'person-900').nodes.map(({ personId }) => personId);
 
-    expect(placedIds).toHaveLength(300);
-    expect(placedIds).toContain('person-900');
+    expect(positionedIds).toHaveLength(300);
+    expect(positionedIds).toContain('person-900');
   });
 
   it('reveals the hidden relatives of a person who receives the focus', () => {

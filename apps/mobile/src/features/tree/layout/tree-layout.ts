@@ -31,7 +31,7 @@ import { orderRows } from './row-ordering';
 
 const COMPONENT_ROW_GAP = 48;
 
-export interface LayoutNode extends Rectangle {
+interface LayoutNode extends Rectangle {
   personId: string;
 }
 
@@ -90,7 +90,7 @@ function drawComponent(relatives: KinshipNode[]): Drawing {
   );
 }
 
-/** Places unconnected drawings in centered rows, the largest first. */
+/** Arranges unconnected drawings in centered rows, the largest first. */
 function packDrawings(drawings: Drawing[]): Drawing {
   const gridWidth = Math.ceil(Math.sqrt(drawings.length)) * (NODE_WIDTH + BLOCK_GAP);
   const maxWidth = Math.max(gridWidth, ...drawings.map(({ width }) => width));

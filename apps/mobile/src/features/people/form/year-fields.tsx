@@ -1,8 +1,7 @@
-import { genderSchema } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldMessage, FormTextField, SegmentedControl, Text } from '../../../shared/components';
+import { FormTextField } from '../../../shared/components';
 import { useIsLargeText } from '../../../shared/theme';
 import { formText } from './person-form-text';
 import { isLivingUser } from './person-form-values';
@@ -41,29 +40,6 @@ export function YearFields({
   );
 }
 
-export function GenderField({
-  personForm: { values, setValues },
-}: {
-  personForm: PersonForm;
-}): ReactElement {
-  return (
-    <View style={styles.gender}>
-      <Text variant="label">{formText('gender.label')}</Text>
-      <SegmentedControl
-        label={formText('gender.label')}
-        segmentRole="radio"
-        options={genderSchema.options.map((value) => ({
-          value,
-          label: formText(`gender.${value}`),
-        }))}
-        value={values.gender}
-        onChange={(gender) => setValues({ gender: gender === values.gender ? null : gender })}
-      />
-      <FieldMessage hint={formText('gender.hint')} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   years: {
     flexDirection: 'row',
@@ -74,8 +50,5 @@ const styles = StyleSheet.create({
   },
   year: {
     flex: 1,
-  },
-  gender: {
-    gap: 6,
   },
 });

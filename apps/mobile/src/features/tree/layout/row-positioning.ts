@@ -1,10 +1,10 @@
 import { type Block, getBlockWidth } from './blocks';
 import { BLOCK_GAP } from './geometry';
 
-/** Lets a block without a target be pushed aside almost freely. */
+/** The weight of a block without a target, so that its neighbors determine its position. */
 const FREE_BLOCK_WEIGHT = 1e-6;
 
-/** A position that a block is drawn to. A larger `weight` wins against a neighbor. */
+/** A block's preferred `x`, and the `weight` of its distance from it. */
 export interface Target {
   x: number;
   weight: number;
@@ -25,7 +25,7 @@ export function combineTargets(targets: Target[]): Target | null {
  * Sets `centerX` as close to each target as the order and the gaps allow, in the least-squares sense
  * (pool-adjacent-violators). A block with a null target keeps its position unless it is pushed.
  */
-export function placeRow(row: Block[], getTarget: (block: Block) => Target | null): void {
+export function positionRow(row: Block[], getTarget: (block: Block) => Target | null): void {
   const clusters: Cluster[] = [];
   const packedCenters: number[] = [];
   let packedWidth = 0;

@@ -2,7 +2,8 @@ import { radius, spacing } from '@oftentold/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ErrorState, Skeleton, SkeletonGroup } from '../../shared/components';
+import { QueryFallback } from './query-fallback';
+import { Skeleton, SkeletonGroup } from './skeleton';
 
 const SKELETON_CARD_HEIGHT = 112;
 
@@ -11,14 +12,16 @@ interface QueryListFallbackProps {
   emptyState?: ReactElement;
 }
 
-/** What a list of cards shows while it has no items: a skeleton, an error or `emptyState`. */
+/** Renders a list without items: `emptyState` once `query` has data, else its error or a skeleton. */
 export function QueryListFallback({
   query,
   emptyState,
 }: QueryListFallbackProps): ReactElement | null {
   if (query.data !== undefined) return emptyState ?? null;
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return <QueryFallback query={query} skeleton={<CardListSkeleton />} />;
+}
 
+function CardListSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {[0, 1, 2].map((index) => (

@@ -1,25 +1,9 @@
-import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, Icon, Skeleton, SkeletonGroup } from '../../shared/components';
+import { EmptyState, Icon } from '../../shared/components';
 import { createThemedStyles, useIsHeightLimited } from '../../shared/theme';
-import { PARTNER_GAP } from './layout/geometry';
 import { openNewPerson, openTreeImport } from './tree-navigation';
-import { NODE_SHAPE } from './tree-node';
 import { treeText } from './tree-text';
-
-export function TreeSkeleton(): ReactElement {
-  const styles = useStyles();
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <View style={styles.skeletonRow}>
-        <Skeleton style={NODE_SHAPE} />
-        <Skeleton style={NODE_SHAPE} />
-      </View>
-      <Skeleton style={NODE_SHAPE} />
-    </SkeletonGroup>
-  );
-}
 
 /** Two parents who are not added yet, above the user. */
 function EmptyTreeIllustration(): ReactElement {
@@ -58,17 +42,6 @@ export function EmptyTree(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skeleton: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxl,
-    overflow: 'hidden',
-  },
-  skeletonRow: {
-    flexDirection: 'row',
-    gap: PARTNER_GAP,
-  },
   illustration: {
     alignItems: 'center',
   },

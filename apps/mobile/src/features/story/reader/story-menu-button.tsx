@@ -5,45 +5,11 @@ import { IconButton } from '../../../shared/components';
 import { type MenuAction, showActionMenu, showToast } from '../../../shared/feedback';
 import { commonText } from '../../../shared/i18n';
 import { usePerson } from '../../people/person-queries';
-import type { StoryEditorName } from '../editing/story-editors';
 import { getPersonName } from '../story-labels';
 import { useReprocessStoryMutation } from '../story-mutations';
 import { t } from '../story-text';
 import { useStoryDeletion } from './use-story-deletion';
 import { useStorySharing } from './use-story-sharing';
-
-function showAvailableActions(actions: (MenuAction | false)[], title?: string): void {
-  showActionMenu({ title, actions: actions.filter((action) => action !== false) });
-}
-
-interface EditMenuButtonProps {
-  story: Story;
-  onEdit(editorName: StoryEditorName): void;
-}
-
-export function EditMenuButton({ story, onEdit }: EditMenuButtonProps): ReactElement {
-  const router = useRouter();
-  const actions: (MenuAction | false)[] = [
-    story.status === 'ready' && {
-      label: t('menu.transcript'),
-      icon: 'transcript',
-      onPress: () => router.push(`/story/${story.id}/transcript`),
-    },
-    { label: t('menu.title'), icon: 'edit', onPress: () => onEdit('title') },
-    { label: t('menu.date'), icon: 'calendar', onPress: () => onEdit('date') },
-    { label: t('menu.places'), icon: 'place', onPress: () => onEdit('places') },
-    { label: t('menu.persons'), icon: 'person', onPress: () => onEdit('persons') },
-    { label: t('menu.teller'), icon: 'microphone', onPress: () => onEdit('teller') },
-  ];
-
-  return (
-    <IconButton
-      icon="edit"
-      label={t('menu.edit')}
-      onPress={() => showAvailableActions(actions, t('menu.edit'))}
-    />
-  );
-}
 
 export function StoryMenuButton({ story }: { story: Story }): ReactElement {
   const router = useRouter();
@@ -100,7 +66,7 @@ export function StoryMenuButton({ story }: { story: Story }): ReactElement {
       icon="more"
       label={commonText('more')}
       isBusy={isPreparingMedia}
-      onPress={() => showAvailableActions(actions)}
+      onPress={() => showActionMenu({ actions })}
     />
   );
 }
