@@ -9,6 +9,8 @@ import { type ApiDependencies, registerRoutes } from './register-routes';
 
 /** A socket that transfers nothing for this long is closed. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+/** With Node's default of 16 KiB, an upload pauses its socket after every read. */
+const SOCKET_BUFFER_BYTES = 1024 * 1024;
 
 /** Logs the route pattern and never the URL, which can hold a search text, a code or a signature. */
 function registerRequestLog(app: FastifyInstance): void {
@@ -41,6 +43,7 @@ export async function createServer(dependencies: ApiDependencies): Promise<Fasti
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    http: { highWaterMark: SOCKET_BUFFER_BYTES },
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.settings.trustedProxyCount,
     frameworkErrors: sendErrorResponse,

@@ -7,6 +7,20 @@ import { FileStore } from '@tus/file-store';
 import type { MediaStorage, StoredObject } from './media-storage';
 
 const READ_CHUNK_BYTES = 512 * 1024;
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+/** FileStore waits for each 64 KiB socket read to be written. This store lets writes accumulate. */
+class BatchingFileStore extends FileStore {
+  override async write(content: Readable, id: string, offset: number): Promise<number> {
+    const file = createWriteStream(path.join(this.directory, id), {
+      flags: 'r+',
+      start: offset,
+      highWaterMark: WRITE_BUFFER_BYTES,
+    });
+    await pipeline(content, file);
+    return offset + file.bytesWritten;
+  }
+}
 
 async function syncPath(filePath: string): Promise<void> {
   const handle = await open(filePath, 'r');
@@ -36,7 +50,7 @@ export function createDirectoryStorage(directory: string): MediaStorage {
   }
 
   return {
-    uploadStore: new FileStore({ directory }),
+    uploadStore: new BatchingFileStore({ directory }),
     syncObject,
 
     async writeObject(key, content): Promise<void> {
