@@ -10,6 +10,7 @@ import { Linking, Share } from 'react-native';
 import type { CoreServices, KeyValueStorage, NetworkMonitor, Sharing } from '../core-services';
 import { appStateMonitor } from './app-state';
 import { nativeFileStore } from './file-store';
+import { createNativeHttpAdapter } from './http-adapter';
 
 // An upload continues while the phone is locked, and a backup must not carry the session.
 const SECURE_STORE_OPTIONS = {
@@ -55,7 +56,7 @@ export function createNativeCoreServices(apiBaseUrl: string): CoreServices {
   return {
     apiBaseUrl,
     appVersion: Constants.expoConfig?.version ?? '',
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: createNativeHttpAdapter(axios.getAdapter('xhr')),
     secureStorage,
     keyValueStorage: AsyncStorage,
     fileStore: nativeFileStore,
