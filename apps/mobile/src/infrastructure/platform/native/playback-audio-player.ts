@@ -1,11 +1,19 @@
 import { type AudioStatus, createAudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 import {
+  type LoadedMedia,
   type MediaPlayer,
   type MediaPlayerListener,
   type PendingMediaLoad,
   PROGRESS_INTERVAL_MS,
 } from '../playback-services';
+import { createAdtsTail, deleteAdtsTail } from './playback-adts-tail';
 import { setPlaybackAudioMode } from './playback-audio-mode';
+
+/** expo-audio's ExoPlayer answers every seek in an ADTS file by going to its start. */
+function isUnseekableFile(uri: string): boolean {
+  return Platform.OS === 'android' && uri.startsWith('file:') && uri.endsWith('.aac');
+}
 
 export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPlayer {
   // One native player serves every file. Android cannot start a new foreground service, and iOS
@@ -15,6 +23,18 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
     keepAudioSessionActive: true,
   });
   let pendingLoad: PendingMediaLoad | null = null;
+  let sourceUri = '';
+  /** Above 0 while a tail of the source file is loaded. */
+  let loadedStartMs = 0;
+
+  function replaceFile(uri: string, startMs: number): Promise<LoadedMedia> {
+    loadedStartMs = startMs;
+    return new Promise((resolve, reject) => {
+      pendingLoad = { resolve, reject };
+      player.pause();
+      player.replace({ uri });
+    });
+  }
 
   function settleLoad(load: PendingMediaLoad, status: AudioStatus): void {
     if (status.error) {
@@ -32,7 +52,7 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
     if (status.error) return listener.onError(new Error(status.error));
     if (status.didJustFinish) return listener.onEnded();
     listener.onProgress({
-      positionMs: status.currentTime * 1000,
+      positionMs: loadedStartMs + status.currentTime * 1000,
       isPlaying: status.playing || status.timeControlStatus === 'waitingToPlayAtSpecifiedRate',
       isBuffering: status.isBuffering,
     });
@@ -41,24 +61,28 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
   return {
     async load({ uri, title, artist }) {
       await setPlaybackAudioMode();
-      return new Promise((resolve, reject) => {
-        pendingLoad = { resolve, reject };
-        player.pause();
-        player.replace({ uri });
-        player.setActiveForLockScreen(
-          true,
-          { title, artist },
-          { showSeekBackward: true, showSeekForward: true },
-        );
-      });
+      sourceUri = uri;
+      const loadResult = replaceFile(uri, 0);
+      const canSeek = !isUnseekableFile(uri);
+      player.setActiveForLockScreen(
+        true,
+        { title, artist },
+        { showSeekBackward: canSeek, showSeekForward: canSeek },
+      );
+      return loadResult;
     },
     play: () => player.play(),
     pause: () => player.pause(),
     async seek(positionMs) {
-      // On Android any seek in an ADTS file goes to its start, so resuming must not seek.
-      if (Math.abs(positionMs - player.currentTime * 1000) <= PROGRESS_INTERVAL_MS) return;
-      // The default tolerance on iOS is unlimited, which can miss the start of a sentence.
-      await player.seekTo(positionMs / 1000, 0, 0);
+      const currentPositionMs = loadedStartMs + player.currentTime * 1000;
+      if (Math.abs(positionMs - currentPositionMs) <= PROGRESS_INTERVAL_MS) return;
+      if (isUnseekableFile(sourceUri)) {
+        const tail = createAdtsTail(sourceUri, positionMs);
+        await replaceFile(tail.uri, tail.startMs);
+      } else {
+        // The default tolerance on iOS is unlimited, which can miss the start of a sentence.
+        await player.seekTo(positionMs / 1000, 0, 0);
+      }
     },
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
     release() {
@@ -67,6 +91,7 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
       player.clearLockScreenControls();
       player.remove();
       player.release();
+      deleteAdtsTail();
     },
     videoSurface: null,
   };

@@ -1,3 +1,6 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { createAdtsBytes } from '../../../../test/fakes/recording-recorder';
 import { createNativePlaybackServices } from './playback-services';
 
 function createMockPlayer() {
@@ -29,11 +32,11 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer, VideoView: 'VideoView' }));
 
 /** Returns once the adapter has handed the source to the native player. */
-async function startLoading(mediaType: 'audio' | 'video') {
+async function startLoading(mediaType: 'audio' | 'video', uri = 'file:///a') {
   mockPlayer = createMockPlayer();
   const listener = { onProgress: jest.fn(), onEnded: jest.fn(), onError: jest.fn() };
   const mediaPlayer = createNativePlaybackServices().createMediaPlayer(mediaType, listener);
-  const loadResult = mediaPlayer.load({ uri: 'file:///a', title: 'The trunk', artist: 'Ada' });
+  const loadResult = mediaPlayer.load({ uri, title: 'The trunk', artist: 'Ada' });
   await new Promise((resolve) => setImmediate(resolve));
   return { listener, mediaPlayer, loadResult };
 }
@@ -98,6 +101,47 @@ describe('native audio player', () => {
       isPlaying: true,
       isBuffering: true,
     });
+  });
+});
+
+describe('native audio player with an ADTS file on Android', () => {
+  const sourceBytes = createAdtsBytes(180_000);
+
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  async function seekInAdtsFile(positionMs: number) {
+    const sourceFile = new File(Paths.document, 'segment.aac');
+    sourceFile.write(sourceBytes);
+    const { listener, mediaPlayer } = await startLoading('audio', sourceFile.uri);
+    mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
+    const seekResult = mediaPlayer.seek(positionMs);
+    mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
+    await seekResult;
+    const loadedBytes = await new File(mockPlayer.replace.mock.lastCall[0].uri).bytes();
+    return { listener, loadedBytes };
+  }
+
+  it('loads the frames from the position onwards', async () => {
+    const { loadedBytes } = await seekInAdtsFile(135_000);
+
+    expect(loadedBytes.length / sourceBytes.length).toBeCloseTo(0.25);
+    expect([...loadedBytes.subarray(0, 7)]).toEqual([...sourceBytes.subarray(0, 7)]);
+  });
+
+  it('reports positions in the source file after a seek', async () => {
+    const { listener } = await seekInAdtsFile(135_000);
+
+    mockPlayer.emit('playbackStatusUpdate', { currentTime: 2 });
+
+    expect(listener.onProgress.mock.lastCall[0].positionMs).toBeCloseTo(137_000, -3);
+  });
+
+  it('loads the last frames for a position beyond the end', async () => {
+    const { loadedBytes } = await seekInAdtsFile(200_000);
+
+    expect(loadedBytes.length).toBeGreaterThan(7000);
+    expect(loadedBytes.length).toBeLessThanOrEqual(8192);
   });
 });
 

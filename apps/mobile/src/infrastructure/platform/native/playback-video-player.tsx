@@ -51,7 +51,7 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
     }),
   ];
 
-  function pause(): void {
+  function pausePlayer(): void {
     isPlayRequested = false;
     player.pause();
   }
@@ -61,7 +61,7 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
       await setPlaybackAudioMode();
       return new Promise((resolve, reject) => {
         pendingLoad = { resolve, reject };
-        pause();
+        pausePlayer();
         player.replaceAsync({ uri, metadata: { title, artist } }).catch(emitError);
       });
     },
@@ -70,7 +70,7 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
       player.playbackRate = rate;
       player.play();
     },
-    pause,
+    pause: pausePlayer,
     async seek(positionMs) {
       player.currentTime = positionMs / 1000;
     },
@@ -81,7 +81,7 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
     },
     release() {
       subscriptions.forEach((subscription) => subscription.remove());
-      pause();
+      pausePlayer();
       player.release();
     },
     // A SurfaceView ignores its parent's rounded corners and screen transitions on Android.
