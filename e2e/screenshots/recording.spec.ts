@@ -94,6 +94,17 @@ test('denied microphone', async ({ backend, phone, page, capture }) => {
   await capture('recording/record-permission-denied', { isMainScreen: true });
 });
 
+test('busy microphone', async ({ backend, phone, page, capture }) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'granted' }) as PermissionStatus;
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Device is in use'));
+  });
+  await phone.signIn((await createRecordingFamily(backend, 'keepsake')).owner, PROMPT_PATH);
+  await pressButton(page, 'Start recording');
+  await expect(page.getByText('Recording couldn’t start')).toBeVisible();
+  await capture('recording/live-start-failed');
+});
+
 test('live voice and review', async ({ backend, phone, page, capture }) => {
   await exposeRecorder(page);
   const { owner } = await createRecordingFamily(backend, 'keepsake', 212 * 60);
@@ -102,12 +113,13 @@ test('live voice and review', async ({ backend, phone, page, capture }) => {
   await capture('recording/live', { isMainScreen: true });
 
   await pressButton(page, 'Pause');
+  await expect(page.getByText(/^Paused ·/)).toBeVisible();
   await capture('recording/live-paused');
   await pressButton(page, 'Resume');
   await expect(page.getByText(/^Recording ·/)).toBeVisible();
 
   await page.evaluate(() => window.lastRecorder.stop());
-  await expect(page.getByText('took the microphone')).toBeVisible();
+  await expect(page.getByText('Recording was interrupted')).toBeVisible();
   await capture('recording/live-interrupted', { isMainScreen: true });
 
   await pressButton(page, 'Stop');
@@ -136,8 +148,8 @@ test('low storage, silence and recovery', async ({ backend, phone, page, capture
   await capture('recording/live-low-storage');
 
   await page.evaluate(() => {
-    const silentStream = () => new AudioContext().createMediaStreamDestination().stream;
-    navigator.mediaDevices.getUserMedia = async () => silentStream();
+    const createSilentStream = () => new AudioContext().createMediaStreamDestination().stream;
+    navigator.mediaDevices.getUserMedia = async () => createSilentStream();
     window.lastRecorder.stream.getAudioTracks()[0].enabled = false;
   });
   await expect(page.getByText('We can’t hear anything')).toBeVisible();
@@ -165,6 +177,7 @@ test('video', async ({ backend, phone, page, capture }) => {
   await startRecording(page, 2);
   await capture('recording/live-video', { isMainScreen: true });
   await pressButton(page, 'Pause');
+  await expect(page.getByText(/^Paused ·/)).toBeVisible();
   await capture('recording/live-video-paused');
   await pressButton(page, 'Stop');
   await expect(page.getByRole('button', { name: 'Keep' })).toBeVisible();

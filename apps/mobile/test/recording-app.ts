@@ -25,8 +25,8 @@ export function createRecordingApp({ plan = 'keepsake', usedSec = 0 }: AppOption
   return {
     ...app,
     ada,
-    async capture(durationMs: number, recorder = app.services.voiceRecorder) {
-      recorder.capture(durationMs);
+    async captureMedia(durationMs: number, recorder = app.services.voiceRecorder) {
+      recorder.captureMedia(durationMs);
       await advanceTime();
     },
   };
@@ -44,7 +44,7 @@ export async function recordStory(
   durationMs = 120_000,
 ) {
   await pressControl('Start recording');
-  await app.capture(durationMs);
+  await app.captureMedia(durationMs);
   await pressControl('Stop');
 }
 

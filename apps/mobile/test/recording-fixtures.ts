@@ -45,8 +45,8 @@ export function createSessionFixture({
     getState: () => session.store.getState(),
     /** Reads the draft from the files alone, as the next launch would. */
     loadDraft: () => new DraftStore(fileStore, USER_ID).loadDraft(session.draft.id),
-    async capture(durationMs: number) {
-      recorder.capture(durationMs);
+    async captureMedia(durationMs: number) {
+      recorder.captureMedia(durationMs);
       await session.pollStatus();
     },
   };

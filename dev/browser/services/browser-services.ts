@@ -14,6 +14,6 @@ export function createBrowserServices(apiBaseUrl: string): Services {
     ...createBrowserAtlasServices(),
     ...createBrowserAttachmentServices(core),
     ...createBrowserPlaybackServices(),
-    ...createBrowserRecordingServices(core),
+    ...createBrowserRecordingServices(),
   };
 }

@@ -1,11 +1,11 @@
 import type { MediaType } from '@oftentold/contracts';
-import { createElement } from 'react';
 import type {
   MediaPlayer,
   MediaPlayerListener,
   PendingMediaLoad,
   PlaybackServices,
-} from '../../../apps/mobile/src/infrastructure/platform/playback-services';
+} from '@oftentold/mobile/src/infrastructure/platform/playback-services';
+import { createElement } from 'react';
 
 function createBrowserMediaPlayer(
   mediaType: MediaType,
@@ -17,8 +17,8 @@ function createBrowserMediaPlayer(
   const listenerController = new AbortController();
   let pendingLoad: PendingMediaLoad | null = null;
 
-  function addListener(eventName: keyof HTMLMediaElementEventMap, handle: () => void): void {
-    element.addEventListener(eventName, handle, { signal: listenerController.signal });
+  function addListener(eventName: keyof HTMLMediaElementEventMap, handleEvent: () => void): void {
+    element.addEventListener(eventName, handleEvent, { signal: listenerController.signal });
   }
 
   function emitProgress(): void {

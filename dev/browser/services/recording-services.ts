@@ -1,4 +1,3 @@
-import type { CoreServices } from '@oftentold/mobile/src/infrastructure/platform/core-services';
 import type {
   Permission,
   PermissionStatus,
@@ -36,7 +35,7 @@ function acquireWakeLock(): () => void {
   return () => void sentinel.then((lock) => lock?.release());
 }
 
-export function createBrowserRecordingServices(_core: CoreServices): RecordingServices {
+export function createBrowserRecordingServices(): RecordingServices {
   return {
     microphonePermission: createDevicePermission('microphone'),
     cameraPermission: createDevicePermission('camera'),

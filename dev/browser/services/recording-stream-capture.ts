@@ -8,7 +8,7 @@ import { getFileHandle } from './file-store';
 
 const CHUNK_DURATION_MS = 1000;
 
-/** A call's processing would gate and pump a quiet voice. */
+/** The browser's voice processing would suppress quiet speech and vary its gain. */
 export const AUDIO_CONSTRAINTS: MediaTrackConstraints = {
   channelCount: 1,
   echoCancellation: false,
@@ -28,7 +28,10 @@ async function appendToFile(path: string, chunk: Blob): Promise<void> {
   await writable.close();
 }
 
-function createLevelMeter(stream: MediaStream): { getLevelDb(): number; close(): Promise<void> } {
+function createLevelMeter(stream: MediaStream): {
+  getLevelDb(): number;
+  closeMeter(): Promise<void>;
+} {
   const context = new AudioContext();
   const analyser = new AnalyserNode(context, { fftSize: 4096 });
   context.createMediaStreamSource(stream).connect(analyser);
@@ -39,11 +42,11 @@ function createLevelMeter(stream: MediaStream): { getLevelDb(): number; close():
       const meanSquare = samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length;
       return Math.max(DIGITAL_SILENCE_DB, 10 * Math.log10(meanSquare));
     },
-    close: () => context.close(),
+    closeMeter: () => context.close(),
   };
 }
 
-/** Records `stream` as WebM and appends it to the file each second. `stop` also ends the stream. */
+/** Records `stream` as WebM and appends it to the file each second. Stopping also ends the stream. */
 export function createStreamCapture(stream: MediaStream, maxDurationSec: number): SegmentCapture {
   const isVideo = stream.getVideoTracks().length > 0;
   const path = `captures/${crypto.randomUUID()}.webm`;
@@ -66,7 +69,7 @@ export function createStreamCapture(stream: MediaStream, maxDurationSec: number)
     path,
     contentType: isVideo ? 'video/webm' : 'audio/webm',
 
-    async start() {
+    async startCapture() {
       recorder.start(CHUNK_DURATION_MS);
       startedAtMs = performance.now();
       limitTimer = setTimeout(() => recorder.stop(), maxDurationSec * 1000);
@@ -78,13 +81,13 @@ export function createStreamCapture(stream: MediaStream, maxDurationSec: number)
       levelDb: meter?.getLevelDb() ?? null,
     }),
 
-    async stop() {
+    async stopCapture() {
       clearTimeout(limitTimer);
       recorder.stop();
       if (startedAtMs !== null) await stopEvent;
       await lastWrite;
       stopStream(stream);
-      await meter?.close();
+      await meter?.closeMeter();
     },
   };
 }

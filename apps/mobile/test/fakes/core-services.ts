@@ -5,7 +5,7 @@ import { createFakeFileStore } from './file-store';
 
 export const API_BASE_URL = 'https://api.oftentold.test';
 
-export function createFakeKeyValueStorage() {
+function createFakeKeyValueStorage() {
   const items = new Map<string, string>();
   return {
     items,

@@ -7,7 +7,7 @@ import type {
   PlaybackServices,
 } from '../../src/infrastructure/platform/playback-services';
 
-export class FakeMediaPlayer implements MediaPlayer {
+class FakeMediaPlayer implements MediaPlayer {
   source: MediaSource | null = null;
   positionMs = 0;
   rate = 1;
@@ -56,7 +56,7 @@ export class FakeMediaPlayer implements MediaPlayer {
   }
 }
 
-export interface FakePlaybackServices extends PlaybackServices {
+interface FakePlaybackServices extends PlaybackServices {
   mediaPlayers: FakeMediaPlayer[];
   mediaDurationsMs: Map<string, number>;
   isUnplayableUri(uri: string): boolean;

@@ -18,7 +18,7 @@ export function createAdtsBytes(durationMs: number): Uint8Array {
   return new Uint8Array(Buffer.alloc(sizeBytes, FRAME));
 }
 
-/** A microphone or camera that writes to `files` as a test calls `capture`. */
+/** A microphone or camera that writes to `files` as a test calls `captureMedia`. */
 export function createFakeRecorder(
   files: Map<string, Uint8Array>,
   contentType: SegmentContentType = 'audio/aac',
@@ -29,22 +29,24 @@ export function createFakeRecorder(
     isCapturing: false,
     isAvailable: true,
     canRecoverByRestart: true,
+    /** While false, the duration advances and the file does not grow. */
+    isWriting: true,
     levelDb: contentType === 'audio/aac' ? -20 : null,
     /** The duration that has been written, by path. */
     capturedMsByPath: new Map<string, number>(),
 
     getOpenPath: (): string | null => (recorder.isCapturing ? segment.path : null),
 
-    capture(durationMs: number) {
+    captureMedia(durationMs: number) {
       if (!recorder.isCapturing) return;
       segment.durationMs = Math.min(segment.durationMs + durationMs, segment.maxDurationMs);
       recorder.capturedMsByPath.set(segment.path, segment.durationMs);
-      files.set(segment.path, createAdtsBytes(segment.durationMs));
+      if (recorder.isWriting) files.set(segment.path, createAdtsBytes(segment.durationMs));
       if (segment.durationMs === segment.maxDurationMs) recorder.isCapturing = false;
     },
 
     /** Ends the capture without an event, as a call does. */
-    interrupt() {
+    interruptCapture() {
       recorder.isCapturing = false;
     },
 
@@ -56,8 +58,8 @@ export function createFakeRecorder(
         path,
         contentType,
         canRecoverByRestart: recorder.canRecoverByRestart,
-        start: async () => void (recorder.isCapturing = true),
-        stop: async () => void (recorder.isCapturing = false),
+        startCapture: async () => void (recorder.isCapturing = true),
+        stopCapture: async () => void (recorder.isCapturing = false),
         getStatus: () => ({
           isCapturing: recorder.isCapturing,
           durationMs: recorder.isCapturing ? segment.durationMs : 0,

@@ -7,12 +7,15 @@ import { createFakeRecorder } from './recording-recorder';
 export function createFakeRecordingServices({ fileStore }: FakeCoreServices) {
   const videoRecorder = createFakeRecorder(fileStore.files, 'video/mp4');
   /** `props` are those of the last preview that rendered. */
-  const camera: { props?: CameraPreviewProps } = {};
+  const camera: { isAvailable: boolean; props?: CameraPreviewProps } = { isAvailable: true };
   const wakeLock = { count: 0 };
 
   function CameraPreview(props: CameraPreviewProps) {
     useEffect(() => void (camera.props = props));
-    useEffect(() => camera.props?.onReady?.(videoRecorder), []);
+    useEffect(() => {
+      if (camera.isAvailable) camera.props?.onReady?.(videoRecorder);
+      else camera.props?.onInterrupted?.();
+    }, []);
     return null;
   }
 

@@ -27,18 +27,18 @@ export function createKillablePhone({ baseUrl, adapter, userId, token }: PhoneOp
     let resolveKill = () => {};
     const kill = new Promise<void>((resolve) => (resolveKill = resolve));
 
-    async function passStep() {
+    async function recordStep() {
       if (stepCount++ < killStep) return;
       resolveKill();
       await new Promise(() => {});
     }
 
     async function runEffect<Result>(effect: () => Promise<Result>) {
-      await passStep();
+      await recordStep();
       try {
         return await effect();
       } finally {
-        await passStep();
+        await recordStep();
       }
     }
 
@@ -56,8 +56,8 @@ export function createKillablePhone({ baseUrl, adapter, userId, token }: PhoneOp
         const capture = await runEffect(() => microphone.prepareSegment(maxDurationSec));
         return {
           ...capture,
-          start: () => runEffect(capture.start),
-          stop: () => runEffect(capture.stop),
+          startCapture: () => runEffect(capture.startCapture),
+          stopCapture: () => runEffect(capture.stopCapture),
         };
       },
     };
@@ -73,7 +73,7 @@ export function createKillablePhone({ baseUrl, adapter, userId, token }: PhoneOp
       kill,
       recorder,
       queue,
-      passStep,
+      recordStep,
       isKilled: () => stepCount > killStep,
 
       createSession(setup: RecordingSetup) {

@@ -34,12 +34,12 @@ async function runScenario(phone, app, setup, plans) {
   const session = app.createSession(setup);
   for (const { durationMs, endEvent } of plans) {
     await session.startCapture(app.recorder);
-    phone.microphone.capture(durationMs);
-    await app.passStep();
-    if (endEvent === 'call') phone.microphone.interrupt();
-    await (endEvent === 'call' ? session.pollStatus() : session.pause());
+    phone.microphone.captureMedia(durationMs);
+    await app.recordStep();
+    if (endEvent === 'call') phone.microphone.interruptCapture();
+    await (endEvent === 'call' ? session.pollStatus() : session.pauseRecording());
   }
-  await session.stop();
+  await session.stopRecording();
   await app.uploadAllDrafts();
 }
 
@@ -113,10 +113,10 @@ it('has the server decode all but 5 seconds of a recording that was killed mid-s
       const app = phone.launchApp();
       const session = app.createSession(setup);
       await session.startCapture(app.recorder);
-      phone.microphone.capture(closedMs);
-      await session.pause();
+      phone.microphone.captureMedia(closedMs);
+      await session.pauseRecording();
       await session.startCapture(app.recorder);
-      phone.microphone.capture(openMs);
+      phone.microphone.captureMedia(openMs);
       truncateOpenSegment(phone);
 
       await phone.launchApp().uploadAllDrafts();

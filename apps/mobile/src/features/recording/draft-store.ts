@@ -13,7 +13,7 @@ import type { UploadQueue } from '../uploads/upload-queue';
 import { type Draft, draftSchema, type RecordingSegment, sumDurationMs } from './draft';
 import { probeMedia } from './media-probe';
 
-export interface MeasuredSegment extends RecordingSegment {
+interface MeasuredSegment extends RecordingSegment {
   sizeBytes: number;
   durationMs: number;
   /** False when the container could not be read. `durationMs` is then estimated from the size. */
@@ -42,28 +42,29 @@ export class DraftStore {
   }
 
   writeDraft(draft: Draft): Promise<void> {
-    return this.drafts.write(draft);
+    return this.drafts.writeManifest(draft);
   }
 
   /** Does nothing after the draft has been saved or discarded. */
   async updateDraft(id: string, changes: DraftDetails): Promise<void> {
-    const draft = await this.drafts.read(id);
-    if (draft) await this.drafts.write({ ...draft, ...changes });
+    const draft = await this.drafts.readManifest(id);
+    if (draft) await this.drafts.writeManifest({ ...draft, ...changes });
   }
 
   /** Lists the drafts that hold media and are not in the upload queue, newest first. */
   async listDrafts(): Promise<Draft[]> {
     const drafts: Draft[] = [];
-    for (const draft of await this.drafts.list()) {
-      if ((await this.hasMedia(draft)) && !(await this.uploads.read(draft.id))) drafts.push(draft);
+    for (const draft of await this.drafts.listManifests()) {
+      if ((await this.hasMedia(draft)) && !(await this.uploads.readManifest(draft.id)))
+        drafts.push(draft);
     }
     return drafts.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
   }
 
   /** Returns null when the draft holds no media or is in the upload queue. It writes nothing. */
   async loadDraft(id: string): Promise<MeasuredDraft | null> {
-    const draft = await this.drafts.read(id);
-    if (!draft || (await this.uploads.read(id))) return null;
+    const draft = await this.drafts.readManifest(id);
+    if (!draft || (await this.uploads.readManifest(id))) return null;
 
     const segments: MeasuredSegment[] = [];
     for (const segment of draft.segments) {
@@ -111,21 +112,21 @@ export class DraftStore {
       },
     });
     // The save has succeeded. A manifest left behind is hidden by the upload, and purged after it.
-    await this.drafts.remove(id).catch(() => {});
+    await this.drafts.removeManifest(id).catch(() => {});
   }
 
   async discardRecording(id: string): Promise<void> {
-    const draft = await this.drafts.read(id);
+    const draft = await this.drafts.readManifest(id);
     // A save that failed halfway can have written one copy of the upload's manifest.
-    await this.uploads.remove(id);
+    await this.uploads.removeManifest(id);
     for (const segment of draft?.segments ?? []) await this.fileStore.remove(segment.path);
-    await this.drafts.remove(id);
+    await this.drafts.removeManifest(id);
   }
 
   /** Removes manifests whose files are all empty or gone. Call it only while nothing is recording. */
   async purgeEmptyDrafts(): Promise<void> {
-    for (const draft of await this.drafts.list()) {
-      if (!(await this.hasMedia(draft))) await this.drafts.remove(draft.id);
+    for (const draft of await this.drafts.listManifests()) {
+      if (!(await this.hasMedia(draft))) await this.drafts.removeManifest(draft.id);
     }
   }
 

@@ -22,11 +22,11 @@ export type ImportRefusal =
   | 'video_too_long'
   | 'longer_than_plan';
 
-export type ImportResult = { draftId: string } | { refusal: ImportRefusal };
+type ImportResult = { draftId: string } | { refusal: ImportRefusal };
 
 type PlanLimits = Pick<Entitlement, 'monthlyMinutes' | 'video'>;
 
-export interface ImportContext {
+interface ImportContext {
   fileStore: FileStore;
   draftStore: DraftStore;
   createId(): string;

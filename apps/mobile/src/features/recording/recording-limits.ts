@@ -7,7 +7,7 @@ import {
 import type { UploadManifest } from '../uploads/upload-manifest';
 
 export const LOW_STORAGE_BYTES = 250 * 1024 ** 2;
-/** Recording stops here, while there is still room to close the file and write the manifests. */
+/** Recording stops here, while there is still space to close the file and write the manifests. */
 export const MIN_FREE_BYTES = 20 * 1024 ** 2;
 
 const LIMIT_WARNING_MINUTES = [1, 5];

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAdtsBytes } from '../../../test/fakes/recording-recorder';
-import { addPerson, grantPlan } from '../../../test/in-memory-server/seed';
+import { addPerson } from '../../../test/in-memory-server/seed';
 import { typeText } from '../../../test/interactions';
 import {
   advanceTime,
@@ -89,6 +89,19 @@ describe('Record tab', () => {
     expect(await screen.findByText(/^298 min left/)).toBeOnTheScreen();
   });
 
+  it('records with the cached teller and a question after an offline restart', async () => {
+    const app = createRecordingApp();
+    await app.launch('/');
+    await screen.findByText('Ada');
+    await app.setOnline(false);
+    await app.launch('/record');
+
+    await recordStory(app);
+
+    expect(await screen.findByRole('button', { name: 'Who told it? Ada' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Remove the question' })).toBeOnTheScreen();
+  });
+
   it('names the cause of a refused import', async () => {
     const app = createRecordingApp();
     await app.launch('/record');
@@ -111,6 +124,13 @@ describe('Record tab', () => {
 });
 
 describe('live screen', () => {
+  async function openVideoSetup() {
+    const app = createRecordingApp({ plan: 'legacy' });
+    await app.launch('/record');
+    await pressControl('Video', 'radio');
+    return app;
+  }
+
   it('starts capturing on one tap, with the screen kept awake', async () => {
     const { services } = await startRecording();
 
@@ -130,7 +150,7 @@ describe('live screen', () => {
   it('shows the recorded duration and not the elapsed time', async () => {
     const app = await startRecording();
 
-    await app.capture(65_000);
+    await app.captureMedia(65_000);
     await advanceTime(2000);
 
     expect(screen.getByLabelText('Recorded time 01:05')).toBeOnTheScreen();
@@ -138,14 +158,35 @@ describe('live screen', () => {
 
   it('offers Resume after a call', async () => {
     const app = await startRecording();
-    await app.capture(5000);
+    await app.captureMedia(5000);
 
-    app.services.voiceRecorder.interrupt();
+    app.services.voiceRecorder.interruptCapture();
     await advanceTime();
-    expect(screen.getByText('A call or another app took the microphone')).toBeOnTheScreen();
+    expect(screen.getByText('Recording was interrupted')).toBeOnTheScreen();
     await pressControl('Resume');
 
     expect(app.services.voiceRecorder.isCapturing).toBe(true);
+  });
+
+  it('warns when the file stops growing', async () => {
+    const app = await startRecording();
+
+    app.services.voiceRecorder.isWriting = false;
+    await app.captureMedia(10_000);
+
+    expect(screen.getByText('This part isn’t being saved')).toBeOnTheScreen();
+  });
+
+  it('restarts a camera that failed to open on Resume', async () => {
+    const app = await openVideoSetup();
+    app.services.camera.isAvailable = false;
+    await pressControl('Start recording');
+    expect(screen.getByText('Recording couldn’t start')).toBeOnTheScreen();
+
+    app.services.camera.isAvailable = true;
+    await pressControl('Resume');
+
+    expect(app.services.videoRecorder.isCapturing).toBe(true);
   });
 
   it.each([
@@ -154,7 +195,7 @@ describe('live screen', () => {
   ])('warns after %d ms of the last 10 minutes', async (durationMs, expectedWarning) => {
     const app = await startRecording({ usedSec: 17_400 });
 
-    await app.capture(durationMs);
+    await app.captureMedia(durationMs);
 
     expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
   });
@@ -162,146 +203,19 @@ describe('live screen', () => {
   it('goes to Review when the minutes run out', async () => {
     const app = await startRecording({ usedSec: 17_940 });
 
-    await app.capture(61_000);
+    await app.captureMedia(61_000);
 
     expect(await screen.findByText(/this month’s minutes ran out/)).toBeOnTheScreen();
     expect(app.services.wakeLock.count).toBe(0);
   });
 
   it('stops and keeps a video when the app leaves the foreground', async () => {
-    const app = createRecordingApp({ plan: 'legacy' });
-    await app.launch('/record');
-    await pressControl('Video', 'radio');
+    const app = await openVideoSetup();
     await pressControl('Start recording');
-    await app.capture(8000, app.services.videoRecorder);
+    await app.captureMedia(8000, app.services.videoRecorder);
 
     act(() => app.services.appState.setForeground(false));
 
     expect(await screen.findByText(/The video was interrupted/)).toBeOnTheScreen();
-  });
-});
-
-describe('Review', () => {
-  it("uploads the story with its title and question, and opens the teller's Book", async () => {
-    const app = createRecordingApp();
-    await app.launch('/record?promptText=Who%20taught%20you%3F');
-    await recordStory(app);
-
-    await typeText('Title (optional)', ' The ferry ');
-    await pressControl('Keep');
-    await advanceTime();
-
-    expect(app.getPathname()).toBe(`/book/${app.ada.id}`);
-    expect(app.state.stories).toMatchObject([
-      { title: 'The ferry', promptText: 'Who taught you?', durationSec: 120, status: 'processing' },
-    ]);
-  });
-
-  it('changes the teller', async () => {
-    const app = createRecordingApp();
-    const ben = addPerson(app.state, app.familyId, { displayName: 'Ben' });
-    await app.launch('/record');
-    await recordStory(app);
-
-    await pressControl('Who told it? Ada');
-    await pressControl(/Ben/);
-    await pressControl('Keep');
-
-    await waitFor(() => expect(app.state.stories).toMatchObject([{ tellerPersonId: ben.id }]));
-  });
-
-  it('discards after a confirmation, and charges nothing', async () => {
-    const app = await openReview();
-
-    await pressControl('Discard');
-    await pressControl('Discard');
-
-    expect(app.getPathname()).toBe('/record');
-    expect(await app.services.fileStore.list('captures')).toEqual([]);
-    expect(app.state.entitlementsByUserId.get(app.user.id).usedSec).toBe(0);
-  });
-
-  it('keeps the recording and its title when it is closed', async () => {
-    await openReview();
-    await typeText('Title (optional)', 'The ferry');
-
-    await pressControl('Close');
-    await pressControl('Review');
-
-    expect(await screen.findByDisplayValue('The ferry')).toBeOnTheScreen();
-  });
-
-  it('shows a failed Keep and keeps the recording', async () => {
-    const app = await openReview();
-    app.services.fileStore.writeText = () => Promise.reject(new Error('ENOSPC'));
-
-    await pressControl('Keep');
-
-    expect(await screen.findByText(/it’s still here/)).toBeOnTheScreen();
-    expect(await app.services.fileStore.list('captures')).toHaveLength(1);
-  });
-
-  it('offers the recording of a killed app on the next launch', async () => {
-    const app = await startRecording();
-    await app.capture(42_000);
-
-    // A killed app writes nothing more.
-    app.services.fileStore.writeText = () => Promise.reject(new Error('Process was killed'));
-    await app.launch('/');
-
-    expect(await screen.findByText('We recovered this recording')).toBeOnTheScreen();
-    expect(screen.getByText(/Keeping it uses 42 sec/)).toBeOnTheScreen();
-  });
-});
-
-describe('Uploads', () => {
-  async function openUploadAwaitingQuota() {
-    const app = await openReview();
-    grantPlan(app.state, app.user.id, 'keepsake', 18_000);
-    await pressControl('Keep');
-    await app.launch('/uploads');
-    await screen.findByText('Waiting for minutes');
-    return app;
-  }
-
-  it('uploads a waiting recording on foreground after a renewal', async () => {
-    const app = await openUploadAwaitingQuota();
-
-    grantPlan(app.state, app.user.id, 'keepsake');
-    act(() => app.services.appState.setForeground(true));
-
-    expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
-  });
-
-  it('shares a waiting recording', async () => {
-    const app = await openUploadAwaitingQuota();
-
-    await pressControl('Share New story');
-
-    expect(app.services.sharing.shareFile.mock.calls).toEqual([[expect.any(String), 'audio/aac']]);
-  });
-
-  it('deletes a recording after a confirmation', async () => {
-    const app = await openUploadAwaitingQuota();
-
-    await pressControl('Delete New story');
-    await pressControl('Delete');
-
-    expect(await app.services.fileStore.list('captures')).toEqual([]);
-  });
-
-  it('waits for Wi-Fi while the switch is on', async () => {
-    const app = createRecordingApp();
-    app.services.network.setState({ isWifi: false });
-    await app.launch('/uploads');
-    await pressControl('Upload on Wi-Fi only', 'switch');
-    await app.launch('/record');
-    await recordStory(app);
-    await pressControl('Keep');
-    expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
-
-    act(() => app.services.network.setState({ isWifi: true }));
-
-    await waitFor(() => expect(app.state.stories).toMatchObject([{ status: 'processing' }]));
   });
 });

@@ -10,6 +10,7 @@ import type { DraftStore } from './draft-store';
 import { type DurationLimit, LOW_STORAGE_BYTES, MIN_FREE_BYTES } from './recording-limits';
 import { SilenceDetector } from './silence-detector';
 import { WaveformBuilder } from './waveform';
+import { WriteStallDetector } from './write-stall-detector';
 
 const STORAGE_CHECK_INTERVAL_MS = 2000;
 /** A file that the platform ended at the limit can measure slightly less than the limit. */
@@ -17,15 +18,16 @@ const LIMIT_TOLERANCE_MS = 1500;
 
 export interface SessionState {
   status: 'starting' | 'recording' | 'paused' | 'interrupted' | 'start_failed' | 'stopped';
-  /** The recorded duration, as the recorder reports it. It is never wall-clock time. */
+  /** The recorded duration, as the recorder reports it. It excludes pauses and interruptions. */
   durationMs: number;
   levelDb: number | null;
   isSilent: boolean;
   isStorageLow: boolean;
+  isWriteStalled: boolean;
   stopReason: StopReason | null;
 }
 
-export interface SessionDependencies {
+interface SessionDependencies {
   draftStore: DraftStore;
   fileStore: FileStore;
   createId(): string;
@@ -36,6 +38,7 @@ interface OpenSegment {
   segment: RecordingSegment;
   capture: SegmentCapture;
   recorder: SegmentRecorder;
+  stallDetector: WriteStallDetector;
 }
 
 /**
@@ -49,6 +52,7 @@ export class RecordingSession {
     levelDb: null,
     isSilent: false,
     isStorageLow: false,
+    isWriteStalled: false,
     stopReason: null,
   }));
 
@@ -72,7 +76,7 @@ export class RecordingSession {
     });
   }
 
-  pause(): Promise<void> {
+  pauseRecording(): Promise<void> {
     return this.runOperation(async () => {
       if (!this.openSegment) return;
       await this.closeSegment();
@@ -80,8 +84,8 @@ export class RecordingSession {
     });
   }
 
-  stop(reason: StopReason = 'user'): Promise<void> {
-    return this.runOperation(() => this.finishRecording(reason));
+  stopRecording(): Promise<void> {
+    return this.runOperation(() => this.finishRecording('user'));
   }
 
   /** For a loss of the device that the capture's status does not show. */
@@ -107,11 +111,13 @@ export class RecordingSession {
       const silence = levelDb === null ? null : this.silenceDetector.addLevel(durationMs, levelDb);
       this.store.setState({ durationMs, levelDb, isSilent: silence?.isSilent ?? false });
 
-      if (durationMs >= this.limit.maxDurationSec * 1000)
+      if (durationMs >= this.limit.maxDurationSec * 1000) {
         return this.finishRecording(this.limit.reason);
+      }
       if (durationMs >= this.nextStorageCheckAtMs) {
         this.nextStorageCheckAtMs = durationMs + STORAGE_CHECK_INTERVAL_MS;
         if (!(await this.checkFreeStorage())) return this.finishRecording('storage_full');
+        await this.checkFileGrowth(this.openSegment, segmentDurationMs);
       }
       if (silence?.shouldRestartCapture && capture.canRecoverByRestart) {
         await this.closeSegment();
@@ -137,6 +143,14 @@ export class RecordingSession {
     return freeBytes >= MIN_FREE_BYTES;
   }
 
+  /** It only warns, because a platform that buffers its writes must not end a recording. */
+  private async checkFileGrowth(openSegment: OpenSegment, positionMs: number): Promise<void> {
+    // Android extends a video file in large steps, and a video's duration comes from its encoder.
+    if (this.draft.mediaType === 'video') return;
+    const sizeBytes = await this.dependencies.fileStore.getSize(openSegment.segment.path);
+    this.store.setState(openSegment.stallDetector.addFileSize(positionMs, sizeBytes ?? 0));
+  }
+
   private async startSegment(recorder: SegmentRecorder): Promise<void> {
     if (this.getRemainingMs() <= 0) return this.finishRecording(this.limit.reason);
     if (this.closedSegments.length >= MAX_SEGMENTS_PER_RECORDING) {
@@ -147,15 +161,15 @@ export class RecordingSession {
       const capture = await recorder.prepareSegment(this.getRemainingMs() / 1000);
       const { path, contentType } = capture;
       const segment = { id: this.dependencies.createId(), path, contentType, durationMs: null };
-      this.openSegment = { segment, capture, recorder };
+      this.openSegment = { segment, capture, recorder, stallDetector: new WriteStallDetector() };
       const segments = [...this.closedSegments, segment];
       await this.dependencies.draftStore.writeDraft({ ...this.draft, segments });
-      await capture.start();
+      await capture.startCapture();
       this.store.setState({ status: 'recording' });
     } catch (error) {
       this.dependencies.reportError(error);
-      await this.closeSegment();
       this.store.setState({ status: 'start_failed' });
+      await this.closeSegment();
     }
   }
 
@@ -176,7 +190,7 @@ export class RecordingSession {
     this.closedSegments.push(segment);
 
     // A recorder that fails to stop has still written a file.
-    await capture.stop().catch(reportError);
+    await capture.stopCapture().catch(reportError);
     const reportedMs = status.isCapturing ? status.durationMs : null;
     const measured = await draftStore.measureSegment({ ...segment, durationMs: reportedMs });
     if (measured) {
@@ -186,7 +200,7 @@ export class RecordingSession {
       await fileStore.remove(segment.path);
     }
     const durationMs = sumDurationMs(this.closedSegments);
-    this.store.setState({ durationMs, levelDb: null, isSilent: false });
+    this.store.setState({ durationMs, levelDb: null, isSilent: false, isWriteStalled: false });
     await this.updateManifest(null);
   }
 

@@ -5,7 +5,7 @@ const ZERO_SAMPLE_LEVEL_DB = -120;
 const DIGITAL_SILENCE_WARNING_MS = 5000;
 const RESTART_INTERVAL_MS = 30_000;
 
-export interface SilenceResult {
+interface SilenceResult {
   isSilent: boolean;
   /** Android delivers zero samples from a call onwards until the microphone is opened again. */
   shouldRestartCapture: boolean;

@@ -13,8 +13,9 @@ it('keeps the peak of each window', () => {
 it('bounds the peak count of a long recording', () => {
   const builder = new WaveformBuilder();
 
-  for (let positionMs = 0; positionMs < 3_600_000; positionMs += 100)
+  for (let positionMs = 0; positionMs < 3_600_000; positionMs += 100) {
     builder.addLevel(positionMs, -30);
+  }
 
   expect(builder.peaks).toHaveLength(141);
 });

@@ -4,7 +4,7 @@ import { convertHttpError, UnreachableError } from '../../infrastructure/api/api
 
 export const IDLE_TIMEOUT_MS = 45_000;
 
-export interface UploadChunk {
+interface UploadChunk {
   fileId: string;
   offset: number;
   bytes: Uint8Array<ArrayBuffer>;
@@ -12,7 +12,7 @@ export interface UploadChunk {
 }
 
 /** The server reports an offset equal to the file's size only after it has verified the checksum. */
-export interface TusClient {
+interface TusClient {
   /** Creates the upload if the server has none, and returns the offset to continue from. */
   openUpload(file: { id: string; sizeBytes: number }): Promise<number>;
   /** Returns the server's new offset. */

@@ -136,7 +136,7 @@ export function UploadCard({ upload, tellerName, hasFamily }: UploadCardProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   heading: {
     flexDirection: 'row',
@@ -162,7 +162,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     marginTop: spacing.xs,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

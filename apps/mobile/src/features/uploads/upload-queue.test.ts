@@ -49,7 +49,7 @@ function createFixture() {
     familyId,
     fileStore,
     chunkOffsets: [],
-    /** A test replaces this to disturb PATCH requests. */
+    /** A test replaces this to inject faults into PATCH requests. */
     sendChunk: server.adapter,
 
     async startQueue(userId = user.id, connectionState = 'allowed') {

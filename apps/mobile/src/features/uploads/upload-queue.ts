@@ -18,7 +18,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 export type ConnectionState = 'allowed' | 'offline' | 'wifi_required';
 
-export interface UploadQueueDependencies {
+interface UploadQueueDependencies {
   userId: string;
   api: ApiClient;
   fileStore: FileStore;
@@ -52,7 +52,7 @@ export class UploadQueue {
 
   /** Rebuilds the queue from the manifests on disk. */
   async loadUploads(): Promise<void> {
-    for (const manifest of await this.manifestStore.list()) this.addEntry(manifest);
+    for (const manifest of await this.manifestStore.listManifests()) this.addEntry(manifest);
     this.store.setState({ isLoaded: true });
     this.scheduleAttempts();
   }
@@ -61,7 +61,7 @@ export class UploadQueue {
   async enqueueUpload(input: UploadInput): Promise<void> {
     if (this.entries.has(input.id)) return;
     const manifest = createUploadManifest(input);
-    await this.manifestStore.write(manifest);
+    await this.manifestStore.writeManifest(manifest);
     this.addEntry(manifest);
     this.scheduleAttempts();
   }
@@ -174,7 +174,7 @@ export class UploadQueue {
     this.publishUploads();
     if (isNewlyRegistered) void this.dependencies.onServerChange(manifest);
     try {
-      await this.manifestStore.write(manifest);
+      await this.manifestStore.writeManifest(manifest);
     } catch {
       // The previous manifest leads to the same upload, and finishing is what frees a full disk.
     }
@@ -183,7 +183,7 @@ export class UploadQueue {
   /** The manifest goes last, so a crash in between leaves no file that nothing refers to. */
   private async deleteLocalCopy(manifest: UploadManifest): Promise<void> {
     for (const file of manifest.files) await this.dependencies.fileStore.remove(file.path);
-    await this.manifestStore.remove(manifest.id);
+    await this.manifestStore.removeManifest(manifest.id);
   }
 
   private getUploadStatus({ manifest, failure, attempt }: QueueEntry): Upload['uploadStatus'] {

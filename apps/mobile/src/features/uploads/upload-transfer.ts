@@ -8,7 +8,7 @@ import { getTotalSizeBytes, type UploadFile, type UploadManifest } from './uploa
 import { registerUpload } from './upload-registration';
 import { UploadFileMissingError } from './upload-status';
 
-export interface TransferContext {
+interface TransferContext {
   api: ApiClient;
   fileStore: FileStore;
   signal: AbortSignal;

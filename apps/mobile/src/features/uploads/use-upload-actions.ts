@@ -9,7 +9,7 @@ import type { UploadFile } from './upload-manifest';
 import type { Upload } from './upload-status';
 import { t } from './upload-text';
 
-export interface UploadActions {
+interface UploadActions {
   shareUpload(): void;
   /** Asks for confirmation first. */
   deleteUpload(): Promise<void>;

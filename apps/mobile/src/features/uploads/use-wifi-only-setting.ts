@@ -2,7 +2,7 @@ import { useStoredValue } from '../../infrastructure/storage/use-stored-value';
 
 const STORAGE_KEY = 'uploads.isWifiOnly';
 
-export interface WifiOnlySetting {
+interface WifiOnlySetting {
   /** Undefined until the stored value has been read. */
   isWifiOnly: boolean | undefined;
   setIsWifiOnly(isWifiOnly: boolean): void;

@@ -9,7 +9,7 @@ import { convertHttpError } from './api-errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
 }
@@ -37,7 +37,7 @@ export interface ApiClient {
   http: AxiosInstance;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   adapter: AxiosAdapter;
   /** A client keeps one token for life, so work started by one user never runs as another. */

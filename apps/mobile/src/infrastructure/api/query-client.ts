@@ -7,7 +7,7 @@ const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 1;
 const STORAGE_KEY_PREFIX = 'query';
 
-export interface QueryPersistence {
+interface QueryPersistence {
   storage: KeyValueStorage;
   /** Entries of another version are discarded, because a response's shape can change. */
   version: string;

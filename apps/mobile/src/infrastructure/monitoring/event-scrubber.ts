@@ -8,7 +8,7 @@ const HTTP_BREADCRUMB_CATEGORIES = new Set(['xhr', 'fetch', 'http']);
 const KNOWN_PATH_SEGMENTS = new Set(Object.values(routes).flatMap(({ path }) => path.split('/')));
 
 /** Drops the origin and the query, and masks each segment that no route's path contains. */
-export function scrubUrl(url: string): string {
+function scrubUrl(url: string): string {
   const path = url.replace(/^\w+:\/\/[^/]*/, '').replace(/[?#].*$/s, '');
   return path
     .split('/')

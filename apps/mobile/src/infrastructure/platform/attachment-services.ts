@@ -15,7 +15,7 @@ export interface FilePickers {
   photoLibraryPermission: Permission;
   cameraPermission: Permission;
   pickPhotos(options: { maxCount: number }): Promise<PickedFile[]>;
-  /** Resolves to one image per page. */
+  /** Resolves to one image per page. iOS has no page limit and ignores `maxCount`. */
   scanDocument(options: { maxCount: number }): Promise<PickedFile[]>;
   /** `contentTypes` can hold wildcards such as `image/*`. */
   pickDocuments(options: { contentTypes: string[]; isMultiple: boolean }): Promise<PickedFile[]>;

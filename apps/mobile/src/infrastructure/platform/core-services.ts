@@ -8,7 +8,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   onProgress?: (receivedBytes: number) => void;
   signal?: AbortSignal;
 }

@@ -9,7 +9,7 @@ export interface Permission {
   request(): Promise<PermissionStatus>;
 }
 
-export interface PermissionState {
+interface PermissionState {
   status: PermissionStatus;
   /** Resolves to true when the permission is granted. */
   request(): Promise<boolean>;

@@ -40,6 +40,7 @@ export interface MediaPlayer {
   load(source: MediaSource): Promise<LoadedMedia>;
   play(): void;
   pause(): void;
+  /** Can leave the player paused. */
   seek(positionMs: number): Promise<void>;
   setRate(rate: number): void;
   release(): void;

@@ -7,7 +7,7 @@ export const VIDEO_BITS_PER_SECOND = 2_500_000;
 /** The level that a recorder reports when every sample is zero. */
 export const DIGITAL_SILENCE_DB = -160;
 
-export interface CaptureStatus {
+interface CaptureStatus {
   /** False once the system has paused or ended the capture. `durationMs` is then unreliable. */
   isCapturing: boolean;
   durationMs: number;
@@ -17,15 +17,16 @@ export interface CaptureStatus {
 
 /** The capture of one file. It starts once and stops once. */
 export interface SegmentCapture {
-  /** A `FileStore` path. It is known before `start`, so the manifest can name it first. */
+  /** A `FileStore` path. It is known before `startCapture`, so the manifest can name it first. */
   path: string;
   contentType: SegmentContentType;
   /** True when a new capture can end digital silence. */
   canRecoverByRestart?: boolean;
-  start(): Promise<void>;
+  /** Rejects unless the device is capturing. */
+  startCapture(): Promise<void>;
   getStatus(): CaptureStatus;
   /** Closes the file and releases the device. It is valid in every state. */
-  stop(): Promise<void>;
+  stopCapture(): Promise<void>;
 }
 
 export interface SegmentRecorder {

@@ -7,10 +7,10 @@ import { parseStoredJson } from './parse-stored-json';
 const COPY_NAMES = ['manifest.json', 'manifest-backup.json'];
 
 export interface ManifestStore<Manifest> {
-  read(id: string): Promise<Manifest | null>;
-  list(): Promise<Manifest[]>;
-  write(manifest: Manifest): Promise<void>;
-  remove(id: string): Promise<void>;
+  readManifest(id: string): Promise<Manifest | null>;
+  listManifests(): Promise<Manifest[]>;
+  writeManifest(manifest: Manifest): Promise<void>;
+  removeManifest(id: string): Promise<void>;
 }
 
 /** Stores each manifest in `directoryPath/<id>/`. One that fails `schema` is skipped, not deleted. */
@@ -19,9 +19,10 @@ export function createManifestStore<Manifest extends { id: string }>(
   directoryPath: string,
   schema: z.ZodType<Manifest>,
 ): ManifestStore<Manifest> {
-  async function read(id: string): Promise<Manifest | null> {
+  async function readManifest(id: string): Promise<Manifest | null> {
     for (const name of COPY_NAMES) {
-      const text = await fileStore.readText(`${directoryPath}/${id}/${name}`);
+      // iOS rejects a file that is not valid text. That must not hide the backup or other manifests.
+      const text = await fileStore.readText(`${directoryPath}/${id}/${name}`).catch(() => null);
       const manifest = parseStoredJson(schema, text);
       if (manifest) return manifest;
     }
@@ -29,22 +30,22 @@ export function createManifestStore<Manifest extends { id: string }>(
   }
 
   return {
-    read,
+    readManifest,
 
-    async list() {
+    async listManifests() {
       const ids = await fileStore.list(directoryPath);
-      const manifests = await Promise.all(ids.map(read));
+      const manifests = await Promise.all(ids.map(readManifest));
       return manifests.filter((manifest) => manifest !== null);
     },
 
-    async write(manifest) {
+    async writeManifest(manifest) {
       const text = JSON.stringify(schema.parse(manifest));
       for (const name of COPY_NAMES) {
         await fileStore.writeText(`${directoryPath}/${manifest.id}/${name}`, text);
       }
     },
 
-    remove(id) {
+    removeManifest(id) {
       return fileStore.remove(`${directoryPath}/${id}`);
     },
   };

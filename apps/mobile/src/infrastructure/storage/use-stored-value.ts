@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { reportError } from '../monitoring/monitoring';
 import { useServices } from '../platform/services-context';
 
-export interface StoredValue {
+interface StoredValue {
   /** Undefined while it is being read, and null when nothing readable is stored. */
   value: string | null | undefined;
   setValue(value: string): void;

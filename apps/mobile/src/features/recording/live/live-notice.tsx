@@ -30,6 +30,13 @@ export function findNotice(state: SessionState, limit: DurationLimit): Notice | 
       message: t('live.silentMessage'),
     };
   }
+  if (state.isWriteStalled) {
+    return {
+      tone: 'error',
+      title: t('live.writeStalledTitle'),
+      message: t('live.writeStalledMessage'),
+    };
+  }
   const count = getWarningMinutes(limit.maxDurationSec - state.durationMs / 1000);
   if (count !== null) {
     const title = t('live.limitTitle', { count });

@@ -1,6 +1,6 @@
 import { spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SegmentRecorder } from '../../../infrastructure/platform/recording-services';
@@ -38,16 +38,24 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
   const teller = usePerson(request.setup.tellerPersonId);
   const isVideo = request.setup.mediaType === 'video';
   const recorderRef = useRef<SegmentRecorder | null>(isVideo ? null : voiceRecorder);
+  const [cameraRestartCount, setCameraRestartCount] = useState(0);
   const isCompact = useIsHeightLimited();
 
   function resumeRecording(): void {
-    if (recorderRef.current) void session.startCapture(recorderRef.current);
+    if (isVideo && status === 'start_failed') restartCamera();
+    else if (recorderRef.current) void session.startCapture(recorderRef.current);
+  }
+
+  /** A failed camera session stays stopped. The capture starts when the new one is ready. */
+  function restartCamera(): void {
+    recorderRef.current = null;
+    setCameraRestartCount(cameraRestartCount + 1);
   }
 
   function handleCameraReady(recorder: SegmentRecorder): void {
     const isFirstRecorder = recorderRef.current === null;
     recorderRef.current = recorder;
-    if (isFirstRecorder) resumeRecording();
+    if (isFirstRecorder) void session.startCapture(recorder);
   }
 
   useEffect(() => {
@@ -60,7 +68,7 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
     if (status === 'recording' || status === 'paused') announceMessage(t(`live.${status}`));
   }, [status, session]);
 
-  useBackHandler(() => void session.stop());
+  useBackHandler(() => void session.stopRecording());
 
   return (
     <Screen
@@ -80,6 +88,8 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
           session={session}
           status={status}
           notice={notice}
+          isCompact={isCompact}
+          cameraKey={cameraRestartCount}
           initialPosition={request.cameraPosition}
           onReady={handleCameraReady}
         />
@@ -90,9 +100,9 @@ export function LiveRecording({ request }: { request: RecordingRequest }): React
       <LiveControls
         status={status}
         resumeIcon={isVideo ? 'video' : 'microphone'}
-        onPause={() => void session.pause()}
+        onPause={() => void session.pauseRecording()}
         onResume={resumeRecording}
-        onStop={() => void session.stop()}
+        onStop={() => void session.stopRecording()}
       />
     </Screen>
   );

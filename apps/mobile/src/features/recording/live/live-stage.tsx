@@ -16,14 +16,14 @@ import { LiveNotice, type Notice } from './live-notice';
 
 const MAX_TITLE_SIZE_QUESTION_LENGTH = 110;
 
-interface VoiceStageProps {
+interface StageProps {
   session: RecordingSession;
   status: SessionState['status'];
   notice: Notice | null;
   isCompact: boolean;
 }
 
-export function VoiceStage({ session, status, notice, isCompact }: VoiceStageProps): ReactElement {
+export function VoiceStage({ session, status, notice, isCompact }: StageProps): ReactElement {
   const styles = useStyles();
   const { promptText } = session.draft;
   const text = promptText ?? t('live.noQuestion');
@@ -52,10 +52,9 @@ export function VoiceStage({ session, status, notice, isCompact }: VoiceStagePro
   );
 }
 
-interface VideoStageProps {
-  session: RecordingSession;
-  status: SessionState['status'];
-  notice: Notice | null;
+interface VideoStageProps extends StageProps {
+  /** A new value restarts the camera. */
+  cameraKey: number;
   initialPosition: CameraPosition;
   onReady(recorder: SegmentRecorder): void;
 }
@@ -64,6 +63,8 @@ export function VideoStage({
   session,
   status,
   notice,
+  isCompact,
+  cameraKey,
   initialPosition,
   onReady,
 }: VideoStageProps): ReactElement {
@@ -77,6 +78,7 @@ export function VideoStage({
   return (
     <View style={styles.frame}>
       <CameraPreview
+        key={cameraKey}
         position={position}
         onReady={onReady}
         onInterrupted={() => void session.handleInterruption()}
@@ -97,7 +99,12 @@ export function VideoStage({
       )}
       {promptText !== null && !notice && (
         <View style={styles.caption}>
-          <Text variant="cardTitle" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={isCompact ? 'label' : 'cardTitle'}
+            align="center"
+            numberOfLines={4}
+            maxFontSizeMultiplier={1.3}
+          >
             {promptText}
           </Text>
         </View>

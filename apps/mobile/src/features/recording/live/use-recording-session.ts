@@ -32,7 +32,7 @@ export function useRecordingSession({ setup, availableSec }: RecordingRequest): 
     return () => {
       clearInterval(pollTimer);
       unsubscribe();
-      void session.stop().then(invalidateDrafts);
+      void session.stopRecording().then(invalidateDrafts);
     };
   }, [session, appState, invalidateDrafts]);
 

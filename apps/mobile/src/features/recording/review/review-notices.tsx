@@ -29,8 +29,9 @@ export function UsageNotice({ durationSec }: { durationSec: number }): ReactElem
     duration: formatDuration(durationSec),
     remaining: formatRemainingTime(availableSec),
   });
-  if (fitsRemainingQuota(durationSec, availableSec))
+  if (fitsRemainingQuota(durationSec, availableSec)) {
     return <Text variant="secondary">{usage}</Text>;
+  }
   return (
     <Banner tone="warning" icon="hourglass" title={usage} message={t('review.waitsMessage')} />
   );

@@ -1,5 +1,5 @@
-import { radius, sizes, spacing } from '@oftentold/tokens';
 import type { MediaType } from '@oftentold/contracts';
+import { radius, sizes, spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../shared/components';

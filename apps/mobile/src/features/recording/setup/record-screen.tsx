@@ -1,5 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { radius, spacing } from '@oftentold/tokens';
 import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   EmptyState,
   ErrorState,
@@ -8,8 +10,6 @@ import {
   SkeletonGroup,
   TabHeader,
 } from '../../../shared/components';
-import { StyleSheet } from 'react-native';
-import { radius, spacing } from '@oftentold/tokens';
 import { useEntitlementQuery } from '../../billing/billing-queries';
 import { PlanContent } from '../../billing/plan-content';
 import { PersonPickerSheet } from '../../people/person-picker-sheet';

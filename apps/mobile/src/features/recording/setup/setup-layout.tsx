@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderTopWidth: 1,
     borderTopColor: colors.background,

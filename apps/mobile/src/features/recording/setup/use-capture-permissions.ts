@@ -4,7 +4,7 @@ import { useServices } from '../../../infrastructure/platform/services-context';
 
 export type CaptureDevice = 'microphone' | 'camera';
 
-export interface CapturePermissions {
+interface CapturePermissions {
   /** The first device that `mediaType` needs and the user has refused. */
   deniedDevice: CaptureDevice | null;
   canPreviewCamera: boolean;

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSuggestedPrompts } from '../../prompts/use-suggested-prompts';
 import { t } from '../recording-text';
 
-export interface ChosenPrompt {
+interface ChosenPrompt {
   id: string | null;
   text: string;
   label: string;
@@ -14,7 +14,7 @@ export interface PromptChoice {
   prompt: ChosenPrompt | null;
   showNextPrompt(): void;
   setIsPromptHidden(isHidden: boolean): void;
-  /** Moves on after a recording has started, and leaves a hidden prompt hidden. */
+  /** Selects the next suggestion after a recording has started, and leaves a hidden prompt hidden. */
   advancePrompt(): void;
 }
 

@@ -4,7 +4,7 @@ import { useFamily } from '../../../infrastructure/session/family-context';
 import { useStoredValue } from '../../../infrastructure/storage/use-stored-value';
 import { getPersonsById } from '../../people/person-queries';
 
-export interface TellerChoice {
+interface TellerChoice {
   /** Undefined only while the tree has no person. */
   teller: Person | undefined;
   chooseTeller(personId: string): void;

@@ -12,7 +12,7 @@ import type { FilePickers, PickedFile } from '../attachment-services';
 import type { Permission } from '../permission';
 import { cameraPermission } from './recording-permissions';
 
-// At the scanner's default of 100, a page is several times larger and no easier to read.
+// iOS only. At the scanner's default of 100, a page is several times larger and no easier to read.
 const SCAN_JPEG_QUALITY = 90;
 
 const iosPhotoPermission: Permission = {

@@ -58,6 +58,12 @@ it('removes a directory with its contents', async () => {
   expect(new Directory(Paths.document, 'removed').exists).toBe(false);
 });
 
+it('does not report an unknown amount of free space as a full disk', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(null);
+
+  expect(await nativeFileStore.getFreeBytes()).toBe(Infinity);
+});
+
 it('leaves no file at the path when a download is cut', async () => {
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
     (destination as File).write('partial');

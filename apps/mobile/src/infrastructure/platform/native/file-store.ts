@@ -89,6 +89,7 @@ export const nativeFileStore: FileStore = {
   },
 
   async getFreeBytes() {
-    return Paths.availableDiskSpace;
+    // iOS returns null when it cannot read the volume's attributes, which is not a full disk.
+    return (Paths.availableDiskSpace as number | null) ?? Infinity;
   },
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, useVideoOutput } from 'react-native-vision-camera';
+import { reportError } from '../../monitoring/monitoring';
 import { type CameraPreviewProps, VIDEO_BITS_PER_SECOND } from '../recording-services';
 import { useServices } from '../services-context';
 import { createVideoRecorder, VIDEO_FILE_TYPE } from './recording-video-recorder';
@@ -25,9 +26,14 @@ export function NativeCameraPreview({
       device={position}
       outputs={[videoOutput]}
       resizeMode="cover"
+      // Android's default SurfaceView ignores its parent's rounded corners and screen transitions.
+      implementationMode="compatible"
       onStarted={() => onReady?.(createVideoRecorder(videoOutput, services))}
       onInterruptionStarted={() => onInterrupted?.()}
-      onError={() => onInterrupted?.()}
+      onError={(error) => {
+        reportError(error);
+        onInterrupted?.();
+      }}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -25,7 +25,8 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 jest.mock('../../monitoring/monitoring', () => ({ reportError: jest.fn() }));
 
-const isIos = Platform.OS === 'ios';
+const presetPlatform = Platform.OS;
+const isIos = presetPlatform === 'ios';
 const core = {
   createId: () => 'id',
   fileStore: { getUri: async (path) => `file:///My%20Documents/${path}` },
@@ -33,6 +34,10 @@ const core = {
 const services = createNativeRecordingServices(core);
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.replaceProperty(Platform, 'OS', presetPlatform);
+  jest.useRealTimers();
+});
 
 describe('voice recorder', () => {
   function mockAudioRecorder() {
@@ -84,12 +89,30 @@ describe('voice recorder', () => {
   it('passes maxDurationSec to the native timer', async () => {
     const recorder = mockAudioRecorder();
 
-    await (await services.voiceRecorder.prepareSegment(60)).start();
+    await (await services.voiceRecorder.prepareSegment(60)).startCapture();
 
     expect(recorder.record).toHaveBeenCalledWith({ forDuration: 60 });
   });
 
-  it('falls back to foreground recording when background recording is refused', async () => {
+  it('rejects startCapture when the platform refuses to record', async () => {
+    const recorder = mockAudioRecorder();
+    const capture = await services.voiceRecorder.prepareSegment(60);
+
+    recorder.isRecording = false;
+
+    await expect(capture.startCapture()).rejects.toThrow('did not start');
+  });
+
+  it('does not fall back to foreground recording on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const recorder = mockAudioRecorder();
+    recorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('Session is busy'));
+
+    await expect(services.voiceRecorder.prepareSegment(60)).rejects.toThrow('Session is busy');
+  });
+
+  it('falls back to foreground recording when Android refuses background recording', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const recorder = mockAudioRecorder();
     recorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('POST_NOTIFICATIONS'));
 
@@ -130,14 +153,14 @@ describe('voice recorder', () => {
     recorder.stop.mockRejectedValue(new Error('stop failed'));
     const capture = await services.voiceRecorder.prepareSegment(60);
 
-    await expect(capture.stop()).rejects.toThrow('stop failed');
+    await expect(capture.stopCapture()).rejects.toThrow('stop failed');
 
     expect(recorder.release).toHaveBeenCalled();
   });
 });
 
 describe('video recorder', () => {
-  async function startCapture() {
+  async function prepareCapture() {
     const recorder = {
       recordedDuration: NaN,
       startRecording: jest.fn(async () => {}),
@@ -153,7 +176,12 @@ describe('video recorder', () => {
     );
     Camera.mock.calls[0][0].onStarted();
     const capture = await onReady.mock.calls[0][0].prepareSegment(1800);
-    await capture.start();
+    return { capture, recorder, createRecorder };
+  }
+
+  async function startCapture() {
+    const { capture, recorder, createRecorder } = await prepareCapture();
+    await capture.startCapture();
     const [finishRecording, failRecording] = recorder.startRecording.mock.calls[0];
     return { capture, recorder, createRecorder, finishRecording, failRecording };
   }
@@ -176,6 +204,17 @@ describe('video recorder', () => {
     });
   });
 
+  it('rejects startCapture when the camera delivers no frame for 10 seconds', async () => {
+    const { capture, recorder } = await prepareCapture();
+    recorder.startRecording.mockReturnValue(new Promise(() => {}));
+    jest.useFakeTimers();
+
+    const startResult = capture.startCapture();
+    jest.advanceTimersByTime(10_000);
+
+    await expect(startResult).rejects.toThrow('startRecording exceeded timeoutMs 10000');
+  });
+
   it('reports a duration of 0 before the first frame', async () => {
     const { capture } = await startCapture();
 
@@ -186,7 +225,7 @@ describe('video recorder', () => {
     const { capture, finishRecording } = await startCapture();
     const events = [];
 
-    const stopping = capture.stop().then(() => events.push('stopped'));
+    const stopping = capture.stopCapture().then(() => events.push('stopped'));
     await new Promise(setImmediate);
     events.push('finalized');
     finishRecording();
@@ -199,7 +238,7 @@ describe('video recorder', () => {
     const { capture, recorder, failRecording } = await startCapture();
 
     failRecording(new Error('Session was interrupted'));
-    await capture.stop();
+    await capture.stopCapture();
 
     expect(recorder.stopRecording).not.toHaveBeenCalled();
   });

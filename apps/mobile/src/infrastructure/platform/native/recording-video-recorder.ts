@@ -3,35 +3,42 @@ import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera';
 import type { CoreServices } from '../core-services';
 import type { SegmentCapture, SegmentRecorder } from '../recording-services';
 
+const START_TIMEOUT_MS = 10_000;
 const FINALIZE_TIMEOUT_MS = 15_000;
 
 // iOS writes a movie fragment every 10 s, so a killed .mov is readable up to the last fragment. The
 // same fragments in an .mp4 lose the audio track. Android always writes .mp4.
 export const VIDEO_FILE_TYPE = Platform.OS === 'ios' ? 'mov' : 'mp4';
 
+function waitWithTimeout(promise: Promise<void>, timeoutMs: number, name: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeoutError = new Error(`${name} exceeded timeoutMs ${timeoutMs}`);
+    const timer = setTimeout(() => reject(timeoutError), timeoutMs);
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 function createCapture(recorder: Recorder, path: string): SegmentCapture {
   let isCapturing = false;
-  let finalization: Promise<void> = Promise.resolve();
+  let resolveFinalization = (): void => {};
+  const finalization = new Promise<void>((resolve) => (resolveFinalization = resolve));
+
+  // A call or a full disk arrives as an error, and the file up to that point is valid.
+  function handleEnd(): void {
+    isCapturing = false;
+    resolveFinalization();
+  }
 
   return {
     path,
     contentType: VIDEO_FILE_TYPE === 'mov' ? 'video/quicktime' : 'video/mp4',
 
-    start() {
-      return new Promise((resolveStart, rejectStart) => {
-        finalization = new Promise((resolveFinalization) => {
-          // A call or a full disk arrives as an error, and the file up to that point is valid.
-          const handleEnd = (): void => {
-            isCapturing = false;
-            resolveFinalization();
-          };
-          isCapturing = true;
-          recorder.startRecording(handleEnd, handleEnd).then(resolveStart, (error: unknown) => {
-            handleEnd();
-            rejectStart(error);
-          });
-        });
-      });
+    async startCapture() {
+      isCapturing = true;
+      const startResult = recorder.startRecording(handleEnd, handleEnd);
+      startResult.catch(handleEnd);
+      // startRecording never settles when the camera delivers no first frame.
+      await waitWithTimeout(startResult, START_TIMEOUT_MS, 'startRecording');
     },
 
     getStatus() {
@@ -39,17 +46,11 @@ function createCapture(recorder: Recorder, path: string): SegmentCapture {
       return { isCapturing, durationMs: (recorder.recordedDuration || 0) * 1000, levelDb: null };
     },
 
-    async stop() {
+    async stopCapture() {
       if (!isCapturing) return;
-      await recorder.stopRecording();
       // stopRecording resolves before the file is finalized.
-      await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, FINALIZE_TIMEOUT_MS);
-        void finalization.then(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-      });
+      const stopResult = recorder.stopRecording().then(() => finalization);
+      await waitWithTimeout(stopResult, FINALIZE_TIMEOUT_MS, 'stopRecording');
     },
   };
 }

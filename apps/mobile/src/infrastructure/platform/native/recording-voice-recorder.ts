@@ -54,8 +54,12 @@ function getRelativePath(uri: string): string {
 }
 
 async function prepareSegment(maxDurationSec: number): Promise<SegmentCapture> {
-  // Android 13 refuses background recording without the notification permission.
-  const recorder = await createPreparedRecorder(true).catch(() => createPreparedRecorder(false));
+  const recorder = await createPreparedRecorder(true).catch((error: unknown) => {
+    // Android 13 refuses background recording without the notification permission.
+    if (Platform.OS === 'android') return createPreparedRecorder(false);
+    throw error;
+  });
+  const path = getRelativePath(recorder.uri ?? '');
 
   // After an encoder error Android still reports isRecording, so the event is the only signal.
   let hasEnded = false;
@@ -64,13 +68,15 @@ async function prepareSegment(maxDurationSec: number): Promise<SegmentCapture> {
   });
 
   return {
-    path: getRelativePath(recorder.uri ?? ''),
+    path,
     contentType: 'audio/aac',
     // iOS refuses to start a recorder in the background, so a restart would end a locked recording.
     canRecoverByRestart: Platform.OS === 'android',
 
-    async start() {
+    async startCapture() {
       recorder.record({ forDuration: maxDurationSec });
+      // On iOS, record ignores AVAudioRecorder's refusal, and getStatus then claims to be recording.
+      if (!recorder.isRecording) throw new Error(`AudioRecorder for ${path} did not start`);
     },
 
     getStatus() {
@@ -83,7 +89,7 @@ async function prepareSegment(maxDurationSec: number): Promise<SegmentCapture> {
       };
     },
 
-    async stop() {
+    async stopCapture() {
       subscription.remove();
       try {
         await recorder.stop();
