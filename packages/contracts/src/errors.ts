@@ -11,9 +11,7 @@ import { gedcomErrors } from './gedcom';
 import { inviteErrors } from './invites';
 import { passkeyErrors } from './passkeys';
 import { personErrors } from './persons';
-import { promptErrors } from './prompts';
 import { recordingErrors } from './recordings';
-import { searchErrors } from './search';
 import { storyErrors } from './stories';
 
 /** The HTTP status of each stable error code. */
@@ -30,9 +28,7 @@ export const ERROR_STATUSES = {
   ...inviteErrors,
   ...passkeyErrors,
   ...personErrors,
-  ...promptErrors,
   ...recordingErrors,
-  ...searchErrors,
   ...storyErrors,
 };
 

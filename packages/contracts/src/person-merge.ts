@@ -1,13 +1,12 @@
 import {
   convertToRelation,
-  findRelationError,
   findYearError,
   listRelatives,
   normalizePersonFields,
-  type RelationFields,
   type YearErrorCode,
 } from './person-rules';
 import type { Person, PersonFields, Relative } from './persons';
+import { type RelationFields, RelationGraph } from './relation-graph';
 
 export type MergeErrorCode = YearErrorCode | 'relation_cycle' | 'person_already_linked';
 
@@ -46,17 +45,18 @@ export function planPersonMerge(
     ? 'person_already_linked'
     : findYearError(fields, Infinity);
 
-  const mergedRelations = relations.filter(
+  const retainedRelations = relations.filter(
     ({ fromPersonId, toPersonId }) => fromPersonId !== duplicate.id && toPersonId !== duplicate.id,
   );
+  const graph = new RelationGraph(retainedRelations);
   const addedRelatives: Relative[] = [];
   for (const relative of listRelatives(duplicate.id, relations)) {
     const relation = convertToRelation(target.id, relative);
-    const relationError = findRelationError(mergedRelations, relation);
+    const relationError = graph.findError(relation);
     const isOwnAncestor = relationError === 'relation_to_self' && relation.kind === 'parent';
     if (relationError === 'relation_cycle' || isOwnAncestor) errorCode ??= 'relation_cycle';
     if (relationError) continue;
-    mergedRelations.push(relation);
+    graph.addRelation(relation);
     addedRelatives.push(relative);
   }
 

@@ -5,9 +5,9 @@ import {
   findRelativeError,
   findYearError,
   listRelatives,
-  type RelationFields,
 } from './person-rules';
 import type { Relative } from './persons';
+import type { RelationFields } from './relation-graph';
 
 function createParentRelation(fromPersonId: string, toPersonId: string): RelationFields {
   return { fromPersonId, toPersonId, kind: 'parent', isFormer: false };

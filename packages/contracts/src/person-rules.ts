@@ -1,4 +1,5 @@
-import type { Person, PersonFields, Relation, Relative } from './persons';
+import type { Person, PersonFields, Relative } from './persons';
+import { type RelationErrorCode, type RelationFields, RelationGraph } from './relation-graph';
 
 export const MAX_LIFESPAN_YEARS = 130;
 
@@ -12,13 +13,8 @@ export const DEFAULT_PERSON_FIELDS: Omit<PersonFields, 'displayName'> = {
   language: null,
 };
 
-export type RelationFields = Omit<Relation, 'id'>;
-
 export type YearErrorCode =
   'birth_year_in_future' | 'death_year_in_future' | 'death_before_birth' | 'lifespan_too_long';
-
-export type RelationErrorCode =
-  'relation_to_self' | 'relation_duplicate' | 'relation_cycle' | 'parent_not_older';
 
 export function findYearError(
   { birthYear, deathYear }: Pick<Person, 'birthYear' | 'deathYear'>,
@@ -72,46 +68,6 @@ export function includesRelative(relatives: Relative[], { personId, role }: Rela
   return relatives.some((relative) => relative.personId === personId && relative.role === role);
 }
 
-function isAncestor(relations: RelationFields[], ancestorId: string, personId: string): boolean {
-  const parentIdsByChildId = new Map<string, string[]>();
-  for (const { kind, fromPersonId, toPersonId } of relations) {
-    if (kind !== 'parent') continue;
-    parentIdsByChildId.set(toPersonId, [
-      ...(parentIdsByChildId.get(toPersonId) ?? []),
-      fromPersonId,
-    ]);
-  }
-  // Iterating a Set also visits the entries that are added during the iteration.
-  const visitedIds = new Set([personId]);
-  for (const childId of visitedIds) {
-    parentIdsByChildId.get(childId)?.forEach((parentId) => visitedIds.add(parentId));
-  }
-  return visitedIds.has(ancestorId);
-}
-
-function isSameRelation(first: RelationFields, second: RelationFields): boolean {
-  if (first.kind !== second.kind) return false;
-  const isSameDirection =
-    first.fromPersonId === second.fromPersonId && first.toPersonId === second.toPersonId;
-  const isReversed =
-    first.fromPersonId === second.toPersonId && first.toPersonId === second.fromPersonId;
-  return isSameDirection || (first.kind === 'spouse' && isReversed);
-}
-
-/** Returns the reason why `candidate` cannot be added to `relations`, ignoring birth years. */
-export function findRelationError(
-  relations: RelationFields[],
-  candidate: RelationFields,
-): RelationErrorCode | null {
-  const { kind, fromPersonId, toPersonId } = candidate;
-  if (fromPersonId === toPersonId) return 'relation_to_self';
-  if (relations.some((relation) => isSameRelation(relation, candidate))) {
-    return 'relation_duplicate';
-  }
-  const isCycle = kind === 'parent' && isAncestor(relations, toPersonId, fromPersonId);
-  return isCycle ? 'relation_cycle' : null;
-}
-
 export interface RelativesInput {
   person: Pick<Person, 'id' | 'birthYear'>;
   /** The complete list that `person` would have. */
@@ -137,10 +93,11 @@ export function findRelativeError({
   const hasNewBirthYear = birthYears.get(person.id) !== person.birthYear;
   birthYears.set(person.id, person.birthYear);
   const storedRelatives = listRelatives(person.id, tree.relations);
-  const relations = tree.relations.filter((relation) => {
+  const retainedRelations = tree.relations.filter((relation) => {
     const relative = convertToRelative(person.id, relation);
     return relative === null || includesRelative(relatives, relative);
   });
+  const graph = new RelationGraph(retainedRelations);
 
   for (const [index, relative] of relatives.entries()) {
     const isRepeated = includesRelative(relatives.slice(0, index), relative);
@@ -148,9 +105,9 @@ export function findRelativeError({
 
     const relation = convertToRelation(person.id, relative);
     const isNew = !includesRelative(storedRelatives, relative);
-    const code = isNew ? findRelationError(relations, relation) : null;
+    const code = isNew ? graph.findError(relation) : null;
     if (code) return { code, relative };
-    if (isNew) relations.push(relation);
+    if (isNew) graph.addRelation(relation);
 
     const parentBirthYear = birthYears.get(relation.fromPersonId) ?? -Infinity;
     const childBirthYear = birthYears.get(relation.toPersonId) ?? Infinity;

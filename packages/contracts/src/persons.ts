@@ -11,9 +11,6 @@ import {
 } from './common';
 import { defineRoute } from './route';
 
-export * from './person-merge';
-export * from './person-rules';
-
 export const MAX_PERSONS_PER_FAMILY = 20_000;
 export const MAX_ALIASES_PER_PERSON = 30;
 export const MAX_RELATIVES_PER_REQUEST = 100;

@@ -10,8 +10,6 @@ import {
 } from './common';
 import { defineRoute } from './route';
 
-export * from './prompt-library/prompt-library';
-
 export const MAX_QUESTION_LENGTH = 280;
 export const MAX_PROMPT_TEXT_LENGTH = 1_000;
 export const MAX_LISTED_PROMPT_COUNT = 100;
@@ -101,8 +99,6 @@ export type Gaps = z.infer<typeof gapsSchema>;
 export function formatPromptText({ text, quote }: Pick<Prompt, 'text' | 'quote'>): string {
   return quote === null ? text : `${text} “${quote}”`;
 }
-
-export const promptErrors = {} as const;
 
 const promptParamsSchema = familyParamsSchema.extend({ promptId: idSchema });
 const createdPromptSchema = z.object({ promptId: idSchema });

@@ -29,8 +29,6 @@ export const searchResultsSchema = z.object({
 });
 export type SearchResults = z.infer<typeof searchResultsSchema>;
 
-export const searchErrors = {} as const;
-
 export const searchRoutes = {
   searchFamily: defineRoute({
     method: 'GET',

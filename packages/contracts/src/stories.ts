@@ -94,6 +94,8 @@ export const storyMediaSchema = z.object({
   endMs: z.int().nullable(),
   /** Peak levels from 0 to 100, evenly spaced over the story's range. */
   waveform: z.array(z.int()),
+  /** The upload was abandoned, so the media is only the part that arrived. */
+  isPartial: z.boolean().optional(),
 });
 export type StoryMedia = z.infer<typeof storyMediaSchema>;
 
