@@ -76,6 +76,15 @@ describe('requestSignInCode', () => {
     await expect(requestCode()).rejects.toMatchObject({ code: 'mail_delivery_failed' });
   });
 
+  it('keeps the previous code when the new one cannot be sent', async () => {
+    const code = await requestCode();
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
+
+    await Promise.allSettled([requestCode()]);
+
+    expect((await verifyCode(code)).user.email).toBe(email);
+  });
+
   it('refuses an address that contains a line break', async () => {
     await expect(requestCode('a@example.com\r\nBcc: b@example.com')).rejects.toMatchObject({
       code: 'invalid_request',
@@ -96,6 +105,15 @@ describe('rate limits', () => {
     await exhaustEmailLimit();
 
     await expect(requestCode(email, secondClient)).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it('does not count the requests that failed during an SMTP outage', async () => {
+    for (let count = 0; count < RATE_LIMITS.codeRequestsPerEmail; count++) {
+      vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
+      await Promise.allSettled([requestCode()]);
+    }
+
+    await expect(requestCode()).resolves.toMatch(/^\d{6}$/);
   });
 
   it('accepts requests again in the next window', async () => {

@@ -11,7 +11,7 @@ import { createSession } from '../../infrastructure/http/sessions';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockSignInState, type SignInState, updateSignInState } from './auth-repository';
 import { createDefaultDisplayName } from './default-display-name';
-import { consumeRateLimit } from './rate-limit';
+import { consumeRateLimit, refundRateLimit } from './rate-limit';
 import { createSignInCodeMail } from './sign-in-code-mail';
 import { addSignInFailure } from './sign-in-lock';
 import { convertToUser, findUserByEmail, insertUser } from './user-repository';
@@ -67,34 +67,43 @@ export async function createSessionForEmail(
   return { token, user: convertToUser(user), isNewUser: !existingUser };
 }
 
-/** Replaces the previous code. It never reads `users`, so the answer cannot reveal an account. */
-export async function requestSignInCode(
-  dependencies: ServerDependencies,
-  { email, ipAddress }: { email: string; ipAddress: string },
-): Promise<{ expiresAt: string }> {
-  const { database, clock, mailer, logger, settings } = dependencies;
-  await consumeRateLimit(dependencies, 'codeRequestsPerIpAddress', ipAddress);
-  await consumeRateLimit(dependencies, 'codeRequestsPerEmail', email);
-
-  const now = clock.getNow();
-  const code = generateSignInCode();
-  const codeHash = hashSignInCode(settings.secret, email, code);
-  const codeExpiresAt = dayjs(now).add(SIGN_IN_CODE_LIFETIME_MINUTES, 'minute').toDate();
-  await database.transaction().execute(async (transaction) => {
-    requireUnlocked(await lockSignInState(transaction, email, now), now);
-    await updateSignInState(transaction, email, { codeHash, codeExpiresAt });
-  });
-
+async function sendSignInCode(
+  { database, mailer, logger }: ServerDependencies,
+  email: string,
+  code: string,
+): Promise<void> {
   try {
     await mailer.sendMail(createSignInCodeMail(email, code));
   } catch (error) {
     // The SMTP reply can quote the recipient, so only the error code is logged.
-    logger.error(
-      { errorCode: (error as NodeJS.ErrnoException).code },
-      'Sending the sign-in code failed',
-    );
+    const errorCode = (error as NodeJS.ErrnoException).code;
+    logger.error({ errorCode }, 'Sending the sign-in code failed');
+    // Otherwise retries during an SMTP outage would block the address after it has ended.
+    await refundRateLimit(database, 'codeRequestsPerEmail', email);
     throw new ApiError('mail_delivery_failed', 'The SMTP server did not accept the message');
   }
+}
+
+/**
+ * Replaces the previous code once the new one is sent. It never reads `users`, so the answer cannot
+ * reveal an account.
+ */
+export async function requestSignInCode(
+  dependencies: ServerDependencies,
+  { email, ipAddress }: { email: string; ipAddress: string },
+): Promise<{ expiresAt: string }> {
+  const { database, clock, settings } = dependencies;
+  await consumeRateLimit(dependencies, 'codeRequestsPerIpAddress', ipAddress);
+  await consumeRateLimit(dependencies, 'codeRequestsPerEmail', email);
+
+  const now = clock.getNow();
+  requireUnlocked(await lockSignInState(database, email, now), now);
+  const code = generateSignInCode();
+  await sendSignInCode(dependencies, email, code);
+
+  const codeHash = hashSignInCode(settings.secret, email, code);
+  const codeExpiresAt = dayjs(now).add(SIGN_IN_CODE_LIFETIME_MINUTES, 'minute').toDate();
+  await updateSignInState(database, email, { codeHash, codeExpiresAt });
   return { expiresAt: codeExpiresAt.toISOString() };
 }
 

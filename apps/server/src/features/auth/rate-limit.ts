@@ -1,6 +1,7 @@
 import { ApiError } from '@oftentold/contracts';
 import dayjs from 'dayjs';
 import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 
 export const RATE_LIMIT_WINDOW_MINUTES = 15;
@@ -14,10 +15,12 @@ export const RATE_LIMITS = {
   inviteLookupsPerIpAddress: 400,
 };
 
+type RateLimitName = keyof typeof RATE_LIMITS;
+
 /** Counts one request of `subject` in PostgreSQL, so the limit holds across API processes. */
 export async function consumeRateLimit(
   { database, clock }: ServerDependencies,
-  limitName: keyof typeof RATE_LIMITS,
+  limitName: RateLimitName,
   subject: string,
 ): Promise<void> {
   const now = clock.getNow();
@@ -41,4 +44,17 @@ export async function consumeRateLimit(
       `requestCount ${requestCount} exceeds ${limitName} ${RATE_LIMITS[limitName]}`,
     );
   }
+}
+
+/** Reverses one `consumeRateLimit` for a request that the server failed to carry out. */
+export async function refundRateLimit(
+  database: Database,
+  limitName: RateLimitName,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('rateLimitWindows')
+    .set((builder) => ({ requestCount: builder('requestCount', '-', 1) }))
+    .where('key', '=', `${limitName}:${subject}`)
+    .execute();
 }
