@@ -22,9 +22,12 @@ function createAuthenticatorData(rpId: string, flags: number): Buffer {
 }
 
 /** A WebAuthn authenticator that holds one ES256 credential and reports `origin`. */
-export function createSoftwareAuthenticator(origin: string) {
+export function createSoftwareAuthenticator(
+  origin: string,
+  { attestationFormat = 'none', credentialIdBytes = 16 } = {},
+) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const credentialId = randomBytes(16);
+  const credentialId = randomBytes(credentialIdBytes);
   const id = credentialId.toString('base64url');
   const credential = { id, rawId: id, type: 'public-key' as const };
 
@@ -50,13 +53,13 @@ export function createSoftwareAuthenticator(origin: string) {
       const authData = Buffer.concat([
         createAuthenticatorData(rp.id, USER_PRESENT_AND_VERIFIED_FLAGS | ATTESTED_CREDENTIAL_FLAG),
         aaguid,
-        Buffer.from([0, credentialId.length]),
+        Buffer.from([credentialIdBytes >> 8, credentialIdBytes & 0xff]),
         credentialId,
         encodePublicKey(),
       ]);
       const attestation = isoCBOR.encode(
         new Map<string, CborValue>([
-          ['fmt', 'none'],
+          ['fmt', attestationFormat],
           ['attStmt', new Map()],
           ['authData', new Uint8Array(authData)],
         ]),

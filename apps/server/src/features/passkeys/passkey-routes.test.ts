@@ -1,4 +1,4 @@
-import { routes } from '@oftentold/contracts';
+import { MAX_PASSKEYS_PER_USER, routes } from '@oftentold/contracts';
 import { describe, expect, it } from 'vitest';
 import { createUser, type TestUser } from '../../../test/account-fixtures';
 import {
@@ -20,8 +20,12 @@ const server = useTestServer({
   },
 });
 
-async function registerPasskey(user: TestUser, origin = TEST_SETTINGS.publicUrl) {
-  const authenticator = createSoftwareAuthenticator(origin);
+async function registerPasskey(
+  user: TestUser,
+  origin = TEST_SETTINGS.publicUrl,
+  authenticatorOptions = {},
+) {
+  const authenticator = createSoftwareAuthenticator(origin, authenticatorOptions);
   const { challengeId, options } = await user.callRoute(routes.startPasskeyRegistration, {});
   const body = {
     challengeId,
@@ -51,6 +55,42 @@ describe('passkey registration', () => {
     const registration = registerPasskey(await createUser(server), 'https://other.example');
 
     await expect(registration).rejects.toMatchObject({ code: 'passkey_invalid' });
+  });
+
+  it('offers EdDSA, ES256 and RS256', async () => {
+    const user = await createUser(server);
+
+    const { options } = await user.callRoute(routes.startPasskeyRegistration, {});
+
+    expect(options.pubKeyCredParams.map(({ alg }) => alg)).toEqual([-8, -7, -257]);
+  });
+
+  it('does not evaluate an attestation statement', async () => {
+    const { passkey } = await registerPasskey(await createUser(server), TEST_SETTINGS.publicUrl, {
+      attestationFormat: 'android-key',
+    });
+
+    expect(passkey.deviceName).toBe('iPhone');
+  });
+
+  it('refuses a credential id of more than 1023 bytes', async () => {
+    const registration = registerPasskey(await createUser(server), TEST_SETTINGS.publicUrl, {
+      credentialIdBytes: 1024,
+    });
+
+    await expect(registration).rejects.toMatchObject({ code: 'passkey_invalid' });
+  });
+
+  it('refuses the one of concurrent registrations that exceeds MAX_PASSKEYS_PER_USER', async () => {
+    const user = await createUser(server);
+
+    const results = await Promise.allSettled(
+      Array.from({ length: MAX_PASSKEYS_PER_USER + 1 }, () => registerPasskey(user)),
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'too_many_passkeys' } },
+    ]);
   });
 
   it("refuses another user's challenge", async () => {
@@ -103,6 +143,19 @@ describe('passkey sign-in', () => {
       .execute();
 
     const session = await finishSignIn(await createSignInBody(authenticator));
+
+    expect(session.user.id).toBe(user.userId);
+  });
+
+  it('accepts a credential id with base64 padding', async () => {
+    const user = await createUser(server);
+    const body = await createSignInBody((await registerPasskey(user)).authenticator);
+    const id = `${body.credential.id}==`;
+
+    const session = await finishSignIn({
+      ...body,
+      credential: { ...body.credential, id, rawId: id },
+    });
 
     expect(session.user.id).toBe(user.userId);
   });

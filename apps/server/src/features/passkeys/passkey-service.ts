@@ -16,11 +16,13 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
+import { cose, isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { Database } from '../../infrastructure/database/database';
 import { createSession } from '../../infrastructure/http/sessions';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { consumeRateLimit } from '../auth/rate-limit';
-import { convertToUser, getUser } from '../auth/user-repository';
+import { convertToUser, getUser, lockUser } from '../auth/user-repository';
+import { removeAttestationStatement } from './attestation';
 import {
   consumeChallenge,
   findPasskey,
@@ -33,6 +35,10 @@ import {
 import { getRelyingPartyId, listAllowedOrigins } from './relying-party';
 
 const CEREMONY_TIMEOUT_MS = 5 * 60_000;
+/** The library's default depends on the Node.js version, which can differ between API processes. */
+const ALGORITHM_IDS = [cose.COSEALG.EdDSA, cose.COSEALG.ES256, cose.COSEALG.RS256];
+/** WebAuthn's limit, which the library does not check. */
+const MAX_CREDENTIAL_ID_BYTES = 1023;
 
 interface CeremonyExpectations {
   expectedChallenge: string;
@@ -79,14 +85,22 @@ async function consumeExpectations(
 
 /** The library reports most refusals by throwing, and a wrong signature with `verified: false`. */
 async function requireVerified<Result extends { verified: boolean }>(
-  verification: Promise<Result>,
+  verifyResponse: () => Promise<Result>,
 ): Promise<Result & { verified: true }> {
-  const result = await verification.catch((error: Error) => {
+  const result = await verifyResponse().catch((error: Error) => {
     throw new ApiError('passkey_invalid', error.message);
   });
   if (!result.verified)
     throw new ApiError('passkey_invalid', 'The signature of credential is invalid');
   return result as Result & { verified: true };
+}
+
+function requirePasskeyCapacity(passkeys: PasskeyRow[]): void {
+  if (passkeys.length < MAX_PASSKEYS_PER_USER) return;
+  throw new ApiError(
+    'too_many_passkeys',
+    `The user has reached MAX_PASSKEYS_PER_USER ${MAX_PASSKEYS_PER_USER}`,
+  );
 }
 
 export async function listPasskeys(database: Database, userId: string): Promise<Passkey[]> {
@@ -100,12 +114,7 @@ export async function startPasskeyRegistration(
   const { database, settings } = dependencies;
   await consumeRateLimit(dependencies, 'signInAttemptsPerIpAddress', ipAddress);
   const passkeys = await listPasskeyRows(database, userId);
-  if (passkeys.length >= MAX_PASSKEYS_PER_USER) {
-    throw new ApiError(
-      'too_many_passkeys',
-      `The user has reached MAX_PASSKEYS_PER_USER ${MAX_PASSKEYS_PER_USER}`,
-    );
-  }
+  requirePasskeyCapacity(passkeys);
 
   const user = await getUser(database, userId);
   const options = await generateRegistrationOptions({
@@ -115,6 +124,7 @@ export async function startPasskeyRegistration(
     userName: user.email,
     userDisplayName: user.displayName,
     timeout: CEREMONY_TIMEOUT_MS,
+    supportedAlgorithmIDs: ALGORITHM_IDS,
     excludeCredentials: passkeys.map(({ credentialId }) => ({ id: credentialId })),
     // A discoverable credential lets the user sign in without typing an address.
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
@@ -133,20 +143,30 @@ export async function finishPasskeyRegistration(
   }: { challengeId: string; credential: PasskeyAttestation; deviceName: string },
 ): Promise<Passkey> {
   const expectations = await consumeExpectations(dependencies, challengeId, userId);
-  const { registrationInfo } = await requireVerified(
+  const { registrationInfo } = await requireVerified(async () =>
     verifyRegistrationResponse({
       ...expectations,
-      response: { ...credential, clientExtensionResults: {} },
+      supportedAlgorithmIDs: ALGORITHM_IDS,
+      response: { ...removeAttestationStatement(credential), clientExtensionResults: {} },
     }),
   );
+  const { id: credentialId, publicKey, counter } = registrationInfo.credential;
+  if (isoBase64URL.toBuffer(credentialId).length > MAX_CREDENTIAL_ID_BYTES) {
+    const message = `credential.id exceeds MAX_CREDENTIAL_ID_BYTES ${MAX_CREDENTIAL_ID_BYTES}`;
+    throw new ApiError('passkey_invalid', message);
+  }
 
-  const passkey = await insertPasskey(dependencies.database, {
-    userId,
-    deviceName,
-    credentialId: registrationInfo.credential.id,
-    publicKey: Buffer.from(registrationInfo.credential.publicKey),
-    signatureCount: registrationInfo.credential.counter,
-    createdAt: dependencies.clock.getNow(),
+  const passkey = await dependencies.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    requirePasskeyCapacity(await listPasskeyRows(transaction, userId));
+    return insertPasskey(transaction, {
+      userId,
+      deviceName,
+      credentialId,
+      publicKey: Buffer.from(publicKey),
+      signatureCount: counter,
+      createdAt: dependencies.clock.getNow(),
+    });
   });
   if (!passkey) throw new ApiError('passkey_invalid', 'credential is already registered');
   return convertToPasskey(passkey);
@@ -172,10 +192,10 @@ export async function finishPasskeySignIn(
 ): Promise<Session> {
   const { database, clock } = dependencies;
   const expectations = await consumeExpectations(dependencies, challengeId, null);
-  const passkey = await findPasskey(database, credential.id);
+  const passkey = await findPasskey(database, isoBase64URL.trimPadding(credential.id));
   if (!passkey) throw new ApiError('passkey_unknown', 'credential.id names no registered passkey');
 
-  const { authenticationInfo } = await requireVerified(
+  const { authenticationInfo } = await requireVerified(() =>
     verifyAuthenticationResponse({
       ...expectations,
       response: { ...credential, clientExtensionResults: {} },
