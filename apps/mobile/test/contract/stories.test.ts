@@ -164,6 +164,19 @@ describeContract('stories', (server) => {
     });
   });
 
+  it('refuses a member who makes themselves the teller', async () => {
+    const { family, params } = await createStoryFixture(server);
+    const member = await server.addMember(family);
+    const tellerPersonId = await server.addPerson(family, { linkedUserId: member.userId });
+
+    const request = member.callRoute(routes.updateStory, {
+      params,
+      body: { version: 1, tellerPersonId },
+    });
+
+    await expect(request).rejects.toMatchObject({ code: 'not_permitted' });
+  });
+
   it("suggests the family's places by prefix", async () => {
     const { params, callRoute } = await createStoryFixture(server);
 

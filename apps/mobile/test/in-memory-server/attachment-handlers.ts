@@ -1,6 +1,7 @@
 import {
   ApiError,
   type Attachment,
+  canDeleteAttachment,
   MAX_ATTACHMENT_BYTES,
   PDF_CONTENT_TYPE,
 } from '@oftentold/contracts';
@@ -8,6 +9,7 @@ import { randomUUID } from 'node:crypto';
 import { type HandlerInput, type Handlers, requireEntity } from './handler';
 import { addMediaFile, signMediaFile } from './media-files';
 import { defineStateSlice, type InFamily, type ServerState, type StoredMediaFile } from './state';
+import { getStoryOwnership, requireActiveStory } from './story-handlers';
 import { declareUpload } from './upload-handlers';
 
 type StoredAttachment = InFamily<Omit<Attachment, 'canDelete'>> & { createdBy: string | null };
@@ -44,16 +46,9 @@ export function addAttachment(
   return attachment;
 }
 
-function requireStory(state: ServerState, { familyId, storyId }: Record<string, string>) {
-  const stories = state.stories.filter((story) => story.deletedAt === null);
-  return requireEntity(stories, familyId, storyId);
-}
-
-function canDeleteAttachment(state: ServerState, actor: Actor, attachment: StoredAttachment) {
-  const story = requireStory(state, { familyId: attachment.familyId, storyId: attachment.storyId });
-  const teller = state.persons.find(({ id }) => id === story.tellerPersonId);
-  const userIds = [attachment.createdBy, story.recordedByUserId, teller?.linkedUserId];
-  return actor.role === 'owner' || userIds.includes(actor.userId);
+function canActorDelete(state: ServerState, actor: Actor, attachment: StoredAttachment) {
+  const ownership = getStoryOwnership(state, requireActiveStory(state, attachment));
+  return canDeleteAttachment(actor, { ...attachment, ...ownership });
 }
 
 export const attachmentHandlers: Handlers = {
@@ -61,7 +56,7 @@ export const attachmentHandlers: Handlers = {
     if (declaration.sizeBytes > MAX_ATTACHMENT_BYTES) {
       throw new ApiError('attachment_too_large', `sizeBytes ${declaration.sizeBytes} is too large`);
     }
-    const { familyId, id: storyId } = requireStory(state, params);
+    const { familyId, id: storyId } = requireActiveStory(state, params);
     const existing = getAttachments(state).find(({ id }) => id === fields.id);
     if (existing) return { isFileComplete: existing.status !== 'uploading' };
 
@@ -80,10 +75,10 @@ export const attachmentHandlers: Handlers = {
   },
 
   listAttachments({ state, actor, params }) {
-    const story = requireStory(state, params);
+    const story = requireActiveStory(state, params);
     const attachments = getAttachments(state)
       .filter(({ storyId, status }) => storyId === story.id && status !== 'uploading')
-      .map((entry) => ({ ...entry, canDelete: canDeleteAttachment(state, actor, entry) }));
+      .map((entry) => ({ ...entry, canDelete: canActorDelete(state, actor, entry) }));
     return { attachments };
   },
 
@@ -95,7 +90,7 @@ export const attachmentHandlers: Handlers = {
   deleteAttachment({ state, actor, params }) {
     const attachments = getAttachments(state);
     const attachment = requireEntity(attachments, params.familyId, params.attachmentId);
-    if (!canDeleteAttachment(state, actor, attachment)) {
+    if (!canActorDelete(state, actor, attachment)) {
       throw new ApiError('not_permitted', `userId ${actor.userId} cannot delete the attachment`);
     }
     attachments.splice(attachments.indexOf(attachment), 1);

@@ -7,19 +7,19 @@ import {
 } from '@oftentold/contracts';
 import dayjs from 'dayjs';
 import { randomInt, randomUUID } from 'node:crypto';
+import {
+  addSignInFailure,
+  type SignInFailures,
+} from '../../../server/src/features/auth/sign-in-lock';
 import type { Handlers } from './handler';
 import { addSession, addUser } from './seed';
 import { defineStateSlice, type ServerState } from './state';
 
-const MAX_FAILURE_COUNT = 5;
-const LOCK_DURATION_MINUTES = 15;
 const CEREMONY = { challenge: 'Y2hhbGxlbmdl', timeout: 300_000 };
 
-interface SignInState {
+interface SignInState extends SignInFailures {
   code: string | null;
   expiresAt: Date;
-  failureCount: number;
-  lockedUntil: Date | null;
 }
 
 const getSignInStates = defineStateSlice(() => new Map<string, SignInState>());
@@ -30,7 +30,8 @@ function requireUnlockedState(state: ServerState, email: string): SignInState {
   const signIn = states.get(email) ?? {
     code: null,
     expiresAt: state.getNow(),
-    failureCount: 0,
+    consecutiveFailureCount: 0,
+    recentFailureTimes: [],
     lockedUntil: null,
   };
   states.set(email, signIn);
@@ -60,10 +61,7 @@ export const authHandlers: Handlers = {
     const signIn = requireUnlockedState(state, email);
     const isExpired = signIn.code !== null && signIn.expiresAt <= state.getNow();
     if (isExpired || signIn.code !== code) {
-      signIn.failureCount += 1;
-      if (signIn.failureCount % MAX_FAILURE_COUNT === 0) {
-        signIn.lockedUntil = dayjs(state.getNow()).add(LOCK_DURATION_MINUTES, 'minute').toDate();
-      }
+      Object.assign(signIn, addSignInFailure(signIn, state.getNow()));
       requireUnlockedState(state, email);
       throw new ApiError(isExpired ? 'code_expired' : 'code_invalid', 'code was refused');
     }

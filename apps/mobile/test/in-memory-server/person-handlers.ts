@@ -1,5 +1,6 @@
 import {
   ApiError,
+  canDeletePerson,
   convertToRelation,
   convertToRelative,
   DEFAULT_PERSON_FIELDS,
@@ -23,12 +24,12 @@ type Actor = HandlerInput<'getTree'>['actor'];
 
 export const getPersonClaims = defineStateSlice(() => new Set<InFamily<PersonClaim>>());
 
-function deleteClaims(state: ServerState, matches: (claim: InFamily<PersonClaim>) => boolean) {
+function deleteClaims(state: ServerState, isMatch: (claim: InFamily<PersonClaim>) => boolean) {
   const claims = getPersonClaims(state);
-  [...claims].filter(matches).forEach((claim) => claims.delete(claim));
+  [...claims].filter(isMatch).forEach((claim) => claims.delete(claim));
 }
 
-function withStoryCount(state: ServerState, person: StoredPerson): Person {
+function convertToPerson(state: ServerState, person: StoredPerson): Person {
   const stories = state.stories.filter(
     ({ tellerPersonId, deletedAt }) => tellerPersonId === person.id && !deletedAt,
   );
@@ -108,7 +109,7 @@ function prepareChanges(
       const file = addMediaFile(state, familyId, 'image/jpeg', Buffer.from(photoBase64, 'base64'));
       person.photo = signMediaFile(state, file);
     }
-    return withStoryCount(state, person);
+    return convertToPerson(state, person);
   };
 }
 
@@ -122,7 +123,7 @@ export const personHandlers: Handlers = {
   getTree: ({ state, actor, params: { familyId } }) => ({
     persons: state.persons
       .filter((person) => person.familyId === familyId)
-      .map((person) => withStoryCount(state, person)),
+      .map((person) => convertToPerson(state, person)),
     relations: state.relations.filter((relation) => relation.familyId === familyId),
     claims: [...getPersonClaims(state)].filter(
       (claim) =>
@@ -134,7 +135,7 @@ export const personHandlers: Handlers = {
     const { id, displayName } = body;
     const isRepeated = state.persons.some((person) => person.id === id);
     const existing = isRepeated ? requireEntity(state.persons, familyId, id) : undefined;
-    if (existing && existing.version > 1) return withStoryCount(state, existing);
+    if (existing && existing.version > 1) return convertToPerson(state, existing);
 
     const emptyPerson = { ...DEFAULT_PERSON_FIELDS, id, familyId, displayName, linkedUserId: null };
     const changes = { ...body, removedRelatives: body.addedRelatives };
@@ -153,7 +154,7 @@ export const personHandlers: Handlers = {
   deletePerson({ state, actor, params }) {
     const { id, linkedUserId } = requireEntity(state.persons, params.familyId, params.personId);
     if (hasToldStories(state, id)) throw new ApiError('person_has_stories', `personId ${id}`);
-    if (linkedUserId && linkedUserId !== actor.userId && actor.role !== 'owner') {
+    if (!canDeletePerson(actor, { linkedUserId })) {
       throw new ApiError('not_permitted', `personId ${id} is linked to another member`);
     }
     removePerson(state, id);
@@ -182,7 +183,7 @@ export const personHandlers: Handlers = {
     );
     const photo = target.photo ?? duplicate.photo;
     Object.assign(target, fields, { linkedUserId, photo, version: target.version + 1 });
-    return withStoryCount(state, target);
+    return convertToPerson(state, target);
   },
 
   resolvePersonClaim({ state, params: { familyId, personId, userId }, body }) {

@@ -6,17 +6,18 @@ import {
 } from '../../../server/src/features/prompts/gap-questions';
 import { describeLifeDecades } from '../../../server/src/features/prompts/gap-rules';
 import { isRemembrance } from '../../../server/src/features/prompts/life-record';
+import { getUserName } from './family-handlers';
 import { type HandlerInput, type Handlers, requireEntity } from './handler';
 import {
   addPrompt,
   createLifeRecord,
   findQuote,
   getPromptStore,
-  listLiveStories,
   listOpenPrompts,
   type StoredPrompt,
 } from './prompt-store';
 import type { ServerState } from './state';
+import { listActiveStories } from './story-handlers';
 
 function isRecorder(state: ServerState, userId: string): boolean {
   return (state.entitlementsByUserId.get(userId)?.plan ?? 'none') !== 'none';
@@ -29,14 +30,12 @@ function isAddressedTo(state: ServerState, userId: string, prompt: StoredPrompt)
 }
 
 function convertToPrompt(state: ServerState, prompt: StoredPrompt): Prompt {
-  const getUserName = (userId: string | null) =>
-    state.users.find(({ id }) => id === userId)?.displayName ?? null;
   return {
     ...prompt,
     quote: findQuote(state, prompt.sourceStoryId, prompt.targetPersonId),
     targetName: state.persons.find(({ id }) => id === prompt.targetPersonId)?.displayName ?? null,
-    askedByName: getUserName(prompt.askedByUserId),
-    recordingRequestedByName: getUserName(prompt.recordingRequestedByUserId),
+    askedByName: getUserName(state, prompt.askedByUserId),
+    recordingRequestedByName: getUserName(state, prompt.recordingRequestedByUserId),
   };
 }
 
@@ -106,7 +105,7 @@ export const promptHandlers: Handlers = {
     dismissedPromptIds: getPromptStore(state)
       .libraryDismissals.filter((row) => row.userId === actor.userId)
       .map((row) => row.promptId),
-    answers: listLiveStories(state, params.familyId).flatMap(({ promptText, tellerPersonId }) =>
+    answers: listActiveStories(state, params.familyId).flatMap(({ promptText, tellerPersonId }) =>
       LIBRARY_PROMPTS.filter(({ text }) => text === promptText).map(({ id }) => ({
         promptId: id,
         tellerPersonId,
@@ -128,7 +127,7 @@ export const promptHandlers: Handlers = {
       gapPrompts.find(
         (prompt) => prompt.targetPersonId === targetPersonId && prompt.decade === decade,
       )?.id ?? null;
-    const toldStories = listLiveStories(state, familyId).filter(
+    const toldStories = listActiveStories(state, familyId).filter(
       (story) => story.tellerPersonId === personId,
     );
 
@@ -166,7 +165,7 @@ export const promptHandlers: Handlers = {
   }),
 
   requestStoryVersion({ state, actor, params: { familyId, storyId }, body }) {
-    const story = requireEntity(listLiveStories(state, familyId), familyId, storyId);
+    const story = requireEntity(listActiveStories(state, familyId), familyId, storyId);
     const text = createVersionQuestion(
       requireEntity(state.persons, familyId, story.tellerPersonId).displayName,
     );

@@ -6,7 +6,8 @@ import {
   planGapPrompts,
 } from '../../../server/src/features/prompts/gap-rules';
 import type { LifeRecord } from '../../../server/src/features/prompts/life-record';
-import { defineStateSlice, type ServerState, type StoredStory } from './state';
+import { defineStateSlice, type ServerState } from './state';
+import { listActiveStories } from './story-handlers';
 
 export interface StoredPrompt extends Omit<
   Prompt,
@@ -21,10 +22,6 @@ export const getPromptStore = defineStateSlice(() => ({
   prompts: [] as StoredPrompt[],
   libraryDismissals: [] as { userId: string; promptId: string }[],
 }));
-
-export function listLiveStories(state: ServerState, familyId: string): StoredStory[] {
-  return state.stories.filter((story) => story.familyId === familyId && story.deletedAt === null);
-}
 
 export function addPrompt(
   state: ServerState,
@@ -47,7 +44,7 @@ export function addPrompt(
 }
 
 export function createLifeRecord(state: ServerState, familyId: string, person: Person): LifeRecord {
-  const stories = listLiveStories(state, familyId);
+  const stories = listActiveStories(state, familyId);
   const getName = (personId: string) =>
     state.persons.find(({ id }) => id === personId)!.displayName;
   return {
@@ -75,7 +72,7 @@ export function findQuote(
 
 /** A stored story has no `promptId`, so its answer is recognized by `promptText`. */
 function hasAnswer(state: ServerState, prompt: StoredPrompt): boolean {
-  return listLiveStories(state, prompt.familyId).some(
+  return listActiveStories(state, prompt.familyId).some(
     (story) =>
       story.promptText?.startsWith(prompt.text) &&
       (prompt.isRemembrance || [null, story.tellerPersonId].includes(prompt.targetPersonId)),

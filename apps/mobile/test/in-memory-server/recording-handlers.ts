@@ -4,6 +4,7 @@ import {
   fitsRemainingQuota,
   type RecordingInput,
 } from '@oftentold/contracts';
+import { requireValidRecording } from '../../../server/src/features/recordings/recording-rules';
 import type { HandlerInput, Handlers } from './handler';
 import { signMediaFile } from './media-files';
 import { addStory } from './seed';
@@ -67,6 +68,7 @@ function createStory({ state, actor, params, body }: HandlerInput<'saveRecording
 export const recordingHandlers: Handlers = {
   saveRecording(input) {
     const { state, body } = input;
+    requireValidRecording(body);
     const story = state.stories.find(({ id }) => id === body.id) ?? createStory(input);
     if (story.deletedAt && story.status === 'uploading') {
       throw new ApiError('upload_cancelled', `The story of recording ${body.id} was deleted`);

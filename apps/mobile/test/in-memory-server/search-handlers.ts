@@ -6,16 +6,11 @@ import {
 } from '../../../server/src/features/search/snippet';
 import type { Handlers } from './handler';
 import type { ServerState, StoredStory } from './state';
+import { listActiveStories } from './story-handlers';
 
 function hasEveryTerm(texts: (string | number | null)[], terms: string[]): boolean {
   const words = listFoldedWords(texts.join(' '));
   return terms.length > 0 && terms.every((term) => words.some((word) => word.startsWith(term)));
-}
-
-function listStories(state: ServerState, familyId: string): StoredStory[] {
-  return state.stories
-    .filter((story) => story.familyId === familyId && story.deletedAt === null)
-    .sort((first, second) => (first.yearStart ?? Infinity) - (second.yearStart ?? Infinity));
 }
 
 function filterByPlace(stories: StoredStory[], placeId: string): StoredStory[] {
@@ -38,7 +33,7 @@ function listSearchedTexts(state: ServerState, story: StoredStory) {
 export const searchHandlers: Handlers = {
   searchFamily({ state, params: { familyId }, query }) {
     const terms = listFoldedWords(query.text);
-    const familyStories = listStories(state, familyId);
+    const familyStories = listActiveStories(state, familyId);
     const placesById = new Map(
       familyStories.flatMap((story) => story.places).map((place) => [place.id, place]),
     );
@@ -65,7 +60,7 @@ export const searchHandlers: Handlers = {
   },
 
   listPlaceStories({ state, params: { familyId, placeId } }) {
-    const stories = filterByPlace(listStories(state, familyId), placeId);
+    const stories = filterByPlace(listActiveStories(state, familyId), placeId);
     const place = stories[0]?.places.find(({ id }) => id === placeId);
     if (!place) throw new ApiError('not_found', `No place has id ${placeId}`);
     return { placeName: place.name, stories };

@@ -1,7 +1,10 @@
 import {
   ApiError,
+  canChangeTeller,
+  canDeleteStory,
   DELETED_STORY_RETENTION_DAYS,
   getDecade,
+  type StoryOwnership,
   type StoryUpdate,
 } from '@oftentold/contracts';
 import dayjs from 'dayjs';
@@ -15,7 +18,7 @@ type Actor = HandlerInput<'getStory'>['actor'];
 export function listActiveStories(state: ServerState, familyId: string): StoredStory[] {
   return state.stories
     .filter((story) => story.familyId === familyId && story.deletedAt === null)
-    .sort((left, right) => (left.yearStart ?? 9999) - (right.yearStart ?? 9999));
+    .sort((left, right) => (left.yearStart ?? Infinity) - (right.yearStart ?? Infinity));
 }
 
 export function requireActiveStory(
@@ -25,19 +28,22 @@ export function requireActiveStory(
   return requireEntity(listActiveStories(state, familyId), familyId, storyId);
 }
 
-function canDeleteStory(state: ServerState, story: StoredStory, actor: Actor): boolean {
-  const teller = state.persons.find((person) => person.id === story.tellerPersonId);
-  const userIds = [story.recordedByUserId, teller?.linkedUserId];
-  return actor.role === 'owner' || userIds.includes(actor.userId);
+function findLinkedUserId(state: ServerState, personId: string): string | null {
+  return state.persons.find(({ id }) => id === personId)?.linkedUserId ?? null;
+}
+
+export function getStoryOwnership(state: ServerState, story: StoredStory): StoryOwnership {
+  const tellerUserId = findLinkedUserId(state, story.tellerPersonId);
+  return { recordedByUserId: story.recordedByUserId, tellerUserId };
 }
 
 function requireDeletePermission(state: ServerState, story: StoredStory, actor: Actor): void {
-  if (canDeleteStory(state, story, actor)) return;
+  if (canDeleteStory(actor, getStoryOwnership(state, story))) return;
   throw new ApiError('not_permitted', `userId ${actor.userId} cannot delete storyId ${story.id}`);
 }
 
 function convertToResponse(state: ServerState, story: StoredStory, actor: Actor): StoredStory {
-  return { ...story, canDelete: canDeleteStory(state, story, actor) };
+  return { ...story, canDelete: canDeleteStory(actor, getStoryOwnership(state, story)) };
 }
 
 function applyUpdate(state: ServerState, story: StoredStory, update: StoryUpdate): void {
@@ -112,6 +118,10 @@ export const storyHandlers: Handlers = {
     if (body.version !== story.version) {
       throw new ApiError('version_conflict', `version ${body.version} is not ${story.version}`);
     }
+    const nextTellerUserId = findLinkedUserId(state, body.tellerPersonId ?? story.tellerPersonId);
+    if (!canChangeTeller(actor, getStoryOwnership(state, story), nextTellerUserId)) {
+      throw new ApiError('not_permitted', `userId ${actor.userId} cannot change tellerPersonId`);
+    }
     applyUpdate(state, story, body);
     return convertToResponse(state, story, actor);
   },
@@ -136,7 +146,7 @@ export const storyHandlers: Handlers = {
       .map((story) => ({
         ...story,
         purgeAt: dayjs(story.deletedAt).add(DELETED_STORY_RETENTION_DAYS, 'day').toISOString(),
-        canRestore: canDeleteStory(state, story, actor),
+        canRestore: canDeleteStory(actor, getStoryOwnership(state, story)),
       })),
   }),
 

@@ -1,7 +1,6 @@
-import type { AttachmentStatus } from '@oftentold/contracts';
+import type { AttachmentStatus, StoryOwnership } from '@oftentold/contracts';
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
-import type { StoryOwnership } from '../stories/story-permissions';
 import type { StoryKey } from '../stories/story-repository';
 
 export interface AttachmentKey {

@@ -2,6 +2,7 @@ import {
   ApiError,
   type Attachment,
   type AttachmentDetails,
+  canDeleteAttachment,
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENTS_PER_STORY,
   PDF_CONTENT_TYPE,
@@ -13,7 +14,6 @@ import type { Database } from '../../infrastructure/database/database';
 import type { MemberActor } from '../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { signMedia } from '../media/media-urls';
-import { canDeleteStory } from '../stories/story-permissions';
 import { lockStory, requireStory } from '../stories/story-repository';
 import {
   type AttachmentFileRow,
@@ -32,14 +32,10 @@ import {
 /** A phone that returns later declares the attachment again. */
 const INCOMPLETE_ATTACHMENT_RETENTION_DAYS = 30;
 
-export interface AttachmentDeclaration extends AttachmentDetails {
+interface AttachmentDeclaration extends AttachmentDetails {
   id: string;
   storyId: string;
   file: UploadDeclaration;
-}
-
-function canDeleteAttachment(actor: MemberActor, attachment: AttachmentRow): boolean {
-  return attachment.createdBy === actor.userId || canDeleteStory(actor, attachment);
 }
 
 async function requireAttachment(database: Database, key: AttachmentKey): Promise<AttachmentRow> {

@@ -10,6 +10,8 @@ const SUBSCRIPTION_COLUMNS = [
   'expiresAt',
   'pendingPlan',
   'pendingPlanStartsAt',
+  'fallbackPlan',
+  'fallbackExpiresAt',
 ] as const;
 
 /** Seat 0 is the purchaser's own. */

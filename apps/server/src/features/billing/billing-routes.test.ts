@@ -129,6 +129,44 @@ describe('purchases', () => {
   });
 });
 
+describe('a purchase on top of a grant', () => {
+  async function purchaseLegacyUntilMarch(...grantOptions: string[]) {
+    const user = await createUser(server);
+    await runCommand('grant-plan', user.email, 'keepsake', ...grantOptions);
+    await redeemPurchase(user, createPurchaseToken('legacy', '2027-03-10T12:00:00Z'));
+    return user;
+  }
+
+  it('gives way to the grant when it expires', async () => {
+    const user = await purchaseLegacyUntilMarch();
+    server.clock.setNow('2027-03-10T12:00:00Z');
+
+    expect((await getEntitlement(user)).plan).toBe('keepsake');
+  });
+
+  it('lasts as long as it is renewed', async () => {
+    const user = await purchaseLegacyUntilMarch();
+    await redeemPurchase(user, createPurchaseToken('legacy', '2027-04-10T12:00:00Z'));
+    server.clock.setNow('2027-03-10T12:00:00Z');
+
+    expect((await getEntitlement(user)).plan).toBe('legacy');
+  });
+
+  it('does not extend a grant that has an end', async () => {
+    const user = await purchaseLegacyUntilMarch('--months', '3');
+    server.clock.setNow('2027-04-10T12:00:00Z');
+
+    expect((await getEntitlement(user)).plan).toBe('none');
+  });
+
+  it('ends together with the grant on revoke-plan', async () => {
+    const user = await purchaseLegacyUntilMarch();
+    await runCommand('revoke-plan', user.email);
+
+    expect((await getEntitlement(user)).plan).toBe('none');
+  });
+});
+
 describe('usage', () => {
   it('resets at a renewal across a month end, without carrying minutes over', async () => {
     server.clock.setNow('2027-01-31T09:00:00Z');

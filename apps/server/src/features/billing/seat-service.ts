@@ -4,7 +4,7 @@ import { type MemberActor, requireMembership } from '../../infrastructure/http/a
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockUser } from '../auth/user-repository';
 import { findSubscription, listMemberUserIds } from './billing-repository';
-import { deleteFamilySeats, getOwnerUserId, listSeats, saveSeat } from './seat-repository';
+import { getOwnerUserId, listSeats, saveSeat } from './seat-repository';
 import { getActiveSubscription } from './subscription-rules';
 import { resumeStoriesAwaitingQuota } from './subscription-service';
 
@@ -65,9 +65,4 @@ export async function assignSeat(
     await saveSeat(transaction, { purchaserUserId, seatIndex, familyId, userId });
     await resumeStoriesAwaitingQuota(transaction, userId);
   });
-}
-
-/** Seats belong to the owner's plan, so a change of owner withdraws them. */
-export function withdrawFamilySeats(transaction: Database, familyId: string): Promise<void> {
-  return deleteFamilySeats(transaction, familyId);
 }

@@ -7,20 +7,35 @@ export interface Subscription {
   expiresAt: Date | null;
   pendingPlan: PlanId | null;
   pendingPlanStartsAt: Date | null;
+  /** A plan that outlasts the purchase that replaced it, and so applies again from `expiresAt`. */
+  fallbackPlan: PlanId | null;
+  fallbackExpiresAt: Date | null;
 }
 
-export interface PlanChange {
+interface PlanChange {
   planId: PlanId;
   purchasedAt: Date;
   expiresAt: Date | null;
 }
 
 const NO_PENDING_PLAN = { pendingPlan: null, pendingPlanStartsAt: null };
+const NO_FALLBACK_PLAN = { fallbackPlan: null, fallbackExpiresAt: null };
 
-/** Returns the subscription with a due downgrade applied, or null when it has lapsed. */
+function createSubscription(plan: PlanId, startedAt: Date, expiresAt: Date | null): Subscription {
+  return { plan, startedAt, expiresAt, ...NO_PENDING_PLAN, ...NO_FALLBACK_PLAN };
+}
+
+/** Returns the subscription with a due downgrade or fallback applied, or null when it has lapsed. */
 export function getActiveSubscription(subscription: Subscription, now: Date): Subscription | null {
-  const { expiresAt, pendingPlan, pendingPlanStartsAt } = subscription;
-  if (expiresAt && expiresAt <= now) return null;
+  const { startedAt, expiresAt, pendingPlan, pendingPlanStartsAt } = subscription;
+  if (expiresAt && expiresAt <= now) {
+    const { fallbackPlan, fallbackExpiresAt } = subscription;
+    if (!fallbackPlan) return null;
+    return getActiveSubscription(
+      createSubscription(fallbackPlan, startedAt, fallbackExpiresAt),
+      now,
+    );
+  }
   if (pendingPlan && pendingPlanStartsAt && pendingPlanStartsAt <= now) {
     return { ...subscription, plan: pendingPlan, ...NO_PENDING_PLAN };
   }
@@ -34,42 +49,41 @@ function isDowngrade(currentPlanId: PlanId, nextPlanId: PlanId): boolean {
   return getTotalMinutes(nextPlanId) < getTotalMinutes(currentPlanId);
 }
 
-function getLaterExpiry(first: Date | null, second: Date | null): Date | null {
-  if (!first || !second) return null;
-  return first > second ? first : second;
+/** A purchase never inherits the later expiry of the plan that it replaces, such as a grant. */
+function applyPurchaseExpiry(active: Subscription, expiresAt: Date): Subscription {
+  if (active.expiresAt && active.expiresAt <= expiresAt) return { ...active, expiresAt };
+  // `active` is an earlier purchase with a later expiry, and already has a plan to fall back to.
+  if (active.fallbackPlan) return active;
+  return { ...active, expiresAt, fallbackPlan: active.plan, fallbackExpiresAt: active.expiresAt };
 }
 
 /** An upgrade is immediate and keeps the period, and so its usage. A downgrade waits for renewal. */
 export function applyPurchase(
   current: Subscription | undefined,
-  change: PlanChange,
+  { planId, purchasedAt, expiresAt }: PlanChange & { expiresAt: Date },
   now: Date,
 ): Subscription {
   const active = current && getActiveSubscription(current, now);
-  if (!active) {
-    return {
-      plan: change.planId,
-      startedAt: change.purchasedAt,
-      expiresAt: change.expiresAt,
-      ...NO_PENDING_PLAN,
-    };
-  }
+  if (!active) return createSubscription(planId, purchasedAt, expiresAt);
 
-  const expiresAt = getLaterExpiry(active.expiresAt, change.expiresAt);
-  if (isDowngrade(active.plan, change.planId)) {
+  const subscription = applyPurchaseExpiry(active, expiresAt);
+  if (isDowngrade(active.plan, planId)) {
     const pendingPlanStartsAt = getBillingPeriod(active.startedAt, now).end;
-    return { ...active, expiresAt, pendingPlan: change.planId, pendingPlanStartsAt };
+    return { ...subscription, pendingPlan: planId, pendingPlanStartsAt };
   }
-  return { ...active, expiresAt, plan: change.planId, ...NO_PENDING_PLAN };
+  return { ...subscription, plan: planId, ...NO_PENDING_PLAN };
 }
 
 /** An operator's grant replaces the plan and its expiry at once, and keeps a running period. */
 export function applyGrant(
   current: Subscription | undefined,
-  change: PlanChange,
+  { planId, purchasedAt, expiresAt }: PlanChange,
   now: Date,
 ): Subscription {
   const active = current && getActiveSubscription(current, now);
-  const startedAt = active?.startedAt ?? change.purchasedAt;
-  return { plan: change.planId, startedAt, expiresAt: change.expiresAt, ...NO_PENDING_PLAN };
+  return createSubscription(planId, active?.startedAt ?? purchasedAt, expiresAt);
+}
+
+export function applyRevocation({ plan, startedAt }: Subscription, now: Date): Subscription {
+  return createSubscription(plan, startedAt, now);
 }

@@ -13,7 +13,12 @@ import {
 } from './billing-repository';
 import { getEntitlement } from './entitlement-service';
 import type { PurchaseVerifier } from './purchase-verifier';
-import { applyGrant, applyPurchase, getActiveSubscription } from './subscription-rules';
+import {
+  applyGrant,
+  applyPurchase,
+  applyRevocation,
+  getActiveSubscription,
+} from './subscription-rules';
 
 export interface BillingDependencies extends ServerDependencies {
   purchaseVerifier: PurchaseVerifier;
@@ -94,6 +99,6 @@ export async function grantPlan(
 export async function revokePlan(database: Database, userId: string, now: Date): Promise<boolean> {
   const subscription = await findSubscription(database, userId);
   if (!subscription || !getActiveSubscription(subscription, now)) return false;
-  await saveSubscription(database, userId, { ...subscription, expiresAt: now });
+  await saveSubscription(database, userId, applyRevocation(subscription, now));
   return true;
 }

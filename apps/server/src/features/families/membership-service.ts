@@ -1,6 +1,6 @@
 import { ApiError } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
-import { withdrawFamilySeats } from '../billing/seat-service';
+import { deleteFamilySeats } from '../billing/seat-repository';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import {
   deleteMember,
@@ -39,7 +39,7 @@ async function endMembership(transaction: Database, membership: MembershipKey): 
 export async function replaceOwner(transaction: Database, successor: MembershipKey): Promise<void> {
   const { role } = await getUserFamily(transaction, successor);
   if (role === 'owner') return;
-  await withdrawFamilySeats(transaction, successor.familyId);
+  await deleteFamilySeats(transaction, successor.familyId);
   await updateOwner(transaction, successor);
 }
 

@@ -24,7 +24,7 @@ import {
 import { getUserFamily, requireFamilyCapacity } from '../families/family-service';
 import { lockOwnedFamily } from '../families/membership-service';
 import { type PersonLink, setLinkedUser } from '../persons/person-link-repository';
-import { lockTree } from '../persons/person-repository';
+import { lockTree, lockTreeShared } from '../persons/person-repository';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import { createInviteUrl } from './invite-page';
 import {
@@ -79,11 +79,12 @@ function requirePendingInvite(invite: InviteRow, now: Date): void {
 }
 
 async function requireUnlinkedPerson(
-  database: Database,
+  transaction: Database,
   familyId: string,
   personId: string,
 ): Promise<void> {
-  const person = await findPersonLink(database, familyId, personId);
+  await lockTreeShared(transaction, familyId);
+  const person = await findPersonLink(transaction, familyId, personId);
   if (!person)
     throw new ApiError('not_found', `personId ${personId} is not in familyId ${familyId}`);
   if (person.linkedUserId)

@@ -10,13 +10,14 @@ import { setLinkedUser } from './person-link-repository';
 import { moveRowsToPerson, replaceStoryReferences } from './person-reference-repository';
 import {
   deletePersonRow,
+  lockPersonForDeletion,
   requireLockedPersonRow,
   requirePersonRow,
   updatePersonFields,
 } from './person-repository';
 import { requireVersion } from './person-service';
 import { insertRelatives, listRelations } from './relation-repository';
-import { refileToldStories } from './story-refiling-service';
+import { enqueueAffectedStoryRefiling, refileToldStories } from './story-refiling-service';
 import { changeTree, signPersonPhoto } from './tree-service';
 
 interface MergeRequest {
@@ -37,7 +38,7 @@ export async function mergePersons(
 
   const personRow = await changeTree(dependencies.database, familyId, async (transaction) => {
     const target = await requireLockedPersonRow(transaction, targetKey);
-    const duplicate = await requireLockedPersonRow(transaction, duplicateKey);
+    const duplicate = await lockPersonForDeletion(transaction, duplicateKey);
     if (target.id === duplicate.id) {
       throw new ApiError('invalid_request', 'duplicatePersonId must differ from personId');
     }
@@ -49,7 +50,10 @@ export async function mergePersons(
       throw new ApiError(plan.errorCode, `personId ${duplicate.id} cannot merge into ${target.id}`);
     }
     if (plan.fields.aliases.length > MAX_ALIASES_PER_PERSON) {
-      throw new ApiError('limit_exceeded', `Merged aliases exceed ${MAX_ALIASES_PER_PERSON}`);
+      throw new ApiError(
+        'limit_exceeded',
+        `The merged aliases exceed MAX_ALIASES_PER_PERSON ${MAX_ALIASES_PER_PERSON}`,
+      );
     }
 
     for (const { id, birthYear } of [target, duplicate]) {
@@ -63,6 +67,7 @@ export async function mergePersons(
     if (plan.linkedUserId) {
       await setLinkedUser(transaction, { ...targetKey, userId: plan.linkedUserId });
     }
+    await enqueueAffectedStoryRefiling(transaction, familyId, [target.id]);
     return requirePersonRow(transaction, targetKey);
   });
   return signPersonPhoto(dependencies, actor, personRow);

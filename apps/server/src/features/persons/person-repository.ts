@@ -1,5 +1,5 @@
 import { ApiError, type Person, type PersonFields } from '@oftentold/contracts';
-import { type Insertable, sql } from 'kysely';
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../../infrastructure/database/database';
 import type { SignableMedia } from '../media/media-urls';
@@ -11,14 +11,24 @@ export interface PersonKey {
   personId: string;
 }
 
+function getTreeLockId(familyId: string): RawBuilder<number> {
+  return sql`hashtextextended(${`tree:${familyId.toLowerCase()}`}, 0)`;
+}
+
 /**
  * Serializes changes to one family's persons and relations until the transaction ends. Without it,
  * two relations that are each valid could together form an ancestry cycle.
  */
 export async function lockTree(transaction: Database, familyId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`tree:${familyId.toLowerCase()}`}, 0))`.execute(
-    transaction,
-  );
+  await sql`select pg_advisory_xact_lock(${getTreeLockId(familyId)})`.execute(transaction);
+}
+
+/**
+ * Blocks `lockTree` until the transaction ends, so no person is deleted, merged or linked between a
+ * check and a write that refers to them. Take it before any lock on a person, story or prompt.
+ */
+export async function lockTreeShared(transaction: Database, familyId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(${getTreeLockId(familyId)})`.execute(transaction);
 }
 
 /** Returns all persons of the family in creation order, or only `personId`. */
@@ -71,18 +81,32 @@ export async function requirePersonRow(
   return person;
 }
 
+function selectPersonId(
+  database: Database,
+  { familyId, personId }: PersonKey,
+): SelectQueryBuilder<Tables, 'persons', { id: string }> {
+  return database
+    .selectFrom('persons')
+    .select('id')
+    .where('familyId', '=', familyId)
+    .where('id', '=', personId);
+}
+
 /** Also locks the row, against writers that change a person without taking `lockTree`. */
 export async function requireLockedPersonRow(
   transaction: Database,
   key: PersonKey,
 ): Promise<PersonRow> {
-  await transaction
-    .selectFrom('persons')
-    .select('id')
-    .where('familyId', '=', key.familyId)
-    .where('id', '=', key.personId)
-    .forNoKeyUpdate()
-    .execute();
+  await selectPersonId(transaction, key).forNoKeyUpdate().execute();
+  return requirePersonRow(transaction, key);
+}
+
+/** Also waits for a recording that is being saved for the person, which holds a key-share lock. */
+export async function lockPersonForDeletion(
+  transaction: Database,
+  key: PersonKey,
+): Promise<PersonRow> {
+  await selectPersonId(transaction, key).forUpdate().execute();
   return requirePersonRow(transaction, key);
 }
 

@@ -1,7 +1,9 @@
 import {
   ApiError,
+  canDeletePerson,
   DEFAULT_PERSON_FIELDS,
   findYearError,
+  listRelatives,
   MAX_PERSONS_PER_FAMILY,
   normalizePersonFields,
   type Person,
@@ -19,14 +21,21 @@ import {
   countPersons,
   deletePersonRow,
   hasToldStories,
+  lockPersonForDeletion,
   type PersonRow,
   requireLockedPersonRow,
   requirePersonRow,
   updatePersonFields,
   upsertUneditedPerson,
 } from './person-repository';
+import { listRelations } from './relation-repository';
 import { applyRelativeChanges } from './relation-service';
-import { refileStoriesSuggesting, refileToldStories } from './story-refiling-service';
+import {
+  enqueueAffectedStoryRefiling,
+  hasFilingChange,
+  refileStoriesSuggesting,
+  refileToldStories,
+} from './story-refiling-service';
 import { changeTree, signPersonPhoto } from './tree-service';
 
 export function requireVersion(person: PersonRow, expectedVersion: number): void {
@@ -67,7 +76,7 @@ export async function createPerson(
     if ((await countPersons(transaction, familyId)) > MAX_PERSONS_PER_FAMILY) {
       throw new ApiError(
         'limit_exceeded',
-        `A family has at most ${MAX_PERSONS_PER_FAMILY} persons`,
+        `familyId ${familyId} has reached MAX_PERSONS_PER_FAMILY ${MAX_PERSONS_PER_FAMILY}`,
       );
     }
     if (addedRelatives?.length) {
@@ -78,6 +87,7 @@ export async function createPerson(
     if (input.isSelf) await applySelfLink(transaction, actor, person, true);
     if (photo) await replacePersonPhoto(transaction, actor, person.id, photo);
     await refileStoriesSuggesting(transaction, familyId, [fields]);
+    await enqueueAffectedStoryRefiling(transaction, familyId, [person.id]);
     return requirePersonRow(transaction, key);
   });
   return signPersonPhoto(dependencies, actor, personRow);
@@ -105,6 +115,9 @@ export async function updatePerson(
     if (photoBase64 !== undefined) await replacePersonPhoto(transaction, actor, person.id, photo);
     await refileStoriesSuggesting(transaction, familyId, [fields]);
     if (fields.birthYear !== person.birthYear) await refileToldStories(transaction, person.id);
+    if (hasFilingChange(person, fields)) {
+      await enqueueAffectedStoryRefiling(transaction, familyId, [person.id]);
+    }
     return requirePersonRow(transaction, { familyId, personId });
   });
   return signPersonPhoto(dependencies, actor, personRow);
@@ -112,18 +125,21 @@ export async function updatePerson(
 
 export function deletePerson(
   { database }: ServerDependencies,
-  { familyId, userId, role }: MemberActor,
+  actor: MemberActor,
   personId: string,
 ): Promise<void> {
+  const { familyId } = actor;
   return changeTree(database, familyId, async (transaction) => {
-    const person = await requireLockedPersonRow(transaction, { familyId, personId });
+    const person = await lockPersonForDeletion(transaction, { familyId, personId });
     if (await hasToldStories(transaction, person.id)) {
       throw new ApiError('person_has_stories', `personId ${personId} is the teller of a story`);
     }
-    const isAnotherMember = person.linkedUserId !== null && person.linkedUserId !== userId;
-    if (isAnotherMember && role !== 'owner') {
+    if (!canDeletePerson(actor, person)) {
       throw new ApiError('not_permitted', `personId ${personId} is linked to another member`);
     }
+    const relatives = listRelatives(person.id, await listRelations(transaction, familyId));
+    const relativeIds = relatives.map((relative) => relative.personId);
+    await enqueueAffectedStoryRefiling(transaction, familyId, relativeIds);
     await replaceStoryReferences(transaction, { familyId, personId: person.id }, null);
     await deletePersonRow(transaction, person.id);
   });

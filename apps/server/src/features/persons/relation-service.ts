@@ -10,6 +10,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import { listBirthYears } from './person-repository';
 import { deleteRelations, insertRelatives, listRelations } from './relation-repository';
+import { enqueueAffectedStoryRefiling } from './story-refiling-service';
 
 /** The caller holds `lockTree`, and has not yet stored a changed `person.birthYear`. */
 export async function applyRelativeChanges(
@@ -49,4 +50,10 @@ export async function applyRelativeChanges(
     removedRelations.map(({ id }) => id),
   );
   await insertRelatives(transaction, { familyId, personId: person.id }, addedRelatives);
+
+  const relativeIds = [...addedRelatives, ...removedRelatives]
+    .map(({ personId }) => personId)
+    .filter((personId) => personIds.has(personId));
+  if (relativeIds.length === 0) return;
+  await enqueueAffectedStoryRefiling(transaction, familyId, [person.id, ...relativeIds]);
 }

@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { addPerson, createFamily } from '../../../test/account-fixtures';
 import { addStory, type StoryFixture } from '../../../test/story-fixtures';
 import { useTestServer } from '../../../test/use-test-server';
+import { createRuleExtractor } from '../../pipeline/extraction/rule-extractor';
+import { removeStoryPerson } from '../stories/story-tag-repository';
 
 const BEN_SUGGESTION = {
   personSuggestions: JSON.stringify([{ name: 'Ben', candidatePersonIds: [] }]),
@@ -99,5 +101,72 @@ describe("a teller's story", () => {
     await updatePerson(tellerPersonId, { isDeceased: true });
 
     expect((await getStory()).isRefiling).toBe(false);
+  });
+});
+
+describe('a story that is already filed', () => {
+  const MOTHER_STORY = { sentenceTexts: ['My mother carried the trunk.'] };
+  const runFilingJobs = () => server.runJobs({ extractor: createRuleExtractor() });
+
+  it('resolves "my mother" when the relation is added', async () => {
+    const { family, tellerPersonId, getStory, updatePerson } =
+      await createFamilyWithStory(MOTHER_STORY);
+    const personId = await addPerson(server, family, { displayName: 'Rosa', gender: 'female' });
+
+    await updatePerson(personId, { addedRelatives: [{ personId: tellerPersonId, role: 'child' }] });
+    await runFilingJobs();
+
+    expect((await getStory()).personIds).toEqual([personId]);
+  });
+
+  it('resolves "my mother" when one of two parents gets a gender', async () => {
+    const { family, tellerPersonId, getStory, updatePerson } =
+      await createFamilyWithStory(MOTHER_STORY);
+    const motherId = await addPerson(server, family, { displayName: 'Rosa' });
+    const fatherId = await addPerson(server, family, { displayName: 'Tomas' });
+    const addedRelatives = [motherId, fatherId].map((personId) => ({
+      personId,
+      role: 'parent' as const,
+    }));
+    await updatePerson(tellerPersonId, { addedRelatives });
+    await runFilingJobs();
+
+    await updatePerson(motherId, { gender: 'female' });
+    await runFilingJobs();
+
+    expect((await getStory()).personIds).toEqual([motherId]);
+  });
+
+  it('resolves a name that becomes an alias of an unrelated person', async () => {
+    const { family, getStory, updatePerson } = await createFamilyWithStory({
+      sentenceTexts: ['Then Zeca carried the trunk.'],
+    });
+    const personId = await addPerson(server, family, { displayName: 'José' });
+
+    await updatePerson(personId, { aliases: ['Zeca'] });
+    await runFilingJobs();
+
+    expect((await getStory()).personIds).toEqual([personId]);
+  });
+
+  it('does not regain a person whom a user removed', async () => {
+    const { family, tellerPersonId, getStory, updatePerson } =
+      await createFamilyWithStory(MOTHER_STORY);
+    const personId = await addPerson(server, family, { displayName: 'Rosa', gender: 'female' });
+    await removeStoryPerson(server.database, (await getStory()).id, personId);
+
+    await updatePerson(personId, { addedRelatives: [{ personId: tellerPersonId, role: 'child' }] });
+    await runFilingJobs();
+
+    expect((await getStory()).personIds).toEqual([]);
+  });
+
+  it('is not filed again for a person whom it cannot refer to', async () => {
+    const { getStory, createPerson } = await createFamilyWithStory(MOTHER_STORY);
+
+    await createPerson('Benedita');
+    await runFilingJobs();
+
+    expect((await getStory()).title).toBe('The summer trunk');
   });
 });

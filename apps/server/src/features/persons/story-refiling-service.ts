@@ -1,11 +1,20 @@
-import type { Person } from '@oftentold/contracts';
+import { isDeepStrictEqual } from 'node:util';
+import type { Person, PersonFields } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
+import { enqueueBackgroundJobs, enqueueJob } from '../../infrastructure/queue/jobs';
 import { foldText } from '../gazetteer/name-key';
+import { refileStoryJob } from '../stories/story-jobs';
 import { requestRefiling } from '../stories/story-service';
+import { refileAffectedStoriesJob } from './person-jobs';
+import type { PersonKey } from './person-repository';
 import {
+  listAffectedStoryIds,
   listStoriesWithExtractedDate,
   listStoriesWithSuggestions,
 } from './story-refiling-repository';
+
+/** The fields that extraction reads. */
+const FILING_FIELDS = ['displayName', 'aliases', 'gender', 'birthYear', 'deathYear'] as const;
 
 type PersonNames = Pick<Person, 'displayName' | 'aliases'>;
 
@@ -40,4 +49,26 @@ export async function refileToldStories(
   for (const story of await listStoriesWithExtractedDate(transaction, tellerPersonId)) {
     await requestRefiling(transaction, story.id);
   }
+}
+
+export function hasFilingChange(previous: PersonFields, next: PersonFields): boolean {
+  return FILING_FIELDS.some((field) => !isDeepStrictEqual(previous[field], next[field]));
+}
+
+/** Call it for each person whose `FILING_FIELDS` or relations changed. */
+export async function enqueueAffectedStoryRefiling(
+  transaction: Database,
+  familyId: string,
+  personIds: string[],
+): Promise<void> {
+  for (const personId of new Set(personIds)) {
+    await enqueueJob(transaction, refileAffectedStoriesJob, { familyId, personId });
+  }
+}
+
+/** Does not set `isRefiling`, because no user waits for these stories and most will not change. */
+export async function refileAffectedStories(database: Database, key: PersonKey): Promise<void> {
+  const storyIds = await listAffectedStoryIds(database, key);
+  const payloads = storyIds.map((storyId) => ({ storyId }));
+  await enqueueBackgroundJobs(database, refileStoryJob, payloads);
 }

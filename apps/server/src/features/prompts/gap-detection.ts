@@ -1,4 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
+import { enqueueBackgroundJobs } from '../../infrastructure/queue/jobs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import {
   deletePrompts,
@@ -11,12 +12,10 @@ import {
 } from './gap-repository';
 import { type GapPrompt, getGapKey, isGapFilled, planGapPrompts } from './gap-rules';
 import { loadLifeRecords, type PersonScope } from './life-record-repository';
-import { enqueueGapDetection } from './prompt-jobs';
+import { detectGapsJob } from './prompt-jobs';
 import { updateQuestionStates } from './prompt-repository';
 
 const FAMILY_BATCH_SIZE = 500;
-/** A larger number runs later, so a nightly run never delays a job that a user waits for. */
-const NIGHTLY_PRIORITY = 10;
 
 function isUpToDate(stored: StoredGapPrompt | undefined, planned: GapPrompt): boolean {
   return (
@@ -82,8 +81,7 @@ export async function enqueueNightlyGapDetection(database: Database): Promise<vo
       afterId: familyIds.at(-1),
       limit: FAMILY_BATCH_SIZE,
     });
-    for (const familyId of familyIds) {
-      await enqueueGapDetection(database, familyId, { priority: NIGHTLY_PRIORITY });
-    }
+    const payloads = familyIds.map((familyId) => ({ familyId }));
+    await enqueueBackgroundJobs(database, detectGapsJob, payloads);
   } while (familyIds.length === FAMILY_BATCH_SIZE);
 }

@@ -1,6 +1,7 @@
 import { MAX_MENTION_GAP_COUNT, type PromptState } from '@oftentold/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { lockTreeShared } from '../persons/person-repository';
 import type { GapPrompt } from './gap-rules';
 import { isInScope, type PersonScope } from './life-record-repository';
 import { HAS_ANSWER, selectQuote } from './prompt-expressions';
@@ -11,8 +12,9 @@ export interface StoredGapPrompt extends GapPrompt {
   hasAnswer: boolean;
 }
 
-/** Serializes changes to one family's prompts until the transaction ends. */
+/** Serializes changes to one family's prompts, and keeps their targets, until the transaction ends. */
 export async function lockFamilyPrompts(transaction: Database, familyId: string): Promise<void> {
+  await lockTreeShared(transaction, familyId);
   await sql`select pg_advisory_xact_lock(hashtextextended(${`prompts:${familyId}`}, 0))`.execute(
     transaction,
   );

@@ -15,10 +15,6 @@ export const nightlyGapDetectionJob = defineJob({
   schedule: '15 3 * * *',
 });
 
-export function enqueueGapDetection(
-  database: Database,
-  familyId: string,
-  options: { priority?: number } = {},
-): Promise<void> {
-  return enqueueJob(database, detectGapsJob, { familyId }, options);
+export function enqueueGapDetection(database: Database, familyId: string): Promise<void> {
+  return enqueueJob(database, detectGapsJob, { familyId });
 }

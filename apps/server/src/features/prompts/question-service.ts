@@ -14,6 +14,7 @@ import {
   markRecordingRequested,
   type OpenQuestion,
 } from './prompt-repository';
+import { parsePromptText } from './quotation-rules';
 
 type Question = Omit<OpenQuestion, 'id'>;
 
@@ -95,7 +96,7 @@ export async function requestRecording(
   const questionId = await saveQuestion(dependencies, actor, {
     targetPersonId: await findLinkedPersonId(database, actor),
     sourceStoryId: null,
-    text: libraryText ?? promptText ?? DEFAULT_RECORDING_QUESTION,
+    text: libraryText ?? parsePromptText(promptText ?? DEFAULT_RECORDING_QUESTION).text,
   });
   await markRecordingRequested(database, actor, questionId);
   return { promptId: questionId, hasRecorder };

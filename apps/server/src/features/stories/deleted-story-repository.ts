@@ -1,5 +1,5 @@
+import type { StoryOwnership } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
-import type { StoryOwnership } from './story-permissions';
 import { selectStorySummaries, type StorySummaryRow } from './story-summaries';
 
 export type DeletedStoryRow = StorySummaryRow & StoryOwnership & { deletedAt: Date };

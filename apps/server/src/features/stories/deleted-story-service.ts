@@ -1,4 +1,9 @@
-import { ApiError, DELETED_STORY_RETENTION_DAYS, type DeletedStory } from '@oftentold/contracts';
+import {
+  ApiError,
+  canDeleteStory,
+  DELETED_STORY_RETENTION_DAYS,
+  type DeletedStory,
+} from '@oftentold/contracts';
 import dayjs from 'dayjs';
 import type { Database } from '../../infrastructure/database/database';
 import type { MemberActor } from '../../infrastructure/http/authorization';
@@ -11,7 +16,6 @@ import {
   removeStoriesDeletedBefore,
 } from './deleted-story-repository';
 import { processStoryJob } from './story-jobs';
-import { canDeleteStory } from './story-permissions';
 import { findLinkedUserId, lockStory, type StoryState, updateStoryRow } from './story-repository';
 import { requestRefiling } from './story-service';
 import { convertToStorySummary } from './story-summaries';

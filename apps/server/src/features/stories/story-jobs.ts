@@ -24,3 +24,16 @@ export const purgeDeletedStoriesJob = defineJob({
   payloadSchema: z.object({}),
   schedule: '10 3 * * *',
 });
+
+export const findAbandonedRecordingsJob = defineJob({
+  name: 'findAbandonedRecordings',
+  payloadSchema: z.object({}),
+  schedule: '20 * * * *',
+});
+
+export const createPartialRecordingJob = defineJob({
+  name: 'createPartialRecording',
+  payloadSchema: z.object({ recordingId: idSchema }),
+  isLongRunning: true,
+  getJobKey: ({ recordingId }) => recordingId,
+});

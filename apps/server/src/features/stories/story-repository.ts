@@ -1,6 +1,7 @@
 import { ApiError } from '@oftentold/contracts';
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
+import { lockTreeShared } from '../persons/person-repository';
 
 export interface StoryKey {
   familyId: string;
@@ -50,12 +51,13 @@ export function requireStory(database: Database, storyKey: StoryKey): Promise<St
     .executeTakeFirstOrThrow(() => createStoryNotFoundError(storyKey));
 }
 
-/** Like `requireStory`, and locks the row until the transaction ends. */
+/** Like `requireStory`, and holds the row's lock and `lockTreeShared` until the transaction ends. */
 export async function lockStory(
   transaction: Database,
   storyKey: StoryKey,
   { includeDeleted = false } = {},
 ): Promise<StoryState> {
+  await lockTreeShared(transaction, storyKey.familyId);
   const story = await selectStoryState(transaction, storyKey).forNoKeyUpdate().executeTakeFirst();
   if (!story || (story.deletedAt && !includeDeleted)) throw createStoryNotFoundError(storyKey);
   return story;

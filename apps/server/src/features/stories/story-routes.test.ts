@@ -6,6 +6,7 @@ import {
   addPerson,
   createFamily,
   type TestFamily,
+  type TestUser,
 } from '../../../test/account-fixtures';
 import { addStory, LISBON } from '../../../test/story-fixtures';
 import { useTestServer } from '../../../test/use-test-server';
@@ -144,6 +145,50 @@ describe('updateStory', () => {
     ).rejects.toThrow();
 
     expect((await getStory()).title).toBe('The summer trunk');
+  });
+});
+
+describe('changing the teller', () => {
+  async function addLinkedMember() {
+    const member = await addMember(server, family);
+    return { member, personId: await addPerson(server, family, { linkedUserId: member.userId }) };
+  }
+
+  function changeTeller(user: TestUser, tellerPersonId: string, version = 1) {
+    return user.callRoute(routes.updateStory, { params, body: { version, tellerPersonId } });
+  }
+
+  it('lets any member move a story between unlinked persons', async () => {
+    const tellerPersonId = await addPerson(server, family);
+
+    const story = await changeTeller(await addMember(server, family), tellerPersonId);
+
+    expect(story).toMatchObject({ tellerPersonId, canDelete: false });
+  });
+
+  it('lets the owner move a story to a linked person', async () => {
+    const { personId } = await addLinkedMember();
+
+    expect((await changeTeller(family.owner, personId)).tellerPersonId).toBe(personId);
+  });
+
+  it("refuses a member who moves another member's story away from them", async () => {
+    await changeTeller(family.owner, (await addLinkedMember()).personId);
+
+    const request = changeTeller(await addMember(server, family), adaId, 2);
+
+    await expect(request).rejects.toMatchObject({ code: 'not_permitted' });
+  });
+
+  it('refuses a member who empties a book, links to its person and moves the story back', async () => {
+    const member = await addMember(server, family);
+    await changeTeller(member, await addPerson(server, family));
+    await member.callRoute(routes.updatePerson, {
+      params: { familyId: family.familyId, personId: adaId },
+      body: { version: 1, isSelf: true },
+    });
+
+    await expect(changeTeller(member, adaId, 2)).rejects.toMatchObject({ code: 'not_permitted' });
   });
 });
 

@@ -32,7 +32,7 @@ export function registerStoryRoutes(app: FastifyInstance, dependencies: ServerDe
   );
 
   registerRoute(app, routes.updateStory, async ({ actor, params, body }) => {
-    await updateStory(database, params, body);
+    await updateStory(database, actor, params.storyId, body);
     return getStory(dependencies, actor, params.storyId);
   });
 

@@ -1,4 +1,4 @@
-import { ApiError, type PersonSuggestion, type Story } from '@oftentold/contracts';
+import { ApiError, canDeleteStory, type PersonSuggestion, type Story } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import type { MemberActor } from '../../infrastructure/http/authorization';
 import { enqueueJob } from '../../infrastructure/queue/jobs';
@@ -6,7 +6,6 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { requireStoryDetail, type StoryDetailRow } from './story-detail-repository';
 import { processStoryJob, refileStoryJob } from './story-jobs';
 import { getStoryMedia } from './story-media-service';
-import { canDeleteStory } from './story-permissions';
 import { lockStory, type StoryKey, updateStoryRow } from './story-repository';
 import { convertToStorySummary } from './story-summaries';
 import { listStoryPersons, listStoryPlaces } from './story-tag-repository';

@@ -1,10 +1,11 @@
-import { ApiError, type StoryUpdate } from '@oftentold/contracts';
+import { ApiError, canChangeTeller, type StoryUpdate } from '@oftentold/contracts';
 import type { Updateable } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
+import type { MemberActor } from '../../infrastructure/http/authorization';
 import { resolvePlaceReference } from '../places/place-service';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import { requirePerson } from './book-service';
-import { lockStory, type StoryKey, type StoryState, updateStoryRow } from './story-repository';
+import { findLinkedUserId, lockStory, type StoryState, updateStoryRow } from './story-repository';
 import { requestRefiling } from './story-service';
 import {
   addStoryPerson,
@@ -26,6 +27,22 @@ function getDateValues(date: StoryUpdate['date']): StoryValues {
     dateEvidence: null,
     dateSource: 'user',
   };
+}
+
+async function requireTellerChangeAllowed(
+  transaction: Database,
+  actor: MemberActor,
+  story: StoryState,
+  nextTellerPersonId: string,
+): Promise<void> {
+  await requirePerson(transaction, { familyId: story.familyId, personId: nextTellerPersonId });
+  const tellerUserId = await findLinkedUserId(transaction, story.tellerPersonId);
+  const nextTellerUserId = await findLinkedUserId(transaction, nextTellerPersonId);
+  if (canChangeTeller(actor, { ...story, tellerUserId }, nextTellerUserId)) return;
+  throw new ApiError(
+    'not_permitted',
+    `userId ${actor.userId} cannot move storyId ${story.id} to or from a linked teller`,
+  );
 }
 
 async function updatePlaces(
@@ -68,11 +85,12 @@ async function updatePersons(
 /** Marks every changed value as the user's, which protects it from reprocessing. */
 export async function updateStory(
   database: Database,
-  storyKey: StoryKey,
+  actor: MemberActor,
+  storyId: string,
   update: StoryUpdate,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    const story = await lockStory(transaction, storyKey);
+    const story = await lockStory(transaction, { familyId: actor.familyId, storyId });
     if (update.version !== story.version) {
       throw new ApiError(
         'version_conflict',
@@ -82,7 +100,7 @@ export async function updateStory(
 
     const { title, tellerPersonId } = update;
     if (tellerPersonId && tellerPersonId !== story.tellerPersonId) {
-      await requirePerson(transaction, { familyId: story.familyId, personId: tellerPersonId });
+      await requireTellerChangeAllowed(transaction, actor, story, tellerPersonId);
       await deleteStoryResidences(transaction, story.id);
     }
     await updateStoryRow(transaction, story.id, {

@@ -16,6 +16,10 @@ import * as exports from './014-exports';
 import * as gedcom from './015-gedcom';
 import * as uploads from './016-uploads';
 import * as workerHeartbeats from './017-worker-heartbeats';
+import * as maskedCopies from './018-masked-copies';
+import * as quotedStories from './019-quoted-stories';
+import * as fallbackPlans from './020-fallback-plans';
+import * as partialRecordings from './021-partial-recordings';
 
 /** Applied in order of name. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -36,4 +40,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   '015-gedcom': gedcom,
   '016-uploads': uploads,
   '017-worker-heartbeats': workerHeartbeats,
+  '018-masked-copies': maskedCopies,
+  '019-quoted-stories': quotedStories,
+  '020-fallback-plans': fallbackPlans,
+  '021-partial-recordings': partialRecordings,
 };

@@ -9,6 +9,8 @@ export interface BillingTables {
     expiresAt: Date | null;
     pendingPlan: PlanId | null;
     pendingPlanStartsAt: Date | null;
+    fallbackPlan: PlanId | null;
+    fallbackExpiresAt: Date | null;
   };
   purchases: { id: string; userId: string | null; createdAt: Generated<Date> };
   seats: { purchaserUserId: string; seatIndex: number; familyId: string; userId: string };

@@ -25,6 +25,8 @@ export interface StoryTables {
     measuredDurationMs: number | null;
     waveform: Buffer | null;
     isAwaitingQuota: Generated<boolean>;
+    isPartial: Generated<boolean>;
+    partialRecordingId: string | null;
     createdAt: Generated<Date>;
   };
   stories: {
@@ -38,6 +40,7 @@ export interface StoryTables {
     recordedByUserId: string;
     promptId: string | null;
     promptText: string | null;
+    quotedStoryId: string | null;
     status: StoryStatus;
     progressPercent: Generated<number>;
     failureCode: StoryFailureCode | null;
