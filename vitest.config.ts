@@ -12,6 +12,9 @@ export default defineConfig({
             'apps/mobile/test/contract/**/*.test.ts',
           ],
           exclude: ['**/node_modules/**', '**/*.{speech,faults}.test.ts'],
+          // No test mocks a module, so the files of a worker can share the imported server code.
+          isolate: false,
+          restoreMocks: true,
           testTimeout: 60_000,
           hookTimeout: 300_000,
         },
