@@ -55,6 +55,13 @@ test('the mini player', async ({ page, phone, backend, capture }) => {
   await pressButton(page, `Pause ${TRUNK_TITLE}`);
   await capture('book/mini-player', { isMainScreen: true });
 
+  await pressButton(page, /^The bakery/);
+  await pressButton(page, 'Date: 1966');
+  await capture('book/sheet-above-mini-player');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, 'Back');
+
   await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Tree' })).toBeVisible();
   await capture('book/mini-player-above-tabs');

@@ -56,6 +56,11 @@ test('editing a person', async ({ page, phone, backend, capture }) => {
   await page.getByRole('button', { name: 'Delete this person' }).scrollIntoViewIfNeeded();
   await capture('people/edit-end');
 
+  await page.getByRole('button', { name: /^Speaks/ }).click();
+  await capture('people/language');
+  await page.getByRole('button', { name: 'Português' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await family.owner.callRoute(routes.updatePerson, {
     params,
     body: { version: 1, birthYear: 1941 },
@@ -64,6 +69,29 @@ test('editing a person', async ({ page, phone, backend, capture }) => {
   await expect(page.getByText('Someone else just changed this person')).toBeVisible();
   await page.getByRole('button', { name: 'Change photo' }).scrollIntoViewIfNeeded();
   await capture('people/conflict');
+});
+
+test('a form that is loading, has no person, and is offline', async ({
+  page,
+  phone,
+  backend,
+  capture,
+}) => {
+  const family = await createCostaFamily(backend);
+  await page.route('**/tree', () => {});
+  await phone.signIn(family.owner, `/person/${crypto.randomUUID()}/edit`);
+  await expect(page.getByRole('heading', { name: 'Edit details' })).toBeVisible();
+  await capture('people/loading');
+
+  await page.unroute('**/tree');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Go to the tree' })).toBeVisible();
+  await capture('people/not-found');
+
+  await page.getByRole('button', { name: 'Go to the tree' }).click();
+  await page.getByRole('button', { name: 'Add person' }).click();
+  await phone.setOffline(true);
+  await capture('people/offline', { isMainScreen: true });
 });
 
 test('merging a duplicate', async ({ page, phone, backend, capture }) => {

@@ -98,12 +98,22 @@ test('story states', async ({ page, phone, backend, capture }) => {
   }
 });
 
-test('a story that is loading, then offline', async ({ page, phone, backend, capture }) => {
+test('a story that is loading, fails, and is offline', async ({
+  page,
+  phone,
+  backend,
+  capture,
+}) => {
   const { family, storyId } = await createBookFixture(backend);
   await page.route(`**/stories/${storyId}`, () => {});
   await phone.signIn(family.owner, `/story/${storyId}`);
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await capture('story/loading');
+
+  await page.route(`**/stories/${storyId}`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('story/error');
 
   await page.unroute(`**/stories/${storyId}`);
   await page.reload();
@@ -117,10 +127,17 @@ test('a story that is loading, then offline', async ({ page, phone, backend, cap
 test('correcting the details', async ({ page, phone, backend, capture }) => {
   const { family, storyId } = await createBookFixture(backend);
   await phone.signIn(family.owner, `/story/${storyId}`);
+  await pressButton(page, 'Correct this story');
+  await capture('story/edit-menu');
+  await pressButton(page, 'Title');
+  await capture('story/edit-title');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Place: Lisbon');
+  await capture('story/edit-places');
   await page.getByLabel('Add a town, region or country').fill('Lis');
   await expect(page.getByRole('button', { name: /^Lisbon/ }).first()).toBeVisible();
-  await capture('story/edit-places');
+  await capture('story/edit-places-search');
   await pressButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Person: Ben');

@@ -10,6 +10,7 @@ import {
   ScreenList,
   SegmentedControl,
   StackHeader,
+  TITLE_SCROLL_OFFSET,
   useIsScrolled,
   useRefreshControl,
 } from '../../shared/components';
@@ -46,7 +47,7 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
   const items = useBookItems(teller, book, grouping);
   const download = useBookDownload(teller.id, book);
   const refreshControl = useRefreshControl(useInvalidateStoryQueries());
-  const { isScrolled, onScroll } = useIsScrolled();
+  const { isScrolled, onScroll } = useIsScrolled(TITLE_SCROLL_OFFSET);
   useRefreshAfterProcessing(stories);
   useOfflineTranscripts(teller.id, book);
 
@@ -104,7 +105,7 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.md + spacing.xs,
+    gap: spacing.md,
     paddingTop: spacing.xs,
   },
 });

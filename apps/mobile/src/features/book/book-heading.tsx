@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookCover, Text } from '../../shared/components';
 import { formatDuration } from '../../shared/i18n';
-import { useIsLargeText } from '../../shared/theme';
+import { useIsLargeText, useIsNarrowWindow } from '../../shared/theme';
 import { formatStoryCount, type LifeYears } from '../people/person-labels';
 import { isStoryPlayable } from '../story/use-story-track';
 import { t } from './book-text';
 import { ListenButton } from './listen-button';
 
 export const COVER_WIDTH = 86;
+const NARROW_COVER_WIDTH = 68;
 
 function formatEyebrow({ birthYear, deathYear }: LifeYears): string {
   if (birthYear && deathYear) return t('eyebrow.lived', { birthYear, deathYear });
@@ -25,6 +26,7 @@ interface BookHeadingProps {
 
 export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const coverWidth = useIsNarrowWindow() ? NARROW_COVER_WIDTH : COVER_WIDTH;
   const stories = book?.stories.filter(isStoryPlayable) ?? [];
   const durationSec = stories.reduce((sum, story) => sum + story.durationSec, 0);
 
@@ -41,7 +43,7 @@ export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <BookCover id={teller.id} name={teller.displayName} width={COVER_WIDTH} />
+        <BookCover id={teller.id} name={teller.displayName} width={coverWidth} />
         <View style={styles.titles}>
           <Text variant="eyebrow">{formatEyebrow(teller)}</Text>
           <Text variant="title" role="heading">

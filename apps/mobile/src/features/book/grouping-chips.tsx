@@ -1,7 +1,5 @@
-import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../shared/components';
+import { Chip, ChipRow } from '../../shared/components';
 import { t } from './book-text';
 import type { Grouping } from './chapters';
 
@@ -14,14 +12,13 @@ interface GroupingChipsProps {
 
 export function GroupingChips({ grouping, onChange }: GroupingChipsProps): ReactElement {
   return (
-    <View style={styles.chips}>
+    <ChipRow>
       {GROUPINGS.map((option) => {
         const label = t(`grouping.${option}`);
         const isSelected = option === grouping;
         return (
           <Chip
             key={option}
-            size="small"
             tone={isSelected ? 'tonal' : 'muted'}
             icon={isSelected ? 'check' : undefined}
             label={label}
@@ -30,14 +27,6 @@ export function GroupingChips({ grouping, onChange }: GroupingChipsProps): React
           />
         );
       })}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-  },
-});

@@ -1,7 +1,5 @@
 import type { BookStory } from '@oftentold/contracts';
-import { radius } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components';
 import { usePlayer, usePlayerState } from '../playback/player-context';
 import { useStoryTrackFactory } from '../story/use-story-track';
@@ -34,14 +32,7 @@ export function ListenButton({ tellerPersonId, stories }: ListenButtonProps): Re
       size="compact"
       icon={isPlaying ? 'pause' : 'play'}
       label={t(isPlaying ? 'pause' : 'listen')}
-      style={styles.button}
       onPress={isPlaying ? () => player.pausePlayback() : playBook}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    borderRadius: radius.pill,
-  },
-});

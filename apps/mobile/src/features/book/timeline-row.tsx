@@ -1,20 +1,19 @@
 import { radius, spacing } from '@oftentold/tokens';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../shared/components';
-import { createThemedStyles, useFontScale } from '../../shared/theme';
+import { createThemedStyles, useFontScale, useIsNarrowWindow } from '../../shared/theme';
 
-const YEAR_WIDTH = 46;
+const YEAR_WIDTH = 50;
 const MARKER_SIZE = 11;
 const MARKER_TOP = 25;
-const MIN_WIDTH_FOR_YEARS = 360;
 /** Up to this scale, five characters such as "1960s" fit `YEAR_WIDTH`. */
 const MAX_FONT_SCALE_FOR_YEARS = 1.05;
 
 /** On a narrow screen or with large text the rail has no years, and the cards show the date. */
 export function useHasYearColumn(): boolean {
-  const { width } = useWindowDimensions();
-  return useFontScale() <= MAX_FONT_SCALE_FOR_YEARS && width >= MIN_WIDTH_FOR_YEARS;
+  const isNarrowWindow = useIsNarrowWindow();
+  return useFontScale() <= MAX_FONT_SCALE_FOR_YEARS && !isNarrowWindow;
 }
 
 interface TimelineRowProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import type { Person } from '@oftentold/contracts';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../shared/components';
-import { useIsLargeText } from '../../shared/theme';
+import { useIsLargeText, useIsNarrowWindow } from '../../shared/theme';
 import { PersonAvatar } from './person-avatar';
 import { describePerson, formatLifeYears, formatStoryCount } from './person-labels';
 
@@ -10,7 +10,8 @@ interface PersonRowProps extends Partial<ListRowProps> {
 }
 
 export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement {
-  const separator = useIsLargeText() ? '\n' : ' · ';
+  const isNarrowWindow = useIsNarrowWindow();
+  const separator = useIsLargeText() || isNarrowWindow ? '\n' : ' · ';
   const details = [formatLifeYears(person), formatStoryCount(person.storyCount)];
   return (
     <ListRow

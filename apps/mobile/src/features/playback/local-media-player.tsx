@@ -1,6 +1,6 @@
 import type { MediaType } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlayer } from './player-context';
 import { PlayerControls } from './player-controls';
@@ -39,7 +39,14 @@ export function LocalMediaPlayer({
     loadMedia: async () => ({ files, startMs: 0, endMs: null, expiresAtMs: null }),
   };
 
-  useEffect(() => () => player.removeTrack(trackId), [player, trackId]);
+  const loadFirstFrame = useEffectEvent(() => {
+    if (mediaType === 'video') player.loadTrack(track);
+  });
+
+  useEffect(() => {
+    loadFirstFrame();
+    return () => player.removeTrack(trackId);
+  }, [player, trackId]);
 
   return (
     <View style={styles.container}>

@@ -1,7 +1,7 @@
 import { radius, sizes, spacing } from '@oftentold/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { IconButton, Text, Touchable, useIsOnline } from '../../shared/components';
+import { FieldMessage, IconButton, Text, Touchable, useIsOnline } from '../../shared/components';
 import { formatNumber } from '../../shared/i18n';
 import { createThemedStyles, useTheme } from '../../shared/theme';
 import { t } from './playback-text';
@@ -29,9 +29,9 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
   return (
     <View>
       {hasError && (
-        <Text role="alert" variant="secondary" color="error" align="center" style={styles.error}>
-          {t(isOnline || track.storyId === null ? 'failed' : 'offline')}
-        </Text>
+        <View style={styles.error}>
+          <FieldMessage error={t(isOnline || track.storyId === null ? 'failed' : 'offline')} />
+        </View>
       )}
       <SeekBar track={track} waveform={waveform} />
       <View style={styles.row}>
@@ -39,6 +39,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
         <IconButton
           icon="skipBack"
           label={t('skipBack')}
+          size={sizes.button}
           onPress={() => player.seekBy(track, -SKIP_MS)}
         />
         <View>
@@ -56,6 +57,7 @@ export function PlayerControls({ track, waveform, trailing }: PlayerControlsProp
         <IconButton
           icon="skipForward"
           label={t('skipForward')}
+          size={sizes.button}
           onPress={() => player.seekBy(track, SKIP_MS)}
         />
         <View style={styles.slot}>{trailing}</View>
@@ -94,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -spacing.xs,
   },
   slot: {
-    minWidth: sizes.button,
+    minWidth: sizes.target,
     minHeight: sizes.target,
     alignItems: 'center',
     justifyContent: 'center',

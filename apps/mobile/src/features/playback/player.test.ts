@@ -191,6 +191,18 @@ describe('Player', () => {
     expect(services.mediaPlayers[0]?.isPlaying).toBe(false);
   });
 
+  it('loads a track without playing it', async () => {
+    const { services, player } = createFixture();
+
+    player.loadTrack(createTrack('a'));
+    await flushPromises();
+
+    expect(services.mediaPlayers[0]).toMatchObject({
+      source: { uri: 'a?signature=1' },
+      isPlaying: false,
+    });
+  });
+
   it('loads nothing when stopPlayback is called during loading', async () => {
     const { services, player } = createFixture();
 

@@ -49,6 +49,12 @@ export class Player {
     this.seekTo(track, positionMs);
   }
 
+  /** Loads `track` paused, so that a video shows its first frame. */
+  loadTrack(track: Track): void {
+    this.playTrack(track);
+    this.pausePlayback();
+  }
+
   pausePlayback(): void {
     this.sequence?.mediaPlayer.pause();
     this.store.setState({ isPlaying: false });

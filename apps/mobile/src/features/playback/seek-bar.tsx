@@ -1,11 +1,11 @@
 import { spacing, sizes } from '@oftentold/tokens';
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../shared/components';
 import { formatTimer } from '../../shared/i18n';
-import { createThemedStyles, useTheme } from '../../shared/theme';
+import { useTheme } from '../../shared/theme';
 import { t } from './playback-text';
 import { usePlayer, usePlayerState } from './player-context';
 import { getTrackPositionMs, SKIP_MS } from './player-state';
@@ -24,7 +24,6 @@ interface SeekBarProps {
 }
 
 export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const player = usePlayer();
   const [width, setWidth] = useState(0);
@@ -79,10 +78,10 @@ export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
         </View>
       </View>
       <View aria-hidden style={styles.times}>
-        <Text variant="mono" color="textSecondary">
+        <Text variant="mono" maxFontSizeMultiplier={1.5}>
           {position}
         </Text>
-        <Text variant="mono" color="textSecondary">
+        <Text variant="mono" maxFontSizeMultiplier={1.5}>
           {duration}
         </Text>
       </View>
@@ -90,16 +89,23 @@ export function SeekBar({ track, waveform }: SeekBarProps): ReactElement {
   );
 }
 
+/** Without a waveform, the paths are segments of one horizontal line. */
 function createBarPaths(waveform: number[], width: number): string[] {
   const barCount = Math.floor(width / BAR_PITCH);
   const pitch = (width - BAR_WIDTH) / Math.max(1, barCount - 1);
+  if (waveform.length === 0) {
+    return Array.from(
+      { length: barCount - 1 },
+      (_value, index) => `M${BAR_WIDTH / 2 + index * pitch} ${sizes.target / 2}h${pitch}`,
+    );
+  }
   return calculateBarHeights(waveform, barCount).map((height, barIndex) => {
     const length = Math.max(1, height * MAX_BAR_LENGTH);
     return `M${BAR_WIDTH / 2 + barIndex * pitch} ${(sizes.target - length) / 2}v${length}`;
   });
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   waveform: {
     position: 'absolute',
     pointerEvents: 'none',
@@ -112,4 +118,4 @@ const useStyles = createThemedStyles(() => ({
     justifyContent: 'space-between',
     marginTop: -spacing.xs,
   },
-}));
+});

@@ -1,5 +1,6 @@
 import { radius, sizes, spacing } from '@oftentold/tokens';
 import { Image, type ImageSource } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +47,7 @@ function VideoFrameContent({ track, waveform, posterSource }: VideoFrameProps): 
       </View>
       {isFullScreen && (
         <Modal animationType="fade" statusBarTranslucent onRequestClose={exitFullScreen}>
+          <StatusBar style="light" />
           <View
             style={[styles.fullScreen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
           >

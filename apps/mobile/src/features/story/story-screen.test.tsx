@@ -1,3 +1,4 @@
+import { ApiError } from '@oftentold/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createSentences } from '../../../test/in-memory-server/seed';
@@ -59,6 +60,30 @@ describe('reading a story', () => {
     await pressButtons('Retry');
 
     await waitFor(() => expect(story.status).toBe('ready'));
+  });
+
+  it('shows a notice for a partial recording', async () => {
+    const { story, openStory } = createStoryFixture();
+    story.media.isPartial = true;
+
+    await openStory();
+
+    expect(await screen.findByText(/^Only part of this recording arrived/)).toBeVisible();
+  });
+
+  it('loads the links again after an error', async () => {
+    const { app, openStory } = createStoryFixture();
+    const { listLinkedStories } = app.server.handlers;
+    app.server.handlers.listLinkedStories = () => {
+      throw new ApiError('rate_limited', 'Simulated failure');
+    };
+    await openStory();
+    await screen.findByText('Related stories didn’t load.');
+    app.server.handlers.listLinkedStories = listLinkedStories;
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No one else has told about this yet.')).toBeVisible();
   });
 
   it('plays the linked story in the side-by-side view', async () => {

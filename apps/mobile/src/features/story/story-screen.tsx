@@ -2,7 +2,13 @@ import type { Story } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Screen, StackHeader, useIsScrolled } from '../../shared/components';
+import {
+  IconButton,
+  Screen,
+  StackHeader,
+  TITLE_SCROLL_OFFSET,
+  useIsScrolled,
+} from '../../shared/components';
 import { AttachmentPickerSheet } from '../attachments/attachment-picker-sheet';
 import { useImageSource } from '../attachments/use-image-source';
 import { PlayerControls } from '../playback/player-controls';
@@ -25,7 +31,7 @@ function StoryContent({ story }: { story: Story }): ReactElement {
   const track = useStoryTrack(story);
   const [openEditorName, setOpenEditorName] = useState<StoryEditorName | null>(null);
   const [isAttaching, setIsAttaching] = useState(false);
-  const { isScrolled, onScroll } = useIsScrolled();
+  const { isScrolled, onScroll } = useIsScrolled(TITLE_SCROLL_OFFSET);
   const { waveform, poster } = story.media;
   const posterSource = useImageSource(poster);
   const openAttachmentPicker = (): void => setIsAttaching(true);

@@ -37,10 +37,13 @@ export const t = createTranslator({
     noSpeechTitle: 'No words were heard',
     noSpeech: 'The recording is kept, and you can type what was said.',
     type: 'Type the words',
+    partial:
+      'Only part of this recording arrived. The rest is added if the phone that made it sends it.',
     split: 'This sounds like %{count} stories. Each can go in its own chapter.',
     reviewSplit: 'See where to split',
   },
   failure: {
+    partial: 'The recording did not fully arrive. It is added if the phone that made it sends it.',
     media_unreadable: 'The file could not be read. It is kept as it arrived.',
     audio_track_missing: 'The video has no sound. It is kept, and you can still watch it.',
     video_too_long: 'A video can be up to 30 minutes long. This one is kept as it arrived.',
@@ -97,7 +100,8 @@ export const t = createTranslator({
     seeAll: 'See all %{count}',
     none: 'No one else has told about this yet.',
     noneTitle: 'No related stories',
-    failed: 'Related stories could not be loaded.',
+    failed: 'Related stories didn’t load.',
+    offline: 'Related stories appear when you’re back online.',
     ask: 'Ask for their version',
     askLabel: 'Ask %{name} for their version',
     asked: 'Asked',

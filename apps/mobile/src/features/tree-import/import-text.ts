@@ -18,7 +18,7 @@ export const importText = createTranslator({
     checkTitle: 'Check the names',
     checkDetail: 'Nothing is added until you say so.',
   },
-  offline: 'You’re offline. Connect to import a tree.',
+  offline: 'Importing needs a connection.',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   reading: 'Reading %{fileName}…',

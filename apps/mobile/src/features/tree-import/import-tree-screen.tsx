@@ -15,6 +15,7 @@ import { commonText } from '../../shared/i18n';
 import { ImportHero, ImportSteps } from './import-intro';
 import { hasChanges, ImportPreview, ImportPreviewSkeleton } from './import-preview';
 import { getImportErrorMessage, importText, isRetryableImportError } from './import-text';
+import { TreeIllustration } from './tree-illustration';
 import { type TreeImport, type TreeImportState, useTreeImport } from './use-tree-import';
 
 interface StepProps<Step extends TreeImportState['step']> extends Omit<TreeImport, 'state'> {
@@ -109,7 +110,7 @@ function ImportedStep({ summary }: { summary: GedcomSummary }): ReactElement {
   return (
     <Screen header={header}>
       <EmptyState
-        icon="check"
+        illustration={<TreeIllustration />}
         title={title}
         message={importText('result.message')}
         action={{

@@ -2,10 +2,12 @@ import type { Person } from '@oftentold/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFamily } from '../../infrastructure/session/family-context';
 import { IconButton, QueryFallback, Screen, TabHeader } from '../../shared/components';
 import { commonText } from '../../shared/i18n';
+import { useIsNarrowWindow } from '../../shared/theme';
+import { formatStoryCount } from '../people/person-labels';
 import { treeKeys, useTreeQuery } from '../people/person-queries';
 import { EmptyTree } from './empty-tree';
 import { TreeContent } from './tree-content';
@@ -13,15 +15,13 @@ import { openNewPerson } from './tree-navigation';
 import { TreeSkeleton } from './tree-skeleton';
 import { treeText } from './tree-text';
 
-const MIN_WIDTH_FOR_STORY_TOTAL = 360;
-
-function formatTotals(persons: Person[], windowWidth: number): string {
+function formatTotals(persons: Person[], isNarrowWindow: boolean): string {
   if (persons.length === 0) return treeText('emptyEyebrow');
   const storyCount = persons.reduce((sum, person) => sum + person.storyCount, 0);
   const personTotal = treeText('personCount', { count: persons.length });
-  return storyCount === 0 || windowWidth < MIN_WIDTH_FOR_STORY_TOTAL
+  return storyCount === 0 || isNarrowWindow
     ? personTotal
-    : `${personTotal} · ${treeText('storyCount', { count: storyCount })}`;
+    : `${personTotal} · ${formatStoryCount(storyCount)}`;
 }
 
 /** The tab stays mounted and the graph has no pull to refresh, so returning to it refetches. */
@@ -37,7 +37,7 @@ function useRefetchOnFocus(familyId: string): void {
 
 export function TreeScreen(): ReactElement {
   const family = useFamily();
-  const { width: windowWidth } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const treeQuery = useTreeQuery();
   const { data: tree, refetch } = treeQuery;
   const persons = tree?.persons ?? [];
@@ -45,7 +45,7 @@ export function TreeScreen(): ReactElement {
 
   const header = (
     <TabHeader
-      eyebrow={formatTotals(persons, windowWidth)}
+      eyebrow={formatTotals(persons, isNarrowWindow)}
       title={family.name}
       actions={
         <>

@@ -2,7 +2,6 @@ import { createTranslator } from '../../shared/i18n';
 
 export const treeText = createTranslator({
   personCount: { one: '1 person', other: '%{count} people' },
-  storyCount: { one: '1 story', other: '%{count} stories' },
   emptyEyebrow: 'Family tree',
   addPerson: 'Add person',
   importTree: 'Import a family tree file',

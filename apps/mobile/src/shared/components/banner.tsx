@@ -7,6 +7,9 @@ import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** A banner can be in a footer, which does not scroll. */
+const MAX_TEXT_SCALE = 1.5;
+
 const TONES = {
   info: { fill: 'primaryContainer', content: 'onPrimaryContainer', icon: 'info' },
   neutral: { fill: 'surfaceMuted', content: 'textSecondary', icon: 'info' },
@@ -42,21 +45,26 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      <Icon name={icon} size={22} color={content} />
+      <Icon name={icon} size={22} isScaled color={content} />
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined}>
           {title ? (
-            <Text variant="label" color={content}>
+            <Text variant="label" color={content} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {title}
             </Text>
           ) : null}
-          <Text variant="secondary" color={content}>
+          <Text variant="secondary" color={content} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {message}
           </Text>
         </View>
         {action && (
           <Touchable hitSlop={spacing.sm} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="label" color={content} style={styles.actionLabel}>
+            <Text
+              variant="label"
+              color={content}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>

@@ -53,7 +53,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isBusy && <Icon name={icon} size={22} color={contentColor} />}
+      {icon && !isBusy && <Icon name={icon} size={22} isScaled color={contentColor} />}
       <Text
         variant={size === 'compact' ? 'label' : 'bodyStrong'}
         color={contentColor}

@@ -55,7 +55,7 @@ export function Chip({
   ];
   const content = (
     <>
-      {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />}
+      {icon && <Icon name={icon} size={isSmall ? 18 : 20} isScaled color={contentColor} />}
       <Text
         variant={isSmall ? 'captionStrong' : 'label'}
         color={contentColor}

@@ -18,7 +18,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
   if (!error) return hint ? <Text variant="secondary">{hint}</Text> : null;
   return (
     <View accessible role="alert" style={styles.error}>
-      <Icon name="error" size={22} color="error" />
+      <Icon name="error" size={22} isScaled color="error" />
       <Text variant="secondary" color="error" style={styles.message}>
         {error}
       </Text>

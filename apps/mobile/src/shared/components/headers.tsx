@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   stackTitle: {
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
 });

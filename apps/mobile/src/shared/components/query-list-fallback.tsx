@@ -1,11 +1,12 @@
-import { radius, spacing } from '@oftentold/tokens';
+import { spacing } from '@oftentold/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Card } from './card';
 import { QueryFallback } from './query-fallback';
 import { Skeleton, SkeletonGroup } from './skeleton';
 
-const SKELETON_CARD_HEIGHT = 112;
+const SKELETON_TITLE_WIDTHS = ['75%', '55%', '65%'] as const;
 
 interface QueryListFallbackProps {
   query: UseQueryResult<unknown>;
@@ -24,8 +25,12 @@ export function QueryListFallback({
 function CardListSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      {[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={SKELETON_CARD_HEIGHT} radius={radius.card} />
+      {SKELETON_TITLE_WIDTHS.map((width) => (
+        <Card key={width} style={styles.card}>
+          <Skeleton width={width} height={22} />
+          <Skeleton width="90%" height={14} />
+          <Skeleton width="40%" height={14} />
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -34,5 +39,8 @@ function CardListSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   skeleton: {
     paddingTop: spacing.md,
+  },
+  card: {
+    gap: spacing.md,
   },
 });

@@ -3,13 +3,18 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewProps,
   type StyleProp,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
+import { ScrollDivider } from './scroll-divider';
+import { useIsScrolled } from './use-is-scrolled';
 import { useRefreshControl } from './use-refresh-control';
+
+const SCROLL_THROTTLE_MS = 16;
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -60,7 +65,7 @@ export function Screen({
         style={styles.body}
       >
         {isScrollable ? (
-          <ScrollView
+          <DividedScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -72,7 +77,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View style={[styles.body, styles.content, gutterStyle, contentStyle]}>{children}</View>
         )}
@@ -80,6 +85,18 @@ export function Screen({
           <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function DividedScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const styles = useStyles();
+  const { isScrolled, onScroll } = useIsScrolled();
+
+  return (
+    <View style={styles.body}>
+      <ScrollView {...props} scrollEventThrottle={SCROLL_THROTTLE_MS} onScroll={onScroll} />
+      {isScrolled && <ScrollDivider />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { motion, radius, sizes, spacing } from '@oftentold/tokens';
+import { lightColors, motion, radius, sizes, spacing } from '@oftentold/tokens';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -29,7 +29,7 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
     <Animated.View
       entering={FadeInUp.duration(motion.slowMs)}
       pointerEvents="box-none"
-      style={[styles.position, { top: insets.top + sizes.button + spacing.md }]}
+      style={[styles.position, { top: insets.top + sizes.button + spacing.lg }]}
     >
       <View pointerEvents={onUndo ? 'auto' : 'none'} style={styles.toast}>
         <Icon name={TONE_ICONS[tone]} color={isError ? 'error' : 'primary'} />
@@ -75,7 +75,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.primaryContainerBorder,
     borderRadius: radius.card,
     backgroundColor: colors.surfaceMuted,
-    ...getFloatingShadow(colors),
+    // The toast is dark in both schemes, and the dark shadow is too strong on a light screen.
+    ...getFloatingShadow(lightColors),
   },
   message: {
     flex: 1,

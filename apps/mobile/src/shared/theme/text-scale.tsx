@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 const LARGE_TEXT_MIN_SCALE = 1.35;
 const SHORT_WINDOW_MAX_HEIGHT = 670;
+const NARROW_WINDOW_MAX_WIDTH = 359;
 
 const TextScaleContext = createContext(1);
 
@@ -35,4 +36,8 @@ export function useIsLargeText(): boolean {
 export function useIsHeightLimited(): boolean {
   const { height } = useWindowDimensions();
   return useIsLargeText() || height <= SHORT_WINDOW_MAX_HEIGHT;
+}
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width <= NARROW_WINDOW_MAX_WIDTH;
 }

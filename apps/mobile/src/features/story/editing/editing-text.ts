@@ -30,6 +30,8 @@ export const t = createTranslator({
     heading: 'Where was this?',
     search: 'Add a town, region or country',
     current: 'In this story',
+    region: 'Region',
+    country: 'Country',
     addTyped: 'Add “%{name}”',
     addTypedHint: 'Just as you typed it',
     searchFailed: 'Suggestions could not be loaded.',
@@ -44,5 +46,5 @@ export const t = createTranslator({
     openBook: 'Open %{name}’s book',
     none: 'No one else is named yet.',
   },
-  remove: 'Remove %{name}',
+  saved: 'Saved',
 });

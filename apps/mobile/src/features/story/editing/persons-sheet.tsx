@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, IconButton, Sheet, Text, Touchable } from '../../../shared/components';
+import { commonText } from '../../../shared/i18n';
 import { PersonAvatar } from '../../people/person-avatar';
 import { PersonPickerSheet } from '../../people/person-picker-sheet';
 import { usePersonsById } from '../../people/person-queries';
@@ -96,13 +97,17 @@ function StoryPersonRow(props: StoryPersonRowProps): ReactElement {
       <Chip
         size="small"
         style={styles.role}
-        icon={isPresent ? 'check' : undefined}
+        icon="swap"
         tone={isPresent ? 'tonal' : 'muted'}
         label={t(`persons.${role}`)}
         accessibilityLabel={t(`persons.${role}Label`, { name })}
         onPress={() => props.onChangeRole(isPresent ? 'mentioned' : 'present')}
       />
-      <IconButton icon="close" label={t('remove', { name })} onPress={props.onRemove} />
+      <IconButton
+        icon="close"
+        label={commonText('removeItem', { name })}
+        onPress={props.onRemove}
+      />
     </View>
   );
 }

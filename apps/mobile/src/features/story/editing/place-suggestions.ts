@@ -9,12 +9,24 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useApi } from '../../../infrastructure/api/api-context';
 import { useFamilyId } from '../../../infrastructure/session/family-context';
 import { joinLabels } from '../story-labels';
+import { t } from './editing-text';
 
 interface PlaceSuggestion {
   location: Location;
   reference: PlaceReference;
-  /** The region and country, which tell locations of the same name apart. */
+  /** The kind, region and country, which distinguish locations of the same name. */
   description: string;
+}
+
+export function describeLocation(
+  { name, kind, regionName }: Location,
+  countryName?: string,
+): string {
+  return joinLabels([
+    kind !== 'town' && t(`places.${kind}`),
+    regionName !== name && regionName,
+    kind !== 'country' && countryName,
+  ]);
 }
 
 /** The family's places come first, and hide the gazetteer entries that they were made from. */
@@ -32,10 +44,11 @@ function listSuggestions({
       return isNew ? [{ location, reference: { gazetteerId } }] : [];
     }),
   ];
-  return suggestions.map(({ location, reference }) => {
-    const countryName = countryNames[location.countryCode ?? ''];
-    return { location, reference, description: joinLabels([location.regionName, countryName]) };
-  });
+  return suggestions.map(({ location, reference }) => ({
+    location,
+    reference,
+    description: describeLocation(location, countryNames[location.countryCode ?? '']),
+  }));
 }
 
 export function usePlaceSuggestionsQuery(text: string): UseQueryResult<PlaceSuggestion[]> {

@@ -1,8 +1,9 @@
 import { placeNameSchema, type PlaceReference } from '@oftentold/contracts';
 import { type ReactElement, useState } from 'react';
 import { IconButton, ListGroup, ListRow, Sheet, Text, TextField } from '../../../shared/components';
+import { commonText } from '../../../shared/i18n';
 import { t } from './editing-text';
-import { usePlaceSuggestionsQuery } from './place-suggestions';
+import { describeLocation, usePlaceSuggestionsQuery } from './place-suggestions';
 import { SaveErrorBanner } from './save-error-banner';
 import { type StoryEditorProps, useStoryEditor } from './use-story-editor';
 
@@ -12,6 +13,7 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const typedName = searchText.trim();
   const suggestionsQuery = usePlaceSuggestionsQuery(typedName);
+  const placeIds = story.places.map((place) => place.id);
 
   function addPlace(reference: PlaceReference): void {
     editor.saveChanges({ addedPlaces: [reference] }, () => setSearchText(''));
@@ -37,7 +39,7 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
               icon="place"
               title={location.name}
               subtitle={description}
-              hasChevron={false}
+              isSelected={'placeId' in reference && placeIds.includes(reference.placeId)}
               onPress={() => addPlace(reference)}
             />
           ))}
@@ -62,11 +64,11 @@ export function PlacesSheet(props: StoryEditorProps): ReactElement {
               key={place.id}
               icon="place"
               title={place.name}
-              subtitle={place.regionName ?? undefined}
+              subtitle={describeLocation(place)}
               trailing={
                 <IconButton
                   icon="close"
-                  label={t('remove', { name: place.name })}
+                  label={commonText('removeItem', { name: place.name })}
                   onPress={() => editor.saveChanges({ removedPlaceIds: [place.id] })}
                 />
               }

@@ -1,7 +1,9 @@
 import type { Story } from '@oftentold/contracts';
 import { useState } from 'react';
 import { hasErrorCode } from '../../../infrastructure/api/api-errors';
+import { announceMessage } from '../../../shared/feedback';
 import { type StoryChanges, useUpdateStoryMutation } from '../story-mutations';
+import { t } from './editing-text';
 
 export interface StoryEditorProps {
   story: Story;
@@ -31,7 +33,15 @@ export function useStoryEditor({ story, isOpen, onClose }: StoryEditorProps): St
   return {
     saveChanges(changes, onSaved) {
       if (mutation.isPending) return;
-      mutation.mutate({ ...changes, version: baseVersion }, { onSuccess: onSaved });
+      mutation.mutate(
+        { ...changes, version: baseVersion },
+        {
+          onSuccess(savedStory) {
+            announceMessage(t('saved'));
+            onSaved?.(savedStory);
+          },
+        },
+      );
     },
     closeEditor() {
       mutation.reset();

@@ -8,7 +8,16 @@ import { radius, spacing } from '@oftentold/tokens';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, LabelledRule, Skeleton, SkeletonGroup, Text } from '../../../shared/components';
+import {
+  Banner,
+  Button,
+  LabelledRule,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useIsOnline,
+} from '../../../shared/components';
+import { commonText } from '../../../shared/i18n';
 import { usePersonsById } from '../../people/person-queries';
 import { type StoryLinks, useLinkedStoriesQuery } from '../story-queries';
 import { t } from '../story-text';
@@ -38,10 +47,15 @@ function listPersonsToAsk(
 
 export function SameMomentStrip({ story }: { story: Story }): ReactElement {
   const linksQuery = useLinkedStoriesQuery(story.id, LINKED_STORY_PREVIEW_COUNT);
+  const isOnline = useIsOnline();
 
   function renderContent(): ReactElement {
     if (linksQuery.data) return <LinkCards story={story} {...linksQuery.data} />;
-    if (linksQuery.isError) return <Text variant="secondary">{t('links.failed')}</Text>;
+    if (!isOnline) return <Text variant="secondary">{t('links.offline')}</Text>;
+    if (linksQuery.isError) {
+      const action = { label: commonText('retry'), onPress: () => void linksQuery.refetch() };
+      return <Banner tone="neutral" message={t('links.failed')} action={action} />;
+    }
     return (
       <SkeletonGroup>
         <Skeleton width="80%" height={120} radius={radius.card} />

@@ -33,13 +33,14 @@ export function StoryNotice({ story }: { story: Story }): ReactElement | null {
 
 function FailureNotice({ story }: { story: Story }): ReactElement {
   const reprocessMutation = useReprocessStoryMutation();
+  const failureCode = story.failureCode ?? 'transcription_failed';
 
   return (
     <View style={styles.failure}>
       <Banner
         tone="error"
         title={t('notice.failedTitle')}
-        message={t(`failure.${story.failureCode ?? 'transcription_failed'}`)}
+        message={t(story.media.isPartial ? 'failure.partial' : `failure.${failureCode}`)}
       />
       <Button
         icon="refresh"
@@ -58,6 +59,7 @@ function TranscriptNotice({ story }: { story: Story }): ReactElement | null {
 
   if (story.isRefiling)
     return <Banner tone="info" icon="transcribing" message={t('status.refiling')} />;
+  if (story.media.isPartial) return <Banner tone="info" message={t('notice.partial')} />;
   if (story.sentences.length === 0) {
     return (
       <Banner

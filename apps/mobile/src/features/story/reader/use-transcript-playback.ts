@@ -9,7 +9,7 @@ const SEEK_TOLERANCE_MS = 100;
 
 interface TranscriptPlayback {
   track: Track;
-  /** Null while another story, or none, is loaded. */
+  /** Null unless the story is loaded without an error. */
   spokenSentenceIndex: number | null;
   playSentence(sentence: Sentence): void;
 }
@@ -20,7 +20,7 @@ export function useTranscriptPlayback(story: Story): TranscriptPlayback {
   const track = useStoryTrack(story);
   const { startMs } = story.media;
   const spokenSentenceIndex = usePlayerState((state) =>
-    state.track?.id === story.id
+    state.track?.id === story.id && state.error === null
       ? findSentenceIndex(story.sentences, startMs + state.positionMs + SEEK_TOLERANCE_MS)
       : null,
   );

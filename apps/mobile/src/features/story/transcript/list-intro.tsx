@@ -22,6 +22,7 @@ export function ListIntro({ title, message }: ListIntroProps): ReactElement {
 const styles = StyleSheet.create({
   intro: {
     gap: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
 });

@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   },
   saveButton: {
     marginRight: spacing.md,
+    paddingHorizontal: spacing.xl,
   },
   banner: {
     marginHorizontal: spacing.gutter,

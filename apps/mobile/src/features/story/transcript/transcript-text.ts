@@ -11,7 +11,7 @@ export const t = createTranslator({
     listen: 'Listen',
     pause: 'Pause',
     exclude: 'Ignore for filing',
-    excludeHint: 'For a question or an aside. It stays on the page.',
+    excludeHint: 'For a question or an aside. It stays on the page, but sets no date or place.',
     excluded: 'Ignored for filing',
     edited: 'Changed',
     conflictTitle: 'Someone else corrected this story too',
@@ -35,7 +35,7 @@ export const t = createTranslator({
   split: {
     title: 'Split the story',
     intro: 'Tap the sentence that begins the next story. Splitting uses no minutes.',
-    suggested: 'Another time begins here',
+    suggested: 'A new story may begin here',
     here: 'Split here',
     hereLabel: 'Split here, at %{time}',
     confirmTitle: 'Split into two stories?',
