@@ -5,8 +5,9 @@ import { writeMediaObject, type WrittenMediaObject } from '../media/media-servic
 import { type ExportRow, startExportAttempt, updateProcessingExport } from './export-repository';
 import { calculateExpiry } from './export-service';
 import type { ExportContent, ExportRun, ExportWriter } from './export-writer';
+import { StaleSnapshotError } from './stale-snapshot';
 
-/** Bounds the attempts that end without a result because the worker stopped or was killed. */
+/** Bounds the attempts that end without a result because the worker stopped or the data changed. */
 export const MAX_EXPORT_ATTEMPTS = 3;
 
 const PROGRESS_INTERVAL_MS = 500;
@@ -75,7 +76,7 @@ function completeExport(
   });
 }
 
-export interface ExportJobInput {
+interface ExportJobInput {
   exportId: string;
   /** Aborts when the worker stops. */
   shutdownSignal: AbortSignal;
@@ -107,7 +108,7 @@ export async function processExport(
     const object = await writeMediaObject(dependencies, readUntilAborted(content, signal));
     await completeExport(dependencies, row, object);
   } catch (error) {
-    if (shutdownSignal.aborted) throw error;
+    if (shutdownSignal.aborted || error instanceof StaleSnapshotError) throw error;
     const isFailed = await updateProcessingExport(database, exportId, { status: 'failed' });
     if (isFailed) logger.error({ err: error, exportId, kind: row.kind }, 'Export failed');
   } finally {

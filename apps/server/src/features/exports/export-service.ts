@@ -10,6 +10,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { enqueueJob } from '../../infrastructure/queue/jobs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { signMedia } from '../media/media-urls';
+import { lockTreeShared, requirePersonRow } from '../persons/person-repository';
 import { processExportJob } from './export-jobs';
 import {
   countProcessingExports,
@@ -24,7 +25,7 @@ import {
 
 const RETENTION_MS = EXPORT_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
-export type ExportRequest =
+type ExportRequest =
   { kind: 'book'; personId: string; bookOptions: BookOptions } | { kind: 'archive' };
 
 export function calculateExpiry(now: Date): Date {
@@ -51,6 +52,8 @@ export function startExport(
   const now = clock.getNow();
 
   return database.transaction().execute(async (transaction) => {
+    await lockTreeShared(transaction, creator.familyId);
+    if (personId) await requirePersonRow(transaction, { familyId: creator.familyId, personId });
     await lockUserExports(transaction, creator.userId);
     await deletePreviousExport(transaction, creator, personId);
     if ((await countProcessingExports(transaction, creator.userId)) >= MAX_CONCURRENT_EXPORTS) {

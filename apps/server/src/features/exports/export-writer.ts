@@ -13,7 +13,7 @@ export interface ExportRun {
 
 export type ExportContent = Buffer | AsyncIterable<Uint8Array>;
 
-/** Produces the bytes of an export. A rejection, or an error of the stream, fails the export. */
+/** Produces the bytes of an export. Any error but `StaleSnapshotError` fails the export. */
 export type ExportWriter = (
   dependencies: ServerDependencies,
   run: ExportRun,

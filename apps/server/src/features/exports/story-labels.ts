@@ -1,7 +1,7 @@
 import { isWholeDecade, type Person, type StorySummary } from '@oftentold/contracts';
 
 export type LifeYears = Pick<Person, 'birthYear' | 'deathYear'>;
-export type StoryDate = Pick<StorySummary, 'yearStart' | 'yearEnd' | 'isDateApproximate'>;
+type StoryDate = Pick<StorySummary, 'yearStart' | 'yearEnd' | 'isDateApproximate'>;
 
 export function getStoryTitle({ title }: Pick<StorySummary, 'title'>): string {
   return title || 'Untitled story';

@@ -3,8 +3,12 @@ import type { Database, Tables } from '../../infrastructure/database/database';
 import type { MediaFileRole } from '../../infrastructure/database/tables/media-tables';
 import type { NewMediaFile } from '../media/media-repository';
 import type { SignableMedia } from '../media/media-urls';
+import type { StoryRange } from './recording-coverage';
 
 export type RecordingFile = SignableMedia & { role: MediaFileRole };
+
+/** A clip starts with its story. A masked copy keeps the timestamps of the recording. */
+export type StoryFileRole = Extract<MediaFileRole, 'clip' | 'masked_copy'>;
 
 export function getRecording(
   database: Database,
@@ -30,22 +34,40 @@ export function listRecordingFiles(
     .execute();
 }
 
-export function findClip(database: Database, storyId: string): Promise<SignableMedia | undefined> {
+/** Omits deleted stories. */
+export function listStoryRanges(database: Database, recordingId: string): Promise<StoryRange[]> {
+  return database
+    .selectFrom('stories')
+    .select(['startMs', 'endMs'])
+    .where('recordingId', '=', recordingId)
+    .where('deletedAt', 'is', null)
+    .execute();
+}
+
+export function findStoryFile(
+  database: Database,
+  storyId: string,
+  role: StoryFileRole,
+): Promise<SignableMedia | undefined> {
   return database
     .selectFrom('mediaFiles')
     .select(['id', 'contentType', 'sizeBytes'])
     .where('storyId', '=', storyId)
+    .where('role', '=', role)
     .executeTakeFirst();
 }
 
-export async function insertClipIfAbsent(database: Database, clip: NewMediaFile): Promise<void> {
+export async function insertStoryFileIfAbsent(
+  database: Database,
+  file: NewMediaFile,
+): Promise<void> {
   await database
     .insertInto('mediaFiles')
-    .values(clip)
+    .values(file)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-export async function deleteClip(database: Database, storyId: string): Promise<void> {
+export async function deleteStoryFiles(database: Database, storyId: string): Promise<void> {
   await database.deleteFrom('mediaFiles').where('storyId', '=', storyId).execute();
 }

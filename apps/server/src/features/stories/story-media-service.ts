@@ -1,45 +1,62 @@
-import { createReadStream } from 'node:fs';
-import path from 'node:path';
-import { ApiError, type StoryMedia } from '@oftentold/contracts';
-import { cutMedia } from '../../infrastructure/media/cut-media';
+import type { StoryMedia } from '@oftentold/contracts';
+import type { Database } from '../../infrastructure/database/database';
+import { MAX_POSTER_TIME_MS } from '../../infrastructure/media/poster';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { withTemporaryDirectory } from '../../infrastructure/temporary-directory';
-import { writeMediaObject, type WrittenMediaObject } from '../media/media-service';
 import { type SignableMedia, signMedia } from '../media/media-urls';
+import { isRecordingCovered } from './recording-coverage';
+import { getOrCreateStoryFile } from './story-file-service';
 import {
-  findClip,
   getRecording,
-  insertClipIfAbsent,
   listRecordingFiles,
+  listStoryRanges,
+  type RecordingFile,
 } from './story-media-repository';
-import { lockStory, requireStory, type StoryKey, type StoryState } from './story-repository';
+import type { StoryKey, StoryState } from './story-repository';
 import { sliceWaveform } from './waveform-range';
 
+type MediaStory = Pick<StoryState, 'id' | 'recordingId' | 'startMs' | 'endMs' | 'status'>;
+
+async function hasDeletedPart(database: Database, story: MediaStory): Promise<boolean> {
+  if (isRecordingCovered([story])) return false;
+  return !isRecordingCovered(await listStoryRanges(database, story.recordingId));
+}
+
+function selectRecordingFiles(files: RecordingFile[]): SignableMedia[] {
+  const playbackCopy = files.find((file) => file.role === 'playback');
+  return playbackCopy ? [playbackCopy] : files.filter((file) => file.role === 'segment');
+}
+
+function containsPosterFrame({ startMs, endMs }: MediaStory): boolean {
+  return startMs === 0 && (endMs ?? Infinity) > MAX_POSTER_TIME_MS;
+}
+
+/** While another part of the recording is deleted, the story gets a masked copy of its own. */
 export async function getStoryMedia(
   dependencies: ServerDependencies,
   userId: string,
-  {
-    recordingId,
-    startMs,
-    endMs,
-    status,
-  }: Pick<StoryState, 'recordingId' | 'startMs' | 'endMs' | 'status'>,
+  story: MediaStory,
 ): Promise<StoryMedia> {
-  const [{ waveform, measuredDurationMs }, files] = await Promise.all([
-    getRecording(dependencies.database, recordingId),
-    status === 'uploading' ? [] : listRecordingFiles(dependencies.database, recordingId),
-  ]);
-  const playbackCopy = files.find((file) => file.role === 'playback');
-  const playableFiles = playbackCopy
-    ? [playbackCopy]
-    : files.filter((file) => file.role === 'segment');
+  const { database } = dependencies;
+  const { id: storyId, recordingId, startMs, endMs } = story;
+  const [{ familyId, isPartial, waveform, measuredDurationMs }, files, needsMasking] =
+    await Promise.all([
+      getRecording(database, recordingId),
+      story.status === 'uploading' ? [] : listRecordingFiles(database, recordingId),
+      hasDeletedPart(database, story),
+    ]);
+
+  const playableFiles = needsMasking
+    ? [await getOrCreateStoryFile(dependencies, { familyId, storyId }, 'masked_copy')]
+    : selectRecordingFiles(files);
   const poster = files.find((file) => file.role === 'poster');
+  const canShowPoster = !needsMasking || containsPosterFrame(story);
 
   return {
     files: playableFiles.map((file) => signMedia(dependencies, userId, file)),
-    poster: poster ? signMedia(dependencies, userId, poster) : null,
+    poster: poster && canShowPoster ? signMedia(dependencies, userId, poster) : null,
     startMs,
     endMs,
+    isPartial,
     waveform:
       waveform && measuredDurationMs
         ? sliceWaveform({
@@ -52,47 +69,10 @@ export async function getStoryMedia(
   };
 }
 
-function writeClipObject(
-  dependencies: ServerDependencies,
-  playbackCopy: SignableMedia,
-  story: StoryState,
-): Promise<WrittenMediaObject> {
-  return dependencies.storage.withLocalFile(playbackCopy.id, (inputPath) =>
-    withTemporaryDirectory(async (directory) => {
-      const outputPath = path.join(directory, 'clip.mp4');
-      await cutMedia({ inputPath, outputPath, startMs: story.startMs, endMs: story.endMs });
-      return writeMediaObject(dependencies, createReadStream(outputPath));
-    }),
-  );
-}
-
-/** Returns a file with only this story in it, so that sharing it shares no other part of the recording. */
-export async function getOrCreateStoryClip(
+/** Returns a file that starts and ends with the story, so that sharing it shares no other part. */
+export function getOrCreateStoryClip(
   dependencies: ServerDependencies,
   storyKey: StoryKey,
 ): Promise<SignableMedia> {
-  const { database } = dependencies;
-  const story = await requireStory(database, storyKey);
-  const playbackCopy = (await listRecordingFiles(database, story.recordingId)).find(
-    (file) => file.role === 'playback',
-  );
-  if (!playbackCopy)
-    throw new ApiError('story_not_ready', `storyId ${story.id} has no playback copy`);
-  if (story.startMs === 0 && story.endMs === null) return playbackCopy;
-
-  const existingClip = await findClip(database, story.id);
-  if (existingClip) return existingClip;
-
-  const object = await writeClipObject(dependencies, playbackCopy, story);
-  await database.transaction().execute(async (transaction) => {
-    const wasSplitConcurrently = (await lockStory(transaction, storyKey)).endMs !== story.endMs;
-    if (wasSplitConcurrently) return;
-    await insertClipIfAbsent(transaction, {
-      ...object,
-      ...storyKey,
-      role: 'clip',
-      contentType: playbackCopy.contentType,
-    });
-  });
-  return getOrCreateStoryClip(dependencies, storyKey);
+  return getOrCreateStoryFile(dependencies, storyKey, 'clip');
 }

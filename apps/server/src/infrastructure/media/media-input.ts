@@ -50,6 +50,6 @@ export async function describeEncodedTrack(
   };
 }
 
-export function shareConfiguration(tracks: (EncodedTrack | null)[]): boolean {
+export function haveSameConfiguration(tracks: (EncodedTrack | null)[]): boolean {
   return tracks.every((track) => track?.configurationKey === tracks[0]?.configurationKey);
 }

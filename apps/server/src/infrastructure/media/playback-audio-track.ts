@@ -1,7 +1,7 @@
 import { EncodedAudioPacketSource, EncodedPacketSink, type Output } from 'mediabunny';
 import { AAC_FRAME_COUNT_PER_PACKET, type AacPacket, encodeAac } from './aac-encoder';
 import { decodeAudio, type PcmFormat, UnreadableMediaError } from './audio-decoder';
-import { openMediaInput, shareConfiguration } from './media-input';
+import { openMediaInput, haveSameConfiguration } from './media-input';
 import type { ProbedRecording, ProbedSegment } from './recording-probe';
 import type { TrackWriter } from './track-writer';
 
@@ -18,19 +18,19 @@ export function addAudioTrack(
 ): TrackWriter {
   const source = new EncodedAudioPacketSource('aac');
   const tracks = segments.map((segment) => segment.portableAudio);
-  if (segments.every(canCopyAudio) && shareConfiguration(tracks)) {
+  if (segments.every(canCopyAudio) && haveSameConfiguration(tracks)) {
     const maximumPacketCount = tracks.reduce((sum, track) => sum + (track?.packetCount ?? 0), 0);
     output.addAudioTrack(source, { maximumPacketCount });
-    return writePackets(readAacPackets(segments), source);
+    return writeAacPackets(readAacPackets(segments), source);
   }
 
   const format = choosePlaybackFormat(segments);
   const packetCount = Math.ceil(countFrames(durationMs, format) / AAC_FRAME_COUNT_PER_PACKET);
   output.addAudioTrack(source, { maximumPacketCount: packetCount + SPARE_PACKET_COUNT });
-  return writePackets(encodeAac(readJoinedAudio(segments, format), format), source);
+  return writeAacPackets(encodeAac(readJoinedAudio(segments, format), format), source);
 }
 
-async function* writePackets(
+async function* writeAacPackets(
   packets: AsyncIterable<AacPacket>,
   source: EncodedAudioPacketSource,
 ): TrackWriter {

@@ -5,7 +5,7 @@ import {
   Quality,
   VideoSampleSource,
 } from 'mediabunny';
-import { openMediaInput, shareConfiguration } from './media-input';
+import { openMediaInput, haveSameConfiguration } from './media-input';
 import type { ProbedRecording, ProbedSegment } from './recording-probe';
 import type { VideoTrack } from './track-probe';
 import type { TrackWriter } from './track-writer';
@@ -26,7 +26,7 @@ export function addVideoTrack(output: Output, recording: ProbedRecording): Track
   const tracks = segments.map((segment) => segment.video);
   const maximumPacketCount = tracks.reduce((sum, track) => sum + track.packetCount, 0);
 
-  if (tracks.every((track) => track.isPortable) && shareConfiguration(tracks)) {
+  if (tracks.every((track) => track.isPortable) && haveSameConfiguration(tracks)) {
     const source = new EncodedVideoPacketSource('avc');
     const { rotation, flip } = firstSegment.video;
     output.addVideoTrack(source, { maximumPacketCount, rotation, flip });

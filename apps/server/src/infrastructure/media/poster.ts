@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { decodeVideo } from './video-decoder';
 
 // A camera's first frames are often still dark.
-const POSTER_TIME_SEC = 1;
+export const MAX_POSTER_TIME_MS = 1000;
 const MAX_POSTER_WIDTH_PIXELS = 720;
 
 /** Writes an upright JPEG of an early frame. */
@@ -10,7 +10,7 @@ export async function writePoster(
   video: { path: string; durationMs: number },
   outputPath: string,
 ): Promise<void> {
-  const timeSec = Math.min(POSTER_TIME_SEC, video.durationMs / 1000 / 2);
+  const timeSec = Math.min(MAX_POSTER_TIME_MS, video.durationMs / 2) / 1000;
   for await (const sample of decodeVideo(video.path, timeSec)) {
     const width = Math.min(sample.displayWidth, MAX_POSTER_WIDTH_PIXELS);
     using frame = await sample.transform({ width });

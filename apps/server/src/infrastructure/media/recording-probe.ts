@@ -30,7 +30,7 @@ export interface ProbedRecording {
   hasVideo: boolean;
 }
 
-export interface ProbeInput {
+interface ProbeInput {
   segmentPaths: string[];
   /** Receives the joined audio as headerless 16 kHz mono PCM. */
   speechAudioPath: string;

@@ -1,6 +1,6 @@
 import { routes } from '@oftentold/contracts';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { addMember, addPerson, createFamily } from '../../../../test/account-fixtures';
 import { downloadArchive, type TestArchive } from '../../../../test/archive-fixtures';
 import { uploadAttachment } from '../../../../test/attachment-fixtures';
@@ -218,4 +218,32 @@ it('fails the export when a stored object is missing', async () => {
   await server.runJobs();
 
   expect(await listOwnExports(family)).toMatchObject([{ status: 'failed', file: null }]);
+});
+
+it('is written again when an attachment is deleted during the export', async () => {
+  const { family, tellerPersonId } = await createTeller();
+  const storyId = await addStory(server, family, { tellerPersonId, audio: AUDIO });
+  await uploadAttachment(server, family, { storyId, bytes: Buffer.from('%PDF-1.4') });
+  await server.runJobs();
+  const { storage } = server.dependencies;
+  const readObject = storage.readObject.bind(storage);
+  vi.spyOn(storage, 'readObject').mockImplementationOnce(async (key) => {
+    const [original] = await server.database
+      .deleteFrom('mediaFiles')
+      .where('familyId', '=', family.familyId)
+      .where('role', '=', 'attachment_original')
+      .returning('id')
+      .execute();
+    await server.database.deleteFrom('attachments').where('storyId', '=', storyId).execute();
+    await storage.deleteObject(original.id);
+    return readObject(key);
+  });
+  const params = { familyId: family.familyId };
+  await family.owner.callRoute(routes.createArchiveExport, { params });
+
+  await server.runJobs();
+  await server.skipJobDelays();
+  await server.runJobs();
+
+  expect(await listOwnExports(family)).toMatchObject([{ status: 'ready' }]);
 });

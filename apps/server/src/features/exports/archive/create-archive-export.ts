@@ -1,8 +1,9 @@
+import type { Database } from '../../../infrastructure/database/database';
 import { groupBy } from '../../../infrastructure/group-by';
-import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
 import { listEffectiveRows, mergeYearRanges } from '../../atlas/residence-rules';
 import { formatGedcom } from '../../gedcom/gedcom-writer';
 import type { ExportRun, ExportWriter } from '../export-writer';
+import { classifyReadError } from '../stale-snapshot';
 import { getStoryTitle } from '../story-labels';
 import {
   ARCHIVE_FORMAT,
@@ -30,11 +31,10 @@ function listResidences({ residences }: FamilySnapshot): ArchiveDocument['reside
 
 /** Adds one directory per person, with one subdirectory per story that they told. */
 async function addBooks(
-  dependencies: ServerDependencies,
   snapshot: FamilySnapshot,
   writer: EntryWriter,
 ): Promise<Pick<ArchiveDocument, 'persons' | 'stories'>> {
-  const addStory = createStoryWriter(dependencies, snapshot, writer);
+  const addStory = createStoryWriter(snapshot, writer);
   const allocateDirectory = createDirectoryAllocator();
   const storiesByTellerId = groupBy(snapshot.stories, (story) => story.tellerPersonId);
   const persons: ArchivePerson[] = [];
@@ -72,6 +72,20 @@ async function* trackProgress(
   }
 }
 
+async function* detectDeletedFiles(
+  content: AsyncIterable<Uint8Array>,
+  database: Database,
+  { files, persons }: FamilySnapshot,
+): AsyncIterable<Uint8Array> {
+  try {
+    yield* content;
+  } catch (error) {
+    const photos = persons.flatMap((person) => person.photo ?? []);
+    const fileIds = [...files, ...photos].map((file) => file.id);
+    throw await classifyReadError(database, fileIds, error);
+  }
+}
+
 /** Writes the archive that docs/export-format.md describes. */
 export const createArchiveExport: ExportWriter = async (dependencies, run) => {
   const createdAt = dependencies.clock.getNow();
@@ -87,7 +101,7 @@ export const createArchiveExport: ExportWriter = async (dependencies, run) => {
       relations: snapshot.relations,
       places: snapshot.places,
       residences: listResidences(snapshot),
-      ...(await addBooks(dependencies, snapshot, writer)),
+      ...(await addBooks(snapshot, writer)),
     } satisfies ArchiveDocument);
 
     await writer.addText('family.json', `${JSON.stringify(document, null, 2)}\n`);
@@ -95,5 +109,5 @@ export const createArchiveExport: ExportWriter = async (dependencies, run) => {
     await writer.addText('index.html', renderIndexPage(document));
     for (const { path, bytes } of await readFontFiles()) await writer.addText(path, [bytes]);
   });
-  return trackProgress(content, snapshot, run);
+  return trackProgress(detectDeletedFiles(content, dependencies.database, snapshot), snapshot, run);
 };

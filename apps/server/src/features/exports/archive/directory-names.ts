@@ -16,7 +16,7 @@ function getCollisionKey(path: string): string {
 }
 
 /** Returns the path of a new directory in `parentPath`, named after the user's `text`. */
-export type AllocateDirectory = (parentPath: string, text: string) => string;
+type AllocateDirectory = (parentPath: string, text: string) => string;
 
 export function createDirectoryAllocator(): AllocateDirectory {
   const allocatedKeys = new Set<string>();

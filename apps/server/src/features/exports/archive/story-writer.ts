@@ -1,17 +1,15 @@
 import { groupBy } from '../../../infrastructure/group-by';
-import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
-import { getOrCreateStoryClip } from '../../stories/story-media-service';
+import { isRecordingCovered } from '../../stories/recording-coverage';
 import { formatStoryDate, getStoryTitle } from '../story-labels';
 import type { ArchiveAttachment, ArchiveSentence, ArchiveStory } from './archive-document';
 import type { FamilySnapshot, FileRow, StoryRow } from './archive-repository';
 import type { EntryWriter } from './entry-writer';
-import { isRecordingCovered } from './recording-coverage';
 import { formatTranscriptText, formatWebVtt } from './transcript-files';
 
 type StoryMediaPaths = Pick<ArchiveStory, 'playbackPath' | 'posterPath' | 'originalPaths'>;
 
 /** Adds a story's files under `directory`, and returns its record for family.json. */
-export type AddStory = (story: StoryRow, directory: string) => Promise<ArchiveStory>;
+type AddStory = (story: StoryRow, directory: string) => Promise<ArchiveStory>;
 
 /** Shifts the times from the recording to the story's own file. */
 function listSentences({ sentences, startMs: offsetMs }: StoryRow): ArchiveSentence[] {
@@ -22,11 +20,7 @@ function listSentences({ sentences, startMs: offsetMs }: StoryRow): ArchiveSente
   }));
 }
 
-export function createStoryWriter(
-  dependencies: ServerDependencies,
-  snapshot: FamilySnapshot,
-  writer: EntryWriter,
-): AddStory {
+export function createStoryWriter(snapshot: FamilySnapshot, writer: EntryWriter): AddStory {
   const filesByOwnerId = groupBy(
     snapshot.files,
     (file) => `${file.role}:${file.recordingId ?? file.attachmentId}`,
@@ -58,13 +52,11 @@ export function createStoryWriter(
   }
 
   async function addMedia(story: StoryRow, directory: string): Promise<StoryMediaPaths> {
-    const { id: storyId, recordingId } = story;
+    const { recordingId } = story;
     const [playbackCopy] = listFiles('playback', recordingId);
     const [poster] = listFiles('poster', recordingId);
-    const playbackFile =
-      playbackCopy &&
-      (await getOrCreateStoryClip(dependencies, { familyId: snapshot.family.id, storyId }));
-    const playbackPath = playbackFile && (await writer.addCopy(`${directory}/story`, playbackFile));
+    const playbackPath =
+      playbackCopy && (await writer.addStoryClip(`${directory}/story`, playbackCopy, story));
 
     // The originals and the poster span the whole recording, so they would reveal a deleted part.
     const isCovered = isRecordingCovered(storiesByRecordingId.get(recordingId) ?? []);

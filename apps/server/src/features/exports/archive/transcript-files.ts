@@ -2,7 +2,7 @@ import { joinSentences } from '@oftentold/contracts';
 import { splitIntoParagraphs } from '../paragraphs';
 import type { ArchiveSentence } from './archive-document';
 
-export interface TranscriptText {
+interface TranscriptText {
   title: string;
   /** Shown under the title. Null items are left out. */
   details: (string | null)[];
@@ -19,7 +19,7 @@ function formatCueTime(positionMs: number): string {
   return new Date(positionMs).toISOString().slice(11, 23);
 }
 
-/** A blank line would end the cue. Escaping `>` also disarms the timing separator `-->`. */
+/** A blank line would end the cue. Escaping `>` also escapes the timing separator `-->`. */
 function escapeCueText(text: string): string {
   return text
     .replace(/\s+/g, ' ')

@@ -18,8 +18,8 @@ async function collectGarbage() {
 }
 
 function createEndlessSource() {
-  const source = { chunkCount: 0, isClosed: false, read };
-  async function* read() {
+  const source = { chunkCount: 0, isClosed: false, generateChunks };
+  async function* generateChunks() {
     try {
       for (; ; source.chunkCount += 1) yield CHUNK;
     } finally {
@@ -31,7 +31,7 @@ function createEndlessSource() {
 
 async function readZipStart(source: ReturnType<typeof createEndlessSource>, chunkCount: number) {
   const zip = streamZip(MODIFIED_AT, (addEntry) =>
-    addEntry({ path: 'endless', content: source.read(), isCompressed: false }),
+    addEntry({ path: 'endless', content: source.generateChunks(), isCompressed: false }),
   );
   let remainingCount = chunkCount;
   for await (const chunk of zip) {

@@ -27,7 +27,7 @@ export async function* streamZip(
 
   // yazl keeps each entry's callback to the end. One that captured its input would keep the content.
   const pendingInputs: Readable[] = [];
-  function takeInput(callback: (error: null, input: Readable) => void): void {
+  function dequeueInput(callback: (error: null, input: Readable) => void): void {
     const input = pendingInputs.shift();
     if (input) callback(null, input);
   }
@@ -35,11 +35,11 @@ export async function* streamZip(
   async function addEntry({ path, content, isCompressed }: ZipEntry): Promise<void> {
     const input = addAbortSignal(controller.signal, Readable.from(content, { objectMode: false }));
     pendingInputs.push(input);
-    zipFile.addReadStreamLazy(path, { mtime: modifiedAt, compress: isCompressed }, takeInput);
+    zipFile.addReadStreamLazy(path, { mtime: modifiedAt, compress: isCompressed }, dequeueInput);
     await finished(input);
   }
 
-  const adding = addEntries(addEntry).then(
+  const entriesPromise = addEntries(addEntry).then(
     () => zipFile.end(),
     (error: Error) => output.destroy(error),
   );
@@ -47,6 +47,6 @@ export async function* streamZip(
     yield* output;
   } finally {
     controller.abort();
-    await adding;
+    await entriesPromise;
   }
 }

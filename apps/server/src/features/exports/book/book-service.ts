@@ -18,7 +18,7 @@ import { startExport } from '../export-service';
 import { countRevocableQrLinks } from '../qr-links/qr-link-service';
 import { listRoughDraftIds } from './book-repository';
 
-export interface PrintableStories {
+interface PrintableStories {
   /** The stories that the person told, then those that mention them, each in order of `yearStart`. */
   stories: StorySummary[];
   unfinishedStoryCount: number;

@@ -7,6 +7,7 @@ import type { ServerDependencies } from '../../../infrastructure/server-dependen
 import type { MediaStorage } from '../../../infrastructure/storage/media-storage';
 import { withTemporaryDirectory } from '../../../infrastructure/temporary-directory';
 import type { ExportRun } from '../export-writer';
+import { classifyReadError } from '../stale-snapshot';
 import { buildBookDocument, PORTRAIT_FILE_NAME } from './book-document';
 import type { PrintableAttachment } from './book-repository';
 import { type BookRequest, loadBookSource } from './book-source';
@@ -62,16 +63,24 @@ export async function createBookExport(
   run: ExportRun,
   request: BookRequest,
 ): Promise<Buffer> {
-  const { storage } = dependencies;
+  const { database, storage } = dependencies;
   const source = await loadBookSource(dependencies, run, request);
+  const { photo } = source.person;
   const attachments = source.stories.flatMap((story) => story.attachments);
 
   return withTemporaryDirectory(async (directory) => {
-    if (source.person.photo) {
-      const portrait = await storage.readObject(source.person.photo.id);
-      await writeFile(path.join(directory, PORTRAIT_FILE_NAME), portrait);
+    try {
+      if (photo) {
+        await writeFile(
+          path.join(directory, PORTRAIT_FILE_NAME),
+          await storage.readObject(photo.id),
+        );
+      }
+      await writePrintCopies(storage, run, attachments, directory);
+    } catch (error) {
+      const fileIds = attachments.map((attachment) => attachment.mediaFileId);
+      throw await classifyReadError(database, photo ? [photo.id, ...fileIds] : fileIds, error);
     }
-    await writePrintCopies(storage, run, attachments, directory);
 
     run.reportProgress(ATTACHMENTS_PROGRESS);
     const pdfPath = await typesetBook(buildBookDocument(source), directory, run.signal);

@@ -5,6 +5,7 @@ export type MediaFileRole =
   | 'playback'
   | 'poster'
   | 'clip'
+  | 'masked_copy'
   | 'person_photo'
   | 'attachment_original'
   | 'attachment_display'

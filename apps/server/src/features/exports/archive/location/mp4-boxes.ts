@@ -18,7 +18,7 @@ export async function listBoxes(
   const boxes: Box[] = [];
   let start = contentStart;
   while (start + HEADER_BYTES <= end) {
-    const header = await source.read(start, LARGE_HEADER_BYTES);
+    const header = await source.readBytes(start, LARGE_HEADER_BYTES);
     const type = header.toString('latin1', 4, 8);
     const shortSize = header.readUInt32BE(0);
     const isLarge = shortSize === 1 && header.length === LARGE_HEADER_BYTES;
@@ -39,7 +39,7 @@ export async function readBoxContent(
   parent: Box,
   [type, ...remainingTypes]: string[],
 ): Promise<Buffer> {
-  if (!type) return source.read(parent.contentStart, parent.end - parent.contentStart);
+  if (!type) return source.readBytes(parent.contentStart, parent.end - parent.contentStart);
   const child = (await listBoxes(source, parent)).find((box) => box.type === type);
   return child ? readBoxContent(source, child, remainingTypes) : Buffer.alloc(0);
 }

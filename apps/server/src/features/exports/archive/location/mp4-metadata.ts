@@ -29,7 +29,7 @@ async function isPlaybackTrack(source: ByteSource, track: Box): Promise<boolean>
   return PLAYBACK_HANDLER_TYPES.includes(handler.toString('latin1', 8, 12));
 }
 
-export interface Mp4Metadata {
+interface Mp4Metadata {
   overwrites: Overwrite[];
   /** True when a data track has samples in fragments, which `overwrites` do not reach. */
   hasFragmentedDataTrack: boolean;

@@ -2,7 +2,7 @@
 export interface ByteSource {
   sizeBytes: number;
   /** Returns fewer than `length` bytes at the end of the source. */
-  read(offset: number, length: number): Promise<Buffer>;
+  readBytes(offset: number, length: number): Promise<Buffer>;
 }
 
 /** Sets the bytes from `start` up to `end` to `text`, or to zero. No offset in the file moves. */
@@ -15,7 +15,7 @@ export interface Overwrite {
 export function createBufferSource(bytes: Buffer): ByteSource {
   return {
     sizeBytes: bytes.length,
-    read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+    readBytes: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
   };
 }
 

@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { readFixture } from '../../../../../test/media-fixtures';
 import { withTemporaryDirectory } from '../../../../infrastructure/temporary-directory';
 import { applyOverwrites } from './overwrites';
-import { withoutRecordingLocation } from './recording-location';
+import { withSanitizedRecording } from './recording-location';
 
 const LATITUDE = '38.7251';
 
@@ -14,7 +14,7 @@ function removeLocation(bytes: Buffer) {
   return withTemporaryDirectory(async (directory) => {
     const filePath = path.join(directory, 'recording');
     await writeFile(filePath, bytes);
-    return withoutRecordingLocation(filePath, buffer);
+    return withSanitizedRecording(filePath, buffer);
   });
 }
 

@@ -12,7 +12,7 @@ async function findMetadataOverwrites(filePath: string): Promise<Overwrite[] | n
   await using file = await open(filePath, 'r');
   const source: ByteSource = {
     sizeBytes: (await file.stat()).size,
-    async read(offset, length): Promise<Buffer> {
+    async readBytes(offset, length): Promise<Buffer> {
       const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, offset);
       return buffer.subarray(0, bytesRead);
     },
@@ -40,7 +40,7 @@ async function* readWithOverwrites(
  * audio and video packets are unchanged. Rejects with `RemuxError`, before calling `use`, when a
  * damaged file's metadata cannot be removed.
  */
-export async function withoutRecordingLocation<Result>(
+export async function withSanitizedRecording<Result>(
   filePath: string,
   use: (content: AsyncIterable<Uint8Array>) => Promise<Result>,
 ): Promise<Result> {

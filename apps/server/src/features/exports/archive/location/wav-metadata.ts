@@ -7,13 +7,13 @@ const PLAYBACK_CHUNK_TYPES = ['fmt ', 'fact', 'data', 'ds64'];
 
 /** Returns the overwrites that turn metadata into `JUNK` chunks, or null for another format. */
 export async function findWavMetadata(source: ByteSource): Promise<Overwrite[] | null> {
-  const fileHeader = (await source.read(0, FILE_HEADER_BYTES)).toString('latin1');
+  const fileHeader = (await source.readBytes(0, FILE_HEADER_BYTES)).toString('latin1');
   if (!/^(RIFF|RF64).{4}WAVE$/s.test(fileHeader)) return null;
 
   const overwrites: Overwrite[] = [];
   let start = FILE_HEADER_BYTES;
   while (start + CHUNK_HEADER_BYTES <= source.sizeBytes) {
-    const header = await source.read(start, CHUNK_HEADER_BYTES);
+    const header = await source.readBytes(start, CHUNK_HEADER_BYTES);
     const type = header.toString('latin1', 0, 4);
     const size = header.readUInt32LE(4);
     const end = start + CHUNK_HEADER_BYTES + size;

@@ -1,33 +1,29 @@
 import { getDecade } from '@oftentold/contracts';
-import { getBookCoverColors } from '@oftentold/tokens';
+import { getBookCoverColors, getInitial } from '@oftentold/tokens';
 import { groupIntoChapters } from '../../chapters';
 import { formatLifeYears } from '../../story-labels';
 import type { ArchivePerson } from '../archive-document';
-import { convertPathToUrl, html, type Markup } from './html';
+import { convertPathToUrl, renderHtml, type Markup } from './markup';
 import { formatDuration, formatStoryCount, joinLabels } from './page-labels';
 import type { PageBook, PageModel } from './page-model';
 import { renderStory, renderStoryLinks } from './story-markup';
 
 const TOLD_BY_OTHERS = 'Told by others';
 
-function getInitial(name: string): string {
-  return /[\p{L}\p{N}]\p{M}*/u.exec(name)?.[0].toUpperCase() ?? '';
-}
-
 function renderCover({ id, displayName, photoPath }: ArchivePerson): Markup {
   const { fill, frame, text, spine } = getBookCoverColors(id);
   const colors = `--fill:${fill};--frame:${frame};--text:${text};--spine:${spine}`;
   const monogram = photoPath
-    ? html`<img class="monogram" src="${convertPathToUrl(photoPath)}" alt="" />`
-    : html`<span class="monogram">${getInitial(displayName)}</span>`;
-  return html`<div class="cover" style="${colors}" aria-hidden="true">
+    ? renderHtml`<img class="monogram" src="${convertPathToUrl(photoPath)}" alt="" />`
+    : renderHtml`<span class="monogram">${getInitial(displayName)}</span>`;
+  return renderHtml`<div class="cover" style="${colors}" aria-hidden="true">
     ${monogram}<span class="cover-name">${displayName}</span>
   </div>`;
 }
 
 export function renderBookListItem({ person, stories }: PageBook): Markup {
   const caption = stories.length > 0 ? formatStoryCount(stories.length) : TOLD_BY_OTHERS;
-  return html`<a href="#book-${person.id}" aria-label="${person.displayName}, ${caption}">
+  return renderHtml`<a href="#book-${person.id}" aria-label="${person.displayName}, ${caption}">
     ${renderCover(person)}<span class="secondary">${caption}</span>
   </a>`;
 }
@@ -57,22 +53,22 @@ export function renderBook(book: PageBook, model: PageModel, currentYear: number
   const summary = joinLabels([formatStoryCount(stories.length), formatDuration(durationSec)]);
   const sections = listSections(book, model, currentYear);
 
-  return html`<section class="book" id="${bookId}">
+  return renderHtml`<section class="book" id="${bookId}">
     <header>
       ${renderCover(person)}
-      <p class="eyebrow">${formatLifeYears(person)}</p>
+      <p class="overline">${formatLifeYears(person)}</p>
       <h2 dir="auto">${person.displayName}</h2>
-      ${stories.length > 0 && html`<p class="secondary">${summary}</p>`}
+      ${stories.length > 0 && renderHtml`<p class="secondary">${summary}</p>`}
       <nav class="contents" aria-label="Chapters">
-        ${sections.map(({ title }, index) => html`<a href="#${bookId}-${index}">${title}</a>`)}
+        ${sections.map(({ title }, index) => renderHtml`<a href="#${bookId}-${index}">${title}</a>`)}
         <a href="#top">↑ All books</a>
       </nav>
     </header>
     <div>
       ${sections.map(
         ({ title, caption, content }, index) =>
-          html`<section class="chapter" id="${bookId}-${index}">
-            <h3 class="rule">${title}${caption && html`<small>${caption}</small>`}</h3>
+          renderHtml`<section class="chapter" id="${bookId}-${index}">
+            <h3 class="divider">${title}${caption && renderHtml`<small>${caption}</small>`}</h3>
             ${content}
           </section>`,
       )}

@@ -1,7 +1,7 @@
 import { escapeHtml } from '../../../../infrastructure/escape-html';
 import type { ArchiveDocument } from '../archive-document';
 import { renderBook, renderBookListItem } from './book-markup';
-import { html, type Markup } from './html';
+import { renderHtml, type Markup } from './markup';
 import { formatDuration, formatLongDate, formatStoryCount } from './page-labels';
 import { createPageModel, type PageModel } from './page-model';
 import { PAGE_SCRIPT } from './page-script';
@@ -13,17 +13,17 @@ function renderBookList({ family, stories }: ArchiveDocument, { books }: PageMod
     stories.length > 0
       ? `${formatStoryCount(stories.length)}, ${formatDuration(durationSec)} in their own voices`
       : 'No stories have been told yet';
-  return html`<header class="masthead" id="top">
-      <p class="eyebrow">The family books</p>
+  return renderHtml`<header class="page-header" id="top">
+      <p class="overline">The family books</p>
       <h1 dir="auto">${family.name}</h1>
       <p class="tagline">${tagline}</p>
     </header>
-    <nav class="shelf" aria-label="Books">${books.map(renderBookListItem)}</nav>`;
+    <nav class="book-list" aria-label="Books">${books.map(renderBookListItem)}</nav>`;
 }
 
 function renderFooter({ createdAt }: ArchiveDocument): Markup {
-  return html`<footer>
-    <p class="eyebrow">Saved from Oftentold on ${formatLongDate(createdAt)}</p>
+  return renderHtml`<footer>
+    <p class="overline">Saved from Oftentold on ${formatLongDate(createdAt)}</p>
     <p class="secondary">
       This page needs no internet. If nothing plays, unzip the whole download first.
     </p>

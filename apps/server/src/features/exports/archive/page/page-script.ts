@@ -17,8 +17,8 @@ document.addEventListener('timeupdate', ({ target }) => {
   const sentences = [...target.closest('article').querySelectorAll('[data-start-ms]')];
   const positionMs = Math.round(target.currentTime * 1000);
   const current = sentences.findLast(({ dataset }) => Number(dataset.startMs) <= positionMs);
-  document.querySelector('.spoken')?.classList.remove('spoken');
-  if (!target.ended) current?.classList.add('spoken');
+  document.querySelector('.current')?.classList.remove('current');
+  if (!target.ended) current?.classList.add('current');
 }, true);
 
 document.addEventListener('click', ({ target }) => {

@@ -24,20 +24,20 @@ ul { padding: 0; list-style: none; }
 a { color: var(--primary); text-underline-offset: 4px; text-decoration-thickness: 1px; }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 3px; }
 [id] { scroll-margin-top: 24px; }
-.eyebrow { color: var(--primary); font: 0.875rem/1.45 var(--mono); letter-spacing: 1.2px;
+.overline { color: var(--primary); font: 0.875rem/1.45 var(--mono); letter-spacing: 1.2px;
   text-transform: uppercase; }
 .secondary { color: var(--textSecondary); font-size: 1rem; }
-.rule { display: flex; align-items: center; gap: 12px; }
-.rule::before { content: ''; order: 1; flex: 1; border-top: 1px solid var(--primaryContainerBorder); }
-.rule small { order: 2; color: var(--textSecondary); font: 0.875rem var(--mono); }`;
+.divider { display: flex; align-items: center; gap: 12px; }
+.divider::before { content: ''; order: 1; flex: 1; border-top: 1px solid var(--primaryContainerBorder); }
+.divider small { order: 2; color: var(--textSecondary); font: 0.875rem var(--mono); }`;
 
-const SHELF_RULES = `
-.masthead { padding: clamp(48px, 9vw, 96px) 0 48px; text-align: center; }
+const BOOK_LIST_RULES = `
+.page-header { padding: clamp(48px, 9vw, 96px) 0 48px; text-align: center; }
 h1 { margin: 8px 0; font: clamp(2.25rem, 7vw, 4rem)/1.15 var(--serif); }
 .tagline { color: var(--primary); font: 1.375rem/1.4 var(--italic); }
-.shelf { display: flex; flex-wrap: wrap; justify-content: center; gap: 40px 28px; padding-bottom: 88px; }
-.shelf a { display: grid; gap: 12px; width: 152px; text-align: center; text-decoration: none; }
-.shelf a:hover .cover { translate: 0 -6px; }
+.book-list { display: flex; flex-wrap: wrap; justify-content: center; gap: 40px 28px; padding-bottom: 88px; }
+.book-list a { display: grid; gap: 12px; width: 152px; text-align: center; text-decoration: none; }
+.book-list a:hover .cover { translate: 0 -6px; }
 .cover { position: relative; display: grid; place-content: center; justify-items: center; gap: 10px;
   width: 152px; height: 210px; padding: 0 20px 0 18px; border-left: 12px solid var(--spine);
   border-radius: 3px 7px 7px 3px; background: var(--fill); color: var(--text); text-align: center;
@@ -98,8 +98,8 @@ video { max-height: 70vh; border-radius: 14px; background: #000; }
 .transcript { font: 1.25rem/1.6 var(--serif); }
 [data-start-ms] { cursor: pointer; }
 [data-start-ms]:hover { background: var(--surfaceMuted); }
-[data-start-ms].spoken { background: var(--accentContainer); }
-article > .attachments, article > .rule { margin-top: 8px; }
+[data-start-ms].current { background: var(--accentContainer); }
+article > .attachments, article > .divider { margin-top: 8px; }
 .attachments { display: grid; grid-template-columns: repeat(auto-fill, minmax(220px, 1fr)); gap: 20px; }
 .attachments a { display: grid; place-items: center; aspect-ratio: 4 / 3; overflow: hidden;
   border: 1px solid var(--border); border-radius: 12px; background: var(--surfaceMuted); }
@@ -110,6 +110,10 @@ figcaption { margin-top: 8px; color: var(--textSecondary); font: 1rem/1.45 var(-
 @media (prefers-reduced-motion) { .cover { transition: none; } }
 @media print { audio, video, .files, .contents { display: none; } }`;
 
-export const PAGE_STYLES = [FONT_FACE_RULES, BASE_RULES, SHELF_RULES, BOOK_RULES, STORY_RULES].join(
-  '\n',
-);
+export const PAGE_STYLES = [
+  FONT_FACE_RULES,
+  BASE_RULES,
+  BOOK_LIST_RULES,
+  BOOK_RULES,
+  STORY_RULES,
+].join('\n');

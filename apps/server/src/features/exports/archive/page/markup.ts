@@ -1,6 +1,6 @@
 import { escapeHtml } from '../../../../infrastructure/escape-html';
 
-/** Text that is HTML already. Create it with `html`, or from a constant. */
+/** Text that is HTML already. Create it with `renderHtml`, or from a constant. */
 export class Markup {
   constructor(readonly text: string) {}
 }
@@ -14,7 +14,7 @@ function renderValue(value: HtmlValue): string {
 }
 
 /** A template tag that escapes every value except `Markup`, and omits null and false. */
-export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Markup {
+export function renderHtml(literals: TemplateStringsArray, ...values: HtmlValue[]): Markup {
   // Indentation is dropped, since it would repeat for every sentence of every story.
   const parts = literals.map(
     (literal, index) => literal.replace(/\n\s+/g, '\n') + renderValue(values[index]),
