@@ -3,7 +3,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { loadGazetteer } from '../../apps/server/src/features/gazetteer/gazetteer-loader';
+import {
+  loadGazetteer,
+  updatePlaceNames,
+} from '../../apps/server/src/features/gazetteer/gazetteer-loader';
 import { createDatabase, createPool } from '../../apps/server/src/infrastructure/database/database';
 import { migrateDatabase } from '../../apps/server/src/infrastructure/database/migrate-database';
 import type { Logger } from '../../apps/server/src/infrastructure/logger';
@@ -14,13 +17,13 @@ import type { LocalBackend } from './local-backend';
 
 const DATA_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.data');
 
-export interface DevelopmentData {
+interface DevelopmentData {
   databaseName: string;
   databaseUrl: string;
   storageDirectory: string;
 }
 
-/** The name is kept beside the media, so deleting .data starts both afresh. */
+/** The name is kept beside the media, so deleting .data resets both. */
 async function readDatabaseName(): Promise<string> {
   const filePath = path.join(DATA_DIRECTORY, 'database-name');
   if (!existsSync(filePath)) await writeFile(filePath, `oftentold_dev_${randomUUID().slice(0, 8)}`);
@@ -46,7 +49,9 @@ export async function prepareDevelopmentData(logger: Logger): Promise<Developmen
   const pool = createPool(databaseUrl, logger);
   try {
     await migrateDatabase(pool, logger);
-    await loadGazetteer(createDatabase(pool));
+    const database = createDatabase(pool);
+    await loadGazetteer(database);
+    await updatePlaceNames(database);
   } finally {
     await pool.end();
   }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { runEntryPoint } from '../../apps/server/src/application/process-lifecycle';
 import { createLogger } from '../../apps/server/src/infrastructure/logger';
+import { startTemporaryDirectoryCleanup } from '../../apps/server/src/infrastructure/temporary-directory';
 import { findInstalledTranscriber } from '../../apps/server/src/pipeline/transcription/configured-transcriber';
 import { createFakeTranscriber } from '../../apps/server/test/fake-transcriber';
 import { spawnExpo } from '../../scripts/expo-cli';
@@ -90,6 +91,7 @@ runEntryPoint(async () => {
   });
   await seedDemoFamilyOnce(backend);
   await backend.startWorker();
+  startTemporaryDirectoryCleanup(logger);
   registerShutdown(backend, startBundlers(ports));
 
   console.log(`

@@ -8,8 +8,8 @@ import type { GazetteerEntry } from './gazetteer-entries';
 import { readGeonamesTowns } from './geonames-towns';
 import { createNameKey } from './name-key';
 
-/** Increase when the source data, the alias tables or `createNameKey` change. */
-const GAZETTEER_VERSION = 3;
+/** Increase when the source data, the name tables or `createNameKey` change. */
+const GAZETTEER_VERSION = 4;
 const TOWNS_PER_BATCH = 5_000;
 
 /** Fills the gazetteer tables unless they are current. Concurrent callers wait for the first. */
@@ -29,6 +29,16 @@ export async function loadGazetteer(database: Database): Promise<void> {
       .values({ version: GAZETTEER_VERSION })
       .execute();
   });
+}
+
+/** A family's place holds a copy of the names that the gazetteer had when it was created. */
+export async function updatePlaceNames(database: Database): Promise<void> {
+  await sql`
+    update places set name = location.name, region_name = location.region_name
+    from gazetteer_locations as location
+    where location.id = places.gazetteer_id
+      and (places.name, places.region_name) is distinct from (location.name, location.region_name)
+  `.execute(database);
 }
 
 async function isGazetteerCurrent(database: Database): Promise<boolean> {

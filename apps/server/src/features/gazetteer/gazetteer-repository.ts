@@ -46,7 +46,7 @@ export async function searchGazetteer(database: Database, text: string): Promise
   return distinctRows
     .filter((row) => isInArea(row, foldText(areaText)))
     .slice(0, SEARCH_RESULT_COUNT)
-    .map(toLocation);
+    .map(convertToLocation);
 }
 
 const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
@@ -65,7 +65,7 @@ export async function findGazetteerLocation(
     .selectAll()
     .where('id', '=', gazetteerId)
     .executeTakeFirst();
-  return row ? toLocation(row) : null;
+  return row ? convertToLocation(row) : null;
 }
 
 export function listGazetteerMatches(
@@ -81,7 +81,7 @@ export function listGazetteerMatches(
     .execute();
 }
 
-export function toLocation(row: GazetteerLocationTable): Location {
+export function convertToLocation(row: GazetteerLocationTable): Location {
   const { id: gazetteerId, name, kind, regionName, countryCode, lat, lng } = row;
   return { name, kind, gazetteerId, regionName, countryCode, lat, lng };
 }
