@@ -22,7 +22,7 @@ import { registerTestLogins } from './test-logins';
 const DEVELOPMENT_SECRET = 'development-secret-development-secret';
 const MAIL_SENDER = 'Oftentold <hello@oftentold.example>';
 
-export interface LocalBackendOptions {
+interface LocalBackendOptions {
   /** A migrated database that holds the gazetteer. */
   databaseUrl: string;
   storageDirectory: string;

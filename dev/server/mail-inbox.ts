@@ -10,7 +10,7 @@ export interface ReceivedMail {
   signInCode: string | null;
 }
 
-export interface MailInbox {
+interface MailInbox {
   smtpUrl: string;
   close(): Promise<void>;
 }

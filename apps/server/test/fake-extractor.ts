@@ -3,7 +3,7 @@ import type { Extraction, Extractor } from '../src/pipeline/extraction/extractor
 /** Returns "Lisbon in 1962" for every transcript, except for the fields in `overrides`. */
 export function createFakeExtractor(overrides: Partial<Extraction> = {}): Extractor {
   return {
-    extract: async () => ({
+    extractStory: async () => ({
       title: 'Lisbon in 1962',
       isTitleWeak: false,
       date: { yearStart: 1962, yearEnd: 1962, isApproximate: false, evidence: 'in 1962' },

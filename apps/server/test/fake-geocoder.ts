@@ -14,5 +14,5 @@ export const LISBON: FiledPlace = {
 
 /** Returns `places` for every query that has a mention. */
 export function createFakeGeocoder(places: FiledPlace[] = [LISBON]): Geocoder {
-  return { geocode: async ({ mentions }) => (mentions.length > 0 ? places : []) };
+  return { geocodeMentions: async ({ mentions }) => (mentions.length > 0 ? places : []) };
 }

@@ -26,7 +26,7 @@ export function createFakeTranscriber(text = SAMPLE_TRANSCRIPT): FakeTranscriber
     error: null,
     onRequest: null,
     requestCount: 0,
-    async transcribe(request) {
+    async transcribeAudio(request) {
       transcriber.requestCount += 1;
       await transcriber.onRequest?.(request);
       if (transcriber.error) throw transcriber.error;

@@ -6,7 +6,7 @@ export const DEMO_READER_EMAIL = 'tomas@example.com';
 
 export type DemoPersonKey = 'ada' | 'ben' | 'rosa' | 'tomas' | 'miguel' | 'clara' | 'leo';
 
-export interface DemoPerson extends Partial<PersonFields> {
+interface DemoPerson extends Partial<PersonFields> {
   displayName: string;
   /** Each relative comes earlier in `DEMO_PERSONS`. */
   relatives: Partial<Record<DemoPersonKey, RelativeRole>>;

@@ -84,7 +84,11 @@ async function addReader(
 
 /** Runs the whole pipeline, with the known text in place of a speech engine's output. */
 async function processUploads(backend: LocalBackend, timedTexts: TimedText[]): Promise<void> {
-  const transcriber = { engine: 'demo', isRoughDraft: false, transcribe: async () => timedTexts };
+  const transcriber = {
+    engine: 'demo',
+    isRoughDraft: false,
+    transcribeAudio: async () => timedTexts,
+  };
   await createWorker({ ...backend.dependencies, transcriber }).runDueJobs();
 }
 

@@ -4,10 +4,9 @@ import type { Database, Tables } from '../infrastructure/database/database';
 import type { FilingInput, FilingPerson, KnownPlace } from './filing';
 import type { StoryRow } from './processing-repository';
 
-export type ContextPerson = FilingPerson &
-  Pick<Selectable<Tables['persons']>, 'soundsLike' | 'language'>;
+type ContextPerson = FilingPerson & Pick<Selectable<Tables['persons']>, 'soundsLike' | 'language'>;
 
-export interface FamilyTree {
+interface FamilyTree {
   persons: ContextPerson[];
   relations: FilingInput['relations'];
 }

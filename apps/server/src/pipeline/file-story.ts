@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { lockTreeShared } from '../features/persons/person-repository';
 import { PLACE_COLUMNS } from '../features/places/place-repository';
 import { enqueueGapDetection } from '../features/prompts/prompt-jobs';
 import type { Database } from '../infrastructure/database/database';
@@ -45,6 +46,7 @@ export async function fileStory(
         : EMPTY_FILING;
 
     const isCommitted = await database.transaction().execute(async (transaction) => {
+      await lockTreeShared(transaction, story.familyId);
       const lockedStory = await lockStory(transaction, storyId);
       if (!lockedStory) return false;
       if (!isDeepStrictEqual(await loadEvidence(transaction, lockedStory), evidence)) return false;

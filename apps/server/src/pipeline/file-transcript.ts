@@ -14,9 +14,13 @@ export async function fileTranscript(
   input: FilingInput,
 ): Promise<Filing> {
   const { placeMentions, countryHints, isTitleWeak, ...extraction } =
-    await extractor.extract(input);
+    await extractor.extractStory(input);
   const { knownPlaces } = input;
-  const places = await geocoder.geocode({ mentions: placeMentions, knownPlaces, countryHints });
+  const places = await geocoder.geocodeMentions({
+    mentions: placeMentions,
+    knownPlaces,
+    countryHints,
+  });
   const mainPlace = input.userPlace === undefined ? places[0] : (input.userPlace ?? undefined);
   const date = extraction.date ?? inferDateFromResidence(mainPlace, knownPlaces);
   const placeNames = places.map(({ name }) => name);

@@ -14,7 +14,7 @@ export function registerPipelineCommands(
 ): void {
   program
     .command('reprocess-stories')
-    .description("Transcribe rough drafts again with the worker's engine, keeping every user edit")
+    .description("Transcribe rough drafts again with the worker's engine, keeping user edits")
     .option('--family-id <id>', 'only the stories of this family', parseFamilyId)
     .option('--include-failed', 'also retry stories whose transcription or filing failed')
     .action((filter: ReprocessFilter) =>

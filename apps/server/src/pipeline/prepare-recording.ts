@@ -29,7 +29,7 @@ export interface SpeechAudio {
   durationMs: number;
 }
 
-export interface Workspace {
+interface Workspace {
   directory: string;
   signal: AbortSignal;
 }
@@ -71,11 +71,15 @@ export async function withPreparedRecording<Result>(
       mediaType,
     });
     if (!isCovered) return null;
-    const storing = storePlaybackMedia(dependencies, { recording, media, speechAudio }, workspace);
+    const storagePromise = storePlaybackMedia(
+      dependencies,
+      { recording, media, speechAudio },
+      workspace,
+    );
     const result = useSpeechAudio(speechAudio);
     // Both run to their end, so that the failure of one does not lose the other's output.
-    await Promise.allSettled([storing, result]);
-    await storing;
+    await Promise.allSettled([storagePromise, result]);
+    await storagePromise;
     return result;
   });
 }

@@ -125,7 +125,9 @@ describe('a failing stage', () => {
   it('resumes after transcription when the user retries a failed filing', async () => {
     const { getStory, reprocessStory } = await uploadStory(server);
     const transcriber = createFakeTranscriber();
-    const geocoder = { geocode: () => Promise.reject(new Error('Geocoder is unreachable')) };
+    const geocoder = {
+      geocodeMentions: () => Promise.reject(new Error('Geocoder is unreachable')),
+    };
     await runJobsWithRetries(server, { transcriber, geocoder });
     expect((await getStory()).failureCode).toBe('filing_failed');
 

@@ -6,7 +6,7 @@ import type { TimeRange } from '../infrastructure/media/speech-audio';
 export type StoryRow = Selectable<Tables['stories']>;
 export type ProcessingRun = Selectable<Tables['processingRuns']>;
 
-export interface TranscriptionChunk extends TimeRange {
+interface TranscriptionChunk extends TimeRange {
   sentences: Sentence[];
 }
 

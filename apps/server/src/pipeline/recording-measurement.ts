@@ -14,7 +14,7 @@ const MAX_VIDEO_OVERSHOOT_SEC = 30;
 
 export type RecordingRow = Selectable<Tables['recordings']>;
 
-export interface Measurement {
+interface Measurement {
   durationMs: number;
   mediaType: MediaType;
 }

@@ -1,5 +1,5 @@
 import { MAX_SENTENCE_LENGTH, type Sentence } from '@oftentold/contracts';
-import { insertTranscriptRevision } from '../features/transcripts/transcript-repository';
+import { saveEngineOutput } from '../features/transcripts/engine-output-service';
 import type { Database } from '../infrastructure/database/database';
 import { listKnownPlaces, loadFamilyTree } from './family-context';
 import type { PipelineDependencies } from './pipeline-dependencies';
@@ -7,11 +7,11 @@ import type { SpeechAudio } from './prepare-recording';
 import {
   findRun,
   findStory,
+  increaseProgress,
   insertChunk,
   listChunks,
   lockStory,
   needsProcessing,
-  increaseProgress,
   type StoryRow,
   updateRun,
 } from './processing-repository';
@@ -49,7 +49,7 @@ export async function transcribeChunks(
     if (!needsProcessing(currentStory)) return false;
 
     reportProgress(range.startMs);
-    const timedTexts = await transcriber.transcribe({
+    const timedTexts = await transcriber.transcribeAudio({
       ...(await loadSpeakerContext(database, currentStory)),
       samples,
       signal,
@@ -106,26 +106,9 @@ export function saveTranscript(
 
     const chunks = await listChunks(transaction, storyId, engine);
     const sentences = chunks.flatMap((chunk) => chunk.sentences);
-    await insertTranscriptRevision(
-      transaction,
-      { storyId, source: 'ai', engine, isRoughDraft, sentences, createdBy: null },
-      { isCurrent: !(await isTranscriptChosenByUser(transaction, story)) },
-    );
+    await saveEngineOutput(transaction, story, { engine, isRoughDraft, sentences });
     await updateRun(transaction, storyId, { isTranscribed: true, attemptCount: 1 });
     await increaseProgress(transaction, storyId, END_PROGRESS_PERCENT);
     return true;
   });
-}
-
-/** True when a user wrote the current revision or restored it in place of a newer one. */
-async function isTranscriptChosenByUser(database: Database, story: StoryRow): Promise<boolean> {
-  const newestRevision = await database
-    .selectFrom('transcriptRevisions')
-    .select(['id', 'source'])
-    .where('storyId', '=', story.id)
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!newestRevision) return false;
-  return newestRevision.source === 'user' || newestRevision.id !== story.revisionId;
 }

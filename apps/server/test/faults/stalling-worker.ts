@@ -17,9 +17,9 @@ const dependencies = {
 const stallsByStage = {
   decoding: () => (dependencies.storage.withLocalFile = blockIndefinitely),
   storing: () => (dependencies.storage.writeObject = blockIndefinitely),
-  transcription: () => (dependencies.transcriber.transcribe = blockIndefinitely),
-  extraction: () => (dependencies.extractor.extract = blockIndefinitely),
-  geocoding: () => (dependencies.geocoder.geocode = blockIndefinitely),
+  transcription: () => (dependencies.transcriber.transcribeAudio = blockIndefinitely),
+  extraction: () => (dependencies.extractor.extractStory = blockIndefinitely),
+  geocoding: () => (dependencies.geocoder.geocodeMentions = blockIndefinitely),
 };
 export type PipelineStage = keyof typeof stallsByStage;
 

@@ -60,7 +60,7 @@ function decodeEscapedRecord({ tag, pointer, value, children }: GedcomRecord): G
   };
 }
 
-/** read-gedcom garbles UTF-16 above U+00FF and UTF-8 above U+FFFF, so it is given escaped ASCII. */
+/** read-gedcom corrupts UTF-16 above U+00FF and UTF-8 above U+FFFF, so it is given escaped ASCII. */
 function parseUnicodeText(text: string): GedcomRecord[] {
   const normalizedText = normalizeLines(text);
   requireImportableText(normalizedText);

@@ -2,7 +2,10 @@ import { ApiError, type GedcomSummary, MAX_PERSONS_PER_FAMILY } from '@oftentold
 import type { MemberActor } from '../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockTree } from '../persons/person-repository';
-import { refileStoriesSuggesting } from '../persons/story-refiling-service';
+import {
+  enqueueAffectedStoryRefiling,
+  refileStoriesSuggesting,
+} from '../persons/story-refiling-service';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import { getExistingTree, insertPlannedRows } from './gedcom-repository';
 import { type GedcomTree, parseGedcomTree } from './gedcom-tree';
@@ -32,7 +35,15 @@ function planAllowedImport(
   return { plan, summary };
 }
 
-/** The preview for a family that has nobody yet. */
+/** Lists the persons who were already in the tree and gain a relation. */
+function listRelinkedPersonIds({ newPersons, newRelations }: ImportPlan): string[] {
+  const newPersonIds = new Set(newPersons.map((person) => person.id));
+  return newRelations
+    .flatMap(({ fromPersonId, toPersonId }) => [fromPersonId, toPersonId])
+    .filter((personId) => !newPersonIds.has(personId));
+}
+
+/** The preview for a family without persons. */
 export function checkGedcom(content: Buffer, now: Date): GedcomSummary {
   return planAllowedImport(EMPTY_TREE, parseGedcomTree(content, now.getUTCFullYear())).summary;
 }
@@ -60,6 +71,7 @@ export function importGedcom(
     );
     await insertPlannedRows(transaction, actor, plan);
     await refileStoriesSuggesting(transaction, actor.familyId, plan.newPersons);
+    await enqueueAffectedStoryRefiling(transaction, actor.familyId, listRelinkedPersonIds(plan));
     await enqueueGapDetection(transaction, actor.familyId);
     return summary;
   });

@@ -53,7 +53,7 @@ function listPersonLines({
   ];
 }
 
-/** Parents who are not spouses get a family each, because a shared family would marry them. */
+/** Parents who are not spouses get a family each, because a shared FAM record means that they are. */
 function listFamilyRecords(relations: RelationFields[]): FamilyRecord[] {
   const familiesByKey = new Map<string, FamilyRecord>();
   const getKey = (parentIds: string[]): string => parentIds.toSorted().join();

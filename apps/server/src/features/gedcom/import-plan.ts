@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { RelationFields } from '@oftentold/contracts';
+import { type RelationFields, RelationGraph } from '@oftentold/contracts';
 import { foldText } from '../gazetteer/name-key';
 import type { GedcomPerson, GedcomTree } from './gedcom-tree';
 
@@ -39,56 +39,20 @@ function indexByIdentity(persons: NamedPerson[]): Map<string | null, string | nu
   return idsByIdentity;
 }
 
-function isAncestorOrSelf(
-  childIdsByParentId: Map<string, string[]>,
-  ancestorId: string,
-  personId: string,
-): boolean {
-  const reachedIds = new Set([ancestorId]);
-  // Iterating a Set also visits the ids that the loop adds.
-  for (const id of reachedIds) {
-    if (id === personId) return true;
-    for (const childId of childIdsByParentId.get(id) ?? []) reachedIds.add(childId);
-  }
-  return false;
-}
-
 function planRelations(
   existingRelations: RelationFields[],
   relations: RelationFields[],
 ): Pick<ImportPlan, 'newRelations' | 'skippedRelationCount'> {
-  const relationKeys = new Set<string>();
-  const childIdsByParentId = new Map<string, string[]>();
-  const getKey = ({ kind, fromPersonId, toPersonId }: RelationFields): string =>
-    kind === 'spouse'
-      ? [fromPersonId, toPersonId].sort().join('+')
-      : `${fromPersonId}>${toPersonId}`;
-
-  function recordRelation(relation: RelationFields): void {
-    const { kind, fromPersonId, toPersonId } = relation;
-    relationKeys.add(getKey(relation));
-    if (kind === 'parent')
-      childIdsByParentId.set(fromPersonId, [
-        ...(childIdsByParentId.get(fromPersonId) ?? []),
-        toPersonId,
-      ]);
-  }
-  existingRelations.forEach(recordRelation);
-
+  const graph = new RelationGraph(existingRelations);
   const newRelations: RelationFields[] = [];
   let skippedRelationCount = 0;
   for (const relation of relations) {
-    const { kind, fromPersonId, toPersonId } = relation;
-    if (relationKeys.has(getKey(relation))) continue;
-    if (
-      kind === 'parent'
-        ? isAncestorOrSelf(childIdsByParentId, toPersonId, fromPersonId)
-        : fromPersonId === toPersonId
-    ) {
-      skippedRelationCount += 1;
-    } else {
-      recordRelation(relation);
+    const errorCode = graph.findError(relation);
+    if (errorCode === null) {
+      graph.addRelation(relation);
       newRelations.push(relation);
+    } else if (errorCode !== 'relation_duplicate') {
+      skippedRelationCount += 1;
     }
   }
   return { newRelations, skippedRelationCount };

@@ -9,7 +9,7 @@ export interface StoredRecording {
   deletedAt: Date | null;
 }
 
-export interface StoredSegment {
+interface StoredSegment {
   id: string;
   sha256: string;
   completedAt: Date | null;
@@ -28,14 +28,22 @@ export async function lockRecording(transaction: Database, recordingId: string):
   );
 }
 
-/** Returns the recording with the state of its first story. */
+/** Returns the recording with the state of its first story, which can be on a partial copy. */
 export function findRecording(
   database: Database,
   recordingId: string,
 ): Promise<StoredRecording | undefined> {
   return database
     .selectFrom('recordings')
-    .innerJoin('stories', 'stories.recordingId', 'recordings.id')
+    .innerJoin('stories', (join) =>
+      join.on((builder) =>
+        builder(
+          'stories.recordingId',
+          '=',
+          builder.fn.coalesce('recordings.partialRecordingId', 'recordings.id'),
+        ),
+      ),
+    )
     .select(['recordings.familyId', 'chargedUserId', 'status', 'deletedAt'])
     .where('recordings.id', '=', recordingId)
     .orderBy('startMs')

@@ -12,6 +12,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { findUsageEntry } from '../billing/billing-repository';
 import { chargeRecording } from '../billing/quota-service';
 import { findAnsweredPrompt } from '../prompts/prompt-repository';
+import { replacePartialRecording } from '../stories/partial-recording-repository';
 import { processStoryJob } from '../stories/story-jobs';
 import {
   deleteIncompleteSegments,
@@ -129,6 +130,7 @@ export async function startProcessingIfComplete(
 ): Promise<void> {
   const segments = await listSegments(transaction, recordingId);
   if (segments.some((segment) => !segment.completedAt)) return;
+  await replacePartialRecording(transaction, recordingId);
   for (const storyId of await markStoriesProcessing(transaction, recordingId)) {
     await enqueueJob(transaction, processStoryJob, { storyId });
   }

@@ -8,6 +8,8 @@ import {
 } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import type { MemberActor } from '../../infrastructure/http/authorization';
+import { lockTree } from '../persons/person-repository';
+import { enqueueAffectedStoryRefiling } from '../persons/story-refiling-service';
 import { lockStory } from '../stories/story-repository';
 import { requestRefiling } from '../stories/story-service';
 import { createExcerpt } from '../stories/story-summaries';
@@ -27,9 +29,9 @@ import {
 import { findRevision, insertTranscriptRevision } from './transcript-repository';
 
 const MAX_OFFERED_CORRECTION_COUNT = 10;
-const EXCERPT_LEAD_LENGTH = 40;
+const EXCERPT_PREFIX_LENGTH = 40;
 
-export interface TranscriptEdit {
+interface TranscriptEdit {
   familyId: string;
   storyId: string;
   previousText: string;
@@ -37,8 +39,8 @@ export interface TranscriptEdit {
 }
 
 function createExcerptAround(text: string, matchIndex: number): string {
-  if (matchIndex <= EXCERPT_LEAD_LENGTH) return createExcerpt(text);
-  const startIndex = text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
+  if (matchIndex <= EXCERPT_PREFIX_LENGTH) return createExcerpt(text);
+  const startIndex = text.lastIndexOf(' ', matchIndex - EXCERPT_PREFIX_LENGTH) + 1;
   return `…${createExcerpt(text.slice(startIndex))}`;
 }
 
@@ -116,7 +118,7 @@ async function replaceNameInStory(
     storyId,
     source: 'user',
     engine: revision.engine,
-    // Replacing one name is not a proofreading of the text.
+    // Replacing one name does not verify the rest of the text.
     isRoughDraft: revision.isRoughDraft,
     sentences,
     createdBy: actor.userId,
@@ -132,9 +134,13 @@ export function applyNameCorrection(
   correction: ParsedRouteInput<Routes['applyNameCorrection']>['body'],
 ): Promise<number> {
   return database.transaction().execute(async (transaction) => {
+    await lockTree(transaction, actor.familyId);
     const person = await lockNamedPerson(transaction, actor.familyId, correction.personId);
     if (!person) throw new ApiError('not_found', `No person has id ${correction.personId}`);
-    if (correction.shouldSaveAlias) await addAlias(transaction, person, correction.heardAs);
+    if (correction.shouldSaveAlias) {
+      await addAlias(transaction, person, correction.heardAs);
+      await enqueueAffectedStoryRefiling(transaction, actor.familyId, [person.id]);
+    }
 
     let correctedStoryCount = 0;
     // Sorted, so that concurrent corrections lock stories in the same order.

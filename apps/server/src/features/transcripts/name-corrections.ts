@@ -12,10 +12,13 @@ export interface NamedPerson {
   aliases: string[];
 }
 
-export interface NameReplacement {
-  personId: string;
+interface PhraseReplacement {
   heardAs: string;
   correctName: string;
+}
+
+export interface NameReplacement extends PhraseReplacement {
+  personId: string;
 }
 
 /** Lists words without surrounding punctuation or a possessive ending. */
@@ -35,35 +38,33 @@ function indexPersonIdsByName(persons: NamedPerson[]): Map<string, Set<string>> 
   return personIdsByName;
 }
 
+/** Lists where an edit replaced a few words with others. */
+export function listPhraseReplacements(previousText: string, text: string): PhraseReplacement[] {
+  const changes =
+    diffArrays(listWords(previousText), listWords(text), {
+      comparator: (first, second) => first.toLowerCase() === second.toLowerCase(),
+      maxEditLength: MAX_CHANGED_WORD_COUNT,
+    }) ?? [];
+  return changes.flatMap((removal, index) => {
+    const addition = changes[index + 1];
+    if (!removal.removed || !addition?.added) return [];
+    const heardAs = removal.value.join(' ');
+    if (removal.value.length > MAX_HEARD_WORD_COUNT || heardAs.length > MAX_HEARD_LENGTH) return [];
+    return [{ heardAs, correctName: addition.value.join(' ') }];
+  });
+}
+
 /** Finds where an edit replaced a few words that name nobody with the name of exactly one person. */
 export function findNameReplacements(
   previousText: string,
   text: string,
   persons: NamedPerson[],
 ): NameReplacement[] {
-  const changes =
-    diffArrays(listWords(previousText), listWords(text), {
-      comparator: (first, second) => first.toLowerCase() === second.toLowerCase(),
-      maxEditLength: MAX_CHANGED_WORD_COUNT,
-    }) ?? [];
   const personIdsByName = indexPersonIdsByName(persons);
   const replacementsByHeardAs = new Map<string, NameReplacement>();
-
-  for (const [index, removal] of changes.entries()) {
-    const addition = changes[index + 1];
-    if (!removal.removed || !addition?.added || removal.value.length > MAX_HEARD_WORD_COUNT)
-      continue;
-
-    const heardAs = removal.value.join(' ');
-    const correctName = addition.value.join(' ');
+  for (const { heardAs, correctName } of listPhraseReplacements(previousText, text)) {
     const [personId, otherPersonId] = personIdsByName.get(foldText(correctName)) ?? [];
-    if (
-      !personId ||
-      otherPersonId ||
-      heardAs.length > MAX_HEARD_LENGTH ||
-      personIdsByName.has(foldText(heardAs))
-    )
-      continue;
+    if (!personId || otherPersonId || personIdsByName.has(foldText(heardAs))) continue;
     replacementsByHeardAs.set(heardAs.toLowerCase(), { personId, heardAs, correctName });
   }
   return [...replacementsByHeardAs.values()];

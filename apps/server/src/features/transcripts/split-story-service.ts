@@ -1,6 +1,6 @@
 import { ApiError, type ParsedRouteInput, type Routes, type Sentence } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
-import { deleteClip, getRecording } from '../stories/story-media-repository';
+import { deleteStoryFiles, getRecording } from '../stories/story-media-repository';
 import {
   insertStoryRow,
   lockStory,
@@ -107,7 +107,7 @@ export function splitStory(
       durationSec: Math.ceil((boundaryMs - story.startMs) / 1000),
     });
     await splitRevisions(transaction, { story, newStoryId, sentenceIndex, boundaryMs });
-    await deleteClip(transaction, story.id);
+    await deleteStoryFiles(transaction, story.id);
     await requestRefiling(transaction, story.id);
     await requestRefiling(transaction, newStoryId);
     return newStoryId;

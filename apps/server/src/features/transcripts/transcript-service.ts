@@ -25,7 +25,7 @@ import {
   type StoredRevision,
 } from './transcript-repository';
 
-export interface RevisionKey extends StoryKey {
+interface RevisionKey extends StoryKey {
   revisionId: string;
 }
 

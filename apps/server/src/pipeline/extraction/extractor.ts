@@ -2,7 +2,7 @@ import type { Filing, FilingInput } from '../filing';
 import type { PlaceMention } from '../geocoding/geocoder';
 
 export interface Extraction extends Omit<Filing, 'places'> {
-  /** The transcript has no telling phrase, so a title from the place and date is better. */
+  /** The transcript has no salient phrase, so a title from the place and date is better. */
   isTitleWeak: boolean;
   placeMentions: PlaceMention[];
   /** ISO 3166 codes that the teller's vocabulary suggests, once for each cue. */
@@ -11,5 +11,5 @@ export interface Extraction extends Omit<Filing, 'places'> {
 
 /** Reads the date, people, place names and title from a transcript. Rejects when it cannot. */
 export interface Extractor {
-  extract(input: FilingInput): Promise<Extraction>;
+  extractStory(input: FilingInput): Promise<Extraction>;
 }

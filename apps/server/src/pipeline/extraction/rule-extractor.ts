@@ -34,7 +34,7 @@ const MAX_CAPTION_SETTING_SCORE = 1.25;
 
 /** Extracts by rules for English, in written case or in lower case without punctuation. */
 export function createRuleExtractor(): Extractor {
-  return { extract: async (input) => extractStory(input) };
+  return { extractStory: async (input) => extractStory(input) };
 }
 
 export function extractStory(input: FilingInput): Extraction {

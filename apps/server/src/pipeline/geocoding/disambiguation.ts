@@ -23,7 +23,7 @@ const MIN_DECISIVE_MARGIN = 0.3;
 const MIN_CITY_POPULATION = 100_000;
 const MIN_UNSUPPORTED_POPULATION = 30_000;
 const MIN_DISTINCT_DISTANCE_KM = 25;
-const DOUBTFUL_SUPPORT_FACTOR = 0.7;
+const AMBIGUOUS_SUPPORT_FACTOR = 0.7;
 const MAX_CANDIDATES_PER_NAME = 20;
 const NEIGHBOUR_COUNT = 6;
 
@@ -47,16 +47,16 @@ export function chooseLocations(
   const priors = [...readingByKey.values()].map(({ candidates }) =>
     rankCandidates(candidates, context),
   );
-  // The second round lets several small towns that lie together outweigh their larger namesakes.
+  // The second iteration lets several small towns that lie together outweigh their larger homonyms.
   const rankings = addSupport(priors, addSupport(priors, priors));
   const bestLocations = rankings.flatMap(([best]) => best?.location ?? []);
   return new Map(
     [...readingByKey.values()].flatMap(({ nameKey, statedArea }, index) => {
       const [best, second] = rankings[index] ?? [];
-      if (!best || isUndecided(best, second)) return [];
+      if (!best || isTied(best, second)) return [];
       const otherLocations = bestLocations.filter((location) => location !== best.location);
-      const isDoubtful = !statedArea && isUnsupported(best.location, otherLocations, context);
-      return isDoubtful ? [] : [[nameKey, best.location] as const];
+      const lacksEvidence = !statedArea && isUnsupported(best.location, otherLocations, context);
+      return lacksEvidence ? [] : [[nameKey, best.location] as const];
     }),
   );
 }
@@ -80,8 +80,8 @@ function isUnsupported(
   return !isEnglishSpeaking(location) || otherLocations.some(isEnglishSpeaking);
 }
 
-/** Two distant towns fit equally well. A wrong pin is worse than none. */
-function isUndecided(best: ScoredCandidate, second: ScoredCandidate | undefined): boolean {
+/** Two distant towns score within `MIN_DECISIVE_MARGIN`. A wrong location is worse than none. */
+function isTied(best: ScoredCandidate, second: ScoredCandidate | undefined): boolean {
   return (
     second !== undefined &&
     best.location.population < MIN_CITY_POPULATION &&
@@ -132,22 +132,22 @@ function rankCandidates(
     .slice(0, MAX_CANDIDATES_PER_NAME);
 }
 
-/** How well another name fits `location`, less what it costs to read that name in a less likely way. */
+/** How well another name fits `location`, minus the score that this reading of that name loses. */
 function calculateSupport(location: GazetteerMatch, otherCandidates: ScoredCandidate[]): number {
   const bestScore = otherCandidates[0]?.score ?? 0;
-  const isOtherInDoubt = bestScore - (otherCandidates[1]?.score ?? -Infinity) < MIN_CLEAR_MARGIN;
+  const isOtherAmbiguous = bestScore - (otherCandidates[1]?.score ?? -Infinity) < MIN_CLEAR_MARGIN;
   const supports = otherCandidates.map(
     (other) => scoreAffinity(location, other.location) - (bestScore - other.score),
   );
-  return Math.max(0, ...supports) * (isOtherInDoubt ? DOUBTFUL_SUPPORT_FACTOR : 1);
+  return Math.max(0, ...supports) * (isOtherAmbiguous ? AMBIGUOUS_SUPPORT_FACTOR : 1);
 }
 
-/** The strongest support counts in full. Further ones count for nearness, not for sharing a country. */
+/** The strongest support counts in full. Further ones count for proximity, not for sharing a country. */
 function combineSupports(supports: number[]): number {
-  const [strongest = 0, ...others] = supports.toSorted((first, second) => second - first);
-  const extra = others.reduce(
+  const [maxSupport = 0, ...others] = supports.toSorted((first, second) => second - first);
+  const additionalSupport = others.reduce(
     (sum, support) => sum + Math.max(support - SAME_COUNTRY_BONUS, 0) / 2,
     0,
   );
-  return Math.min(strongest + extra, MAX_CONTEXT_BONUS);
+  return Math.min(maxSupport + additionalSupport, MAX_CONTEXT_BONUS);
 }

@@ -12,7 +12,7 @@ import { selectSettings } from './setting-selection';
 /** Geocodes a story with one query against the tables that `loadGazetteer` fills. */
 export function createGazetteerGeocoder(database: Database): Geocoder {
   return {
-    async geocode({ mentions, knownPlaces, countryHints }) {
+    async geocodeMentions({ mentions, knownPlaces, countryHints }) {
       if (mentions.length === 0) return [];
       const nameKeys = new Set(mentions.map((mention) => createNameKey(mention.name)));
       const matchesByKey = new Map<string, GazetteerMatch[]>();

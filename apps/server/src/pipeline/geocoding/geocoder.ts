@@ -14,14 +14,14 @@ export interface PlaceMention {
   endIndex: number;
   /** A less populous location matches only when its region is stated or the family knows it. */
   minPopulation: number;
-  /** Evidence that the story happens there. Zero for a place that is named in passing. */
+  /** Evidence that the story happens there. Zero for an incidental mention. */
   settingScore: number;
   /** The words name a place even if the gazetteer has no entry for them. */
   isCertain: boolean;
   residence: YearRange | null;
 }
 
-export interface GeocodingQuery {
+interface GeocodingQuery {
   mentions: PlaceMention[];
   knownPlaces: Location[];
   countryHints: string[];
@@ -34,5 +34,5 @@ export interface GeocodedPlace extends FiledPlace {
 
 /** Resolves mentions to the places where a story happens, most important first. */
 export interface Geocoder {
-  geocode(query: GeocodingQuery): Promise<GeocodedPlace[]>;
+  geocodeMentions(query: GeocodingQuery): Promise<GeocodedPlace[]>;
 }

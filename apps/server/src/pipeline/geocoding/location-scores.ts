@@ -17,8 +17,8 @@ const ALTERNATE_NAME_PENALTY = 1;
 const SMALL_TOWN_POPULATION = 10_000;
 const SMALL_TOWN_PENALTY = 0.3;
 const MINOR_REGION_PENALTY = 0.7;
-const NAMESAKE_CITY_POPULATION = 100_000;
-const NAMESAKE_AREA_PENALTY = 1.5;
+const HOMONYM_CITY_POPULATION = 100_000;
+const HOMONYM_AREA_PENALTY = 1.5;
 const KNOWN_PLACE_BONUS = 4;
 const HINT_BONUS = 0.4;
 const MAX_HINT_BONUS = 1;
@@ -27,7 +27,7 @@ const WORLD_CITY_POPULATION = 1_000_000;
 const WORLD_CITY_BONUS = 0.7;
 
 /** How likely the name is to mean `location`, with no context. */
-export function scoreProminence(location: GazetteerMatch, namesakes: GazetteerMatch[]): number {
+export function scoreProminence(location: GazetteerMatch, homonyms: GazetteerMatch[]): number {
   const { kind, population, isPrimary } = location;
   return (
     Math.log10(population + 500) +
@@ -37,7 +37,7 @@ export function scoreProminence(location: GazetteerMatch, namesakes: GazetteerMa
     (isEnglishSpeaking(location) || kind === 'country' ? ENGLISH_SPEAKING_BONUS : 0) -
     (isPrimary ? 0 : ALTERNATE_NAME_PENALTY) -
     (population < SMALL_TOWN_POPULATION ? SMALL_TOWN_PENALTY : 0) -
-    (kind === 'region' ? calculateRegionPenalty(location, namesakes) : 0)
+    (kind === 'region' ? calculateRegionPenalty(location, homonyms) : 0)
   );
 }
 
@@ -45,16 +45,16 @@ export function isEnglishSpeaking({ countryCode }: GazetteerMatch): boolean {
   return ENGLISH_SPEAKING_COUNTRIES.has(countryCode);
 }
 
-/** "Lisbon" and "Washington" mean the city sooner than the district or the state. */
-function calculateRegionPenalty(region: GazetteerMatch, namesakes: GazetteerMatch[]): number {
+/** "Lisbon" and "Washington" mean the city more often than the district or the state. */
+function calculateRegionPenalty(region: GazetteerMatch, homonyms: GazetteerMatch[]): number {
   const isState = isEnglishSpeaking(region) && region.areaCode.split('.').length === 2;
-  const hasNamesakeTown = namesakes.some(
+  const hasHomonymTown = homonyms.some(
     (other) =>
       other.kind === 'town' &&
       other.countryCode === region.countryCode &&
-      (other.population >= NAMESAKE_CITY_POPULATION || (!isState && isInside(other, region))),
+      (other.population >= HOMONYM_CITY_POPULATION || (!isState && isInside(other, region))),
   );
-  return (isState ? 0 : MINOR_REGION_PENALTY) + (hasNamesakeTown ? NAMESAKE_AREA_PENALTY : 0);
+  return (isState ? 0 : MINOR_REGION_PENALTY) + (hasHomonymTown ? HOMONYM_AREA_PENALTY : 0);
 }
 
 /** How well `location` fits the family's other places and the teller's variety of English. */
@@ -66,18 +66,18 @@ export function scoreFamiliarity(
   const hintCount = countryHints.filter(
     (countryCode) => countryCode === location.countryCode,
   ).length;
-  const nearness = knownPlaces.map(({ lat, lng, countryCode }) =>
+  const proximity = knownPlaces.map(({ lat, lng, countryCode }) =>
     lat === null || lng === null || countryCode !== location.countryCode
       ? 0
       : scoreDistance(calculateDistanceKm(location, { lat, lng })),
   );
-  const familiarity = Math.max(Math.min(hintCount * HINT_BONUS, MAX_HINT_BONUS), ...nearness);
-  // A teller who talks of dollars seldom names a market town in England.
+  const familiarity = Math.max(Math.min(hintCount * HINT_BONUS, MAX_HINT_BONUS), ...proximity);
+  // A small English-speaking town is unlikely when all hints are for other countries.
   const isContradicted =
     familiarity === 0 &&
     countryHints.length > 0 &&
     isEnglishSpeaking(location) &&
-    location.population < NAMESAKE_CITY_POPULATION;
+    location.population < HOMONYM_CITY_POPULATION;
   return isContradicted ? -ENGLISH_SPEAKING_BONUS : familiarity;
 }
 
@@ -88,8 +88,8 @@ export function scoreAffinity(first: GazetteerMatch, second: GazetteerMatch): nu
     return first.kind === 'country' || second.kind === 'country' ? 1.2 : 1.6;
   }
   const areTowns = first.kind === 'town' && second.kind === 'town';
-  const nearness = scoreDistance(areTowns ? calculateDistanceKm(first, second) : Infinity);
-  return Math.max(nearness, isEnglishSpeaking(first) ? 0 : SAME_FOREIGN_COUNTRY_BONUS);
+  const proximity = scoreDistance(areTowns ? calculateDistanceKm(first, second) : Infinity);
+  return Math.max(proximity, isEnglishSpeaking(first) ? 0 : SAME_FOREIGN_COUNTRY_BONUS);
 }
 
 /** For two places in the same country. */

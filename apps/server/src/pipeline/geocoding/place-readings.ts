@@ -14,7 +14,7 @@ export interface PlaceReading {
 
 /** GeoNames' alternate names collide with ordinary words, so they need a larger town. */
 const ALTERNATE_NAME_FACTOR = 10;
-/** A city keeps its identity beside the wrong country: "Danzig, Germany". */
+/** A city also matches when the stated country is historical: "Danzig, Germany". */
 const MIN_CITY_POPULATION = 100_000;
 /** A word that is unlikely to be a name is read as a town only when it is this long. */
 const MIN_QUALIFIED_NAME_LENGTH = 4;
@@ -33,13 +33,13 @@ export function listPlaceReadings(
   matchesByKey: Map<string, GazetteerMatch[]>,
   knownKeys: Set<string>,
 ): PlaceReading[] {
-  const sorted = mentions.toSorted(
+  const sortedMentions = mentions.toSorted(
     (first, second) => first.startIndex - second.startIndex || second.endIndex - first.endIndex,
   );
   const getMatches = (mention: PlaceMention): GazetteerMatch[] =>
     matchesByKey.get(createNameKey(mention.name)) ?? [];
   const areaMentionByStartIndex = new Map(
-    sorted
+    sortedMentions
       .filter((mention) => getMatches(mention).some((match) => match.kind !== 'town'))
       .toReversed()
       .map((mention) => [mention.startIndex, mention]),
@@ -47,7 +47,7 @@ export function listPlaceReadings(
 
   const readings: PlaceReading[] = [];
   let nextIndex = 0;
-  for (const mention of sorted) {
+  for (const mention of sortedMentions) {
     if (mention.startIndex < nextIndex) continue;
     const areaMention = areaMentionByStartIndex.get(mention.endIndex);
     const areas = areaMention
@@ -80,29 +80,29 @@ function readMention(
 
   if (canBeQualified(mention, nameKey)) {
     for (const area of areas) {
-      const contained = matches.filter((match) => isInside(match, area));
-      if (contained.length > 0) return createReading(contained, area);
+      const containedMatches = matches.filter((match) => isInside(match, area));
+      if (containedMatches.length > 0) return createReading(containedMatches, area);
     }
   }
 
   const isKnown =
     knownKeys.has(nameKey) &&
     (mention.settingScore >= MIN_SETTING_SCORE || mention.minPopulation < UNLIKELY_POPULATION);
-  const plausible = matches.filter(
+  const plausibleMatches = matches.filter(
     ({ population, isPrimary }) =>
       isKnown || population >= mention.minPopulation * (isPrimary ? 1 : ALTERNATE_NAME_FACTOR),
   );
   const [statedArea] = areas;
-  const isListedArea = plausible.some(
+  const isListedArea = plausibleMatches.some(
     (match) => match.kind !== 'town' && match.population >= MIN_CITY_POPULATION,
   );
-  if (!statedArea || (isListedArea && !plausible.some(isCity))) {
-    return plausible.length > 0 || mention.isCertain || isKnown
-      ? createReading(plausible, null)
+  if (!statedArea || (isListedArea && !plausibleMatches.some(isCity))) {
+    return plausibleMatches.length > 0 || mention.isCertain || isKnown
+      ? createReading(plausibleMatches, null)
       : null;
   }
 
-  const cities = plausible.filter(isCity);
+  const cities = plausibleMatches.filter(isCity);
   if (cities.length > 0 && (statedArea.kind === 'country' || !mention.isCertain)) {
     return createReading(cities, statedArea.kind === 'country' ? statedArea : null);
   }

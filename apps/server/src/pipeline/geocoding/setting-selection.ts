@@ -1,5 +1,8 @@
 import type { Location } from '@oftentold/contracts';
-import { type GazetteerMatch, toLocation } from '../../features/gazetteer/gazetteer-repository';
+import {
+  type GazetteerMatch,
+  convertToLocation,
+} from '../../features/gazetteer/gazetteer-repository';
 import { createNameKey } from '../../features/gazetteer/name-key';
 import type { YearRange } from '../filing';
 import { type GeocodedPlace, MIN_SETTING_SCORE } from './geocoder';
@@ -32,19 +35,19 @@ export function selectSettings(
   const fallbacks = settings.filter(
     (setting) => isTown(setting) || setting.score > MIN_FALLBACK_SCORE,
   );
-  // A clear setting that stays undecided is not replaced by a place that is named in passing.
+  // A clear setting that stays undecided is not replaced by an incidental place.
   const hasClearSetting =
     clearSettings.length > 0 ||
     readings.some(
       ({ mention, candidates }) =>
         mention.settingScore >= MIN_SETTING_SCORE && candidates.length > 0,
     );
-  const chosen = hasClearSetting ? clearSettings : sortByScore(fallbacks).slice(0, 1);
-  const narrowed = chosen.flatMap((setting) => {
-    if (chosen.some((other) => isWithin(other, setting))) return [];
+  const selectedSettings = hasClearSetting ? clearSettings : sortByScore(fallbacks).slice(0, 1);
+  const narrowedSettings = selectedSettings.flatMap((setting) => {
+    if (selectedSettings.some((other) => isWithin(other, setting))) return [];
     return sortByScore(settings).find((other) => isWithin(other, setting)) ?? setting;
   });
-  return sortByScore([...new Set(narrowed)])
+  return sortByScore([...new Set(narrowedSettings)])
     .slice(0, MAX_PLACE_COUNT)
     .map(({ location, residence, spokenName }) => ({ ...location, residence, spokenName }));
 }
@@ -72,23 +75,23 @@ function mergeReadings(
   for (const reading of readings) {
     const { mention, nameKey, statedArea, candidates } = reading;
     if (mention.settingScore === 0) continue;
-    // A place that the family typed or positioned by hand outranks a namesake in the gazetteer.
+    // A place that the family typed or positioned by hand outranks a homonym in the gazetteer.
     const ownPlace = statedArea
       ? undefined
       : knownPlaces.find(
           ({ gazetteerId, name }) => gazetteerId === null && createNameKey(name) === nameKey,
         );
     const chosenMatch = matchByKey.get(nameKey);
-    const isOtherNamesake =
+    const isOtherHomonym =
       statedArea !== null && !candidates.some(({ id }) => id === chosenMatch?.id);
-    const match = ownPlace ? undefined : isOtherNamesake ? candidates[0] : chosenMatch;
+    const match = ownPlace ? undefined : isOtherHomonym ? candidates[0] : chosenMatch;
     if (!match && !ownPlace && !mention.isCertain) continue;
     const id = match?.id ?? nameKey;
     const previous = settingById.get(id);
     const score = mention.settingScore + (statedArea ? STATED_AREA_BONUS : 0);
     settingById.set(id, {
       location: match
-        ? toLocation(match)
+        ? convertToLocation(match)
         : (previous?.location ?? createUnlistedLocation(reading, ownPlace)),
       spokenName: previous?.spokenName ?? mention.name,
       match,

@@ -6,16 +6,16 @@ import {
 } from '../../infrastructure/media/speech-audio';
 
 /** Bounds memory use and the work that a restart repeats. Each chunk loads the model again. */
-export const MAX_CHUNK_DURATION_MS = 5 * 60_000;
+const MAX_CHUNK_DURATION_MS = 5 * 60_000;
 
 const BOUNDARY_SEARCH_DURATION_MS = 20_000;
 const BOUNDARY_WINDOW_DURATION_MS = 400;
 
-export interface AudioChunk extends TimeRange {
+interface AudioChunk extends TimeRange {
   samples: Int16Array;
 }
 
-/** Yields consecutive chunks of `range`. Each ends at a quiet moment, so that no word is cut. */
+/** Yields consecutive chunks of `range`. Each ends at a low-amplitude window, so that no word is cut. */
 export async function* readAudioChunks(
   speechAudioPath: string,
   range: TimeRange,
@@ -24,7 +24,7 @@ export async function* readAudioChunks(
   while (startMs < range.endMs) {
     const maxEndMs = Math.min(range.endMs, startMs + MAX_CHUNK_DURATION_MS);
     const samples = await readSpeechSamples(speechAudioPath, { startMs, endMs: maxEndMs });
-    const endMs = maxEndMs === range.endMs ? maxEndMs : startMs + findQuietestMoment(samples);
+    const endMs = maxEndMs === range.endMs ? maxEndMs : startMs + findMinAmplitudeMs(samples);
     yield {
       startMs,
       endMs,
@@ -34,7 +34,7 @@ export async function* readAudioChunks(
   }
 }
 
-function findQuietestMoment(samples: Int16Array): number {
+function findMinAmplitudeMs(samples: Int16Array): number {
   const searchStartMs = MAX_CHUNK_DURATION_MS - BOUNDARY_SEARCH_DURATION_MS;
   const windowCount = BOUNDARY_SEARCH_DURATION_MS / BOUNDARY_WINDOW_DURATION_MS;
   const peaks = Array.from({ length: windowCount }, (_, index) => {

@@ -32,7 +32,7 @@ function createEnvironment(overrides = {}) {
 
 async function transcribeSamples(request: Partial<TranscriptionRequest>, environment = {}) {
   const transcriber = await findInstalledTranscriber(createEnvironment(environment));
-  return transcriber.transcribe(createTranscriptionRequest({ samples: speech, ...request }));
+  return transcriber.transcribeAudio(createTranscriptionRequest({ samples: speech, ...request }));
 }
 
 const hasCommandRun = () => existsSync(join(directory, 'arguments.json'));

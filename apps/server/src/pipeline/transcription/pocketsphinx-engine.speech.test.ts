@@ -13,7 +13,7 @@ const nameSamples = await readFixtureSamples('audio/siobhan-anselmo.webm');
 it('times sentences relative to the whole audio', async () => {
   const samples = Int16Array.from([...createSilence(20), ...lisbonSamples]);
 
-  const [sentence] = await transcriber.transcribe(createTranscriptionRequest({ samples }));
+  const [sentence] = await transcriber.transcribeAudio(createTranscriptionRequest({ samples }));
 
   expect(sentence.text).toContain('lisbon in nineteen sixty two');
   expect(Math.round(sentence.startMs / 1000)).toBe(20);
@@ -25,7 +25,7 @@ it('spells unusual names from the vocabulary, by letters and by soundsLike', asy
     { kind: 'person', spelling: 'Anselmo', soundsLike: null },
   ] as const;
 
-  const sentences = await transcriber.transcribe(
+  const sentences = await transcriber.transcribeAudio(
     createTranscriptionRequest({ samples: nameSamples, vocabulary }),
   );
 
@@ -37,7 +37,7 @@ it('accepts names that have no English letters or contain dictionary syntax', as
     (spelling) => ({ kind: 'place', spelling, soundsLike: null }) as const,
   );
 
-  const [sentence] = await transcriber.transcribe(
+  const [sentence] = await transcriber.transcribeAudio(
     createTranscriptionRequest({ samples: lisbonSamples, vocabulary }),
   );
 
@@ -46,7 +46,7 @@ it('accepts names that have no English letters or contain dictionary syntax', as
 
 it('returns no words for a teller whose language is not English', async () => {
   expect(
-    await transcriber.transcribe(
+    await transcriber.transcribeAudio(
       createTranscriptionRequest({ samples: lisbonSamples, language: 'pt' }),
     ),
   ).toEqual([]);

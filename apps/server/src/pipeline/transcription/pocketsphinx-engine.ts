@@ -17,7 +17,7 @@ export function createPocketSphinxEngine(modelDirectory: string): SpeechEngine {
     engine: 'pocketsphinx',
     isRoughDraft: true,
     async recognizeSpeech(request) {
-      // The model is English. For another language it would only invent words and names.
+      // The model is English. For another language its output would be false words and names.
       if (request.language && !ENGLISH_TAG_PATTERN.test(request.language)) return [];
       return recognizeWithPocketSphinx(modelDirectory, request);
     },

@@ -43,7 +43,7 @@ export async function listNameVariants(
 }
 
 /**
- * People are called by single names. A respelling with as many words as the name is paired with it
+ * Each word of a name is spoken on its own. A respelling with as many words as the name is paired with it
  * word by word; any other respelling belongs to the first name.
  */
 function splitPersonName(entry: VocabularyEntry): VocabularyEntry[] {

@@ -4,14 +4,14 @@ import { once } from 'node:events';
 const MAX_KEPT_OUTPUT_LENGTH = 4000;
 const MAX_REPORTED_OUTPUT_LENGTH = 1000;
 
-export interface CommandOptions {
+interface CommandOptions {
   /** Aborting kills the process. */
   signal: AbortSignal;
   onStderr?: (text: string) => void;
 }
 
 /** The end of each stream. */
-export interface CommandOutput {
+interface CommandOutput {
   stdout: string;
   stderr: string;
 }

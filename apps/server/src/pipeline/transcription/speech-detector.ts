@@ -16,7 +16,7 @@ const CONTEXT_SAMPLE_COUNT = 64;
 const STATE_DIMENSIONS = [2, 1, 128];
 const STATE_LENGTH = 2 * 128;
 
-export interface SpeechDetector {
+interface SpeechDetector {
   detectSpeech(samples: Int16Array, signal: AbortSignal): Promise<TimeRange[]>;
 }
 

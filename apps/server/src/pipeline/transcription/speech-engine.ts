@@ -15,7 +15,7 @@ export interface SpeechEngine extends Pick<Transcriber, 'engine' | 'isRoughDraft
   recognizeSpeech(request: RecognitionRequest): Promise<TimedText[]>;
 }
 
-/** Gives the engine only detected speech, because engines invent words for silence and noise. */
+/** Gives the engine only detected speech, because engines emit false words for silence and noise. */
 export async function createEngineTranscriber(
   speechEngine: SpeechEngine,
   timeoutSec: number,
@@ -24,7 +24,7 @@ export async function createEngineTranscriber(
   return {
     engine: speechEngine.engine,
     isRoughDraft: speechEngine.isRoughDraft,
-    async transcribe(request) {
+    async transcribeAudio(request) {
       const speechRanges = await speechDetector.detectSpeech(request.samples, request.signal);
       if (speechRanges.length === 0) return [];
       return runSpeechEngine(speechEngine, { ...request, speechRanges }, timeoutSec);

@@ -31,5 +31,5 @@ export interface Transcriber {
   /** True for a low-accuracy engine, whose transcripts the app marks as rough drafts. */
   isRoughDraft: boolean;
   /** Returns sentences in order of time, and none for audio without speech. */
-  transcribe(request: TranscriptionRequest): Promise<TimedText[]>;
+  transcribeAudio(request: TranscriptionRequest): Promise<TimedText[]>;
 }

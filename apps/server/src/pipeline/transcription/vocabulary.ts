@@ -5,7 +5,7 @@ import type { VocabularyEntry } from './transcriber';
 const CLOSE_RELATIVE_DISTANCE = 2;
 const PRIORITY_PLACE_COUNT = 10;
 
-export interface VocabularyInput {
+interface VocabularyInput {
   tellerPersonId: string;
   persons: Pick<Person, 'id' | 'displayName' | 'aliases' | 'soundsLike'>[];
   relations: Pick<Relation, 'fromPersonId' | 'toPersonId'>[];
@@ -18,7 +18,9 @@ export function buildVocabulary(input: VocabularyInput): VocabularyEntry[] {
   const distances = calculateDistances(input.tellerPersonId, input.relations);
   const getDistance = (person: { id: string }): number =>
     distances.get(person.id) ?? Number.MAX_SAFE_INTEGER;
-  const persons = input.persons.toSorted((a, b) => getDistance(a) - getDistance(b));
+  const persons = input.persons.toSorted(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
   const closeCount = persons.filter(
     (person) => getDistance(person) <= CLOSE_RELATIVE_DISTANCE,
   ).length;

@@ -12,7 +12,7 @@ import { buildWhisperPrompt } from './whisper-prompt';
 // A line of the progress bar, such as " 40%|████   | 3000/7500 [00:31<00:46, 96.1frames/s]".
 const PROGRESS_PATTERN = /(\d+)%\|.*frames\/s/;
 
-export interface WhisperOptions {
+interface WhisperOptions {
   command: string;
   model: string;
   /** Defaults to Whisper's own cache directory. */

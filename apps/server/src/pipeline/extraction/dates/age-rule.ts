@@ -3,7 +3,7 @@ import {
   createEndPattern,
   createPhrasePattern,
   createStartPattern,
-  matchAnyWord,
+  createAlternation,
 } from '../text/patterns';
 import {
   findMatches,
@@ -17,24 +17,24 @@ import { FUNCTION_WORDS, UNIT } from '../text/vocabulary';
 import type { DateCandidate, DateContext } from './date-candidate';
 import { DECADE_PART, getDecadePartOffsets } from './decade-rule';
 
-const HEDGES = `(?:${matchAnyWord(`
+const HEDGES = `(?:${createAlternation(`
   about around round bout only just nearly almost barely maybe probably perhaps like not quite yet
   still then already all of over past going goin on turning turned aged oh say some roughly but
   scarcely hardly approximately between more moren than no close to nigh now well`)} |i (?:think|guess|reckon|suppose|believe) ){0,4}`;
-const YOUNGSTER = matchAnyWord(
+const AGE_NOUN = createAlternation(
   'boy girl lad lass kid child youth youngster man woman bride teenager',
 );
 const AGE =
   '(?<age>\\d\\d?)(?:(?: or| to| going on)? (?<secondAge>\\d\\d?))?(?: years? (?:old|of age))?';
-const I_WAS = `(?:i (?:\\w+ly |only |just |then )?(?:was|wuz|wasnt|warnt|werent|were|turned|reached|became|got to be|had (?:just |only )?turned)|
+const FIRST_PERSON_COPULA = `(?:i (?:\\w+ly |only |just |then )?(?:was|wuz|wasnt|warnt|werent|were|turned|reached|became|got to be|had (?:just |only )?turned)|
   (?:i (?:must|would|might|couldnt|cant|could not)(?: only)? have|i (?:mustve|wouldve)|id(?: only)? have) been|
   i would be|id be|id (?:just )?turned|we were (?:both|all))`;
 
 const FIRST_PERSON_AGE_PATTERN = createPhrasePattern(
-  `(?:when )?${I_WAS} ${HEDGES}(?:an? (?:\\w+ ){0,2}${YOUNGSTER} (?:of )?${HEDGES}|an? (?=\\d+ year old))?${AGE}`,
+  `(?:when )?${FIRST_PERSON_COPULA} ${HEDGES}(?:an? (?:\\w+ ){0,2}${AGE_NOUN} (?:of )?${HEDGES}|an? (?=\\d+ year old))?${AGE}`,
 );
 const SUBJECTLESS_AGE_PATTERN = createPhrasePattern(`
-  (?:(?:at|by|from) (?:the )?(?:\\w+ )?age (?:of )?|aged |(?:as )?an? (?:\\w+ )?${YOUNGSTER} of |
+  (?:(?:at|by|from) (?:the )?(?:\\w+ )?age (?:of )?|aged |(?:as )?an? (?:\\w+ )?${AGE_NOUN} of |
   (?:when|being) (?=${HEDGES}\\d+ years)|(?<=i was (?:[^ .]+ ){1,6})(?=${HEDGES}\\d+ years old)|
   (?<=(?:school|home|married|work|working|started|joined|enlisted|retired|orphaned|army|navy|mill) )at (?=(?:1[2-9]|[2-6]\\d) (?!\\d))|at (?=\\d+ years (?:old|of age))|
   at (?=1[3-9] (?:\\.|and|but|in|to|with|that|so|because|i)(?![^ ]))|as an? (?=\\d+ year old)|
@@ -137,11 +137,12 @@ export function findAges(transcript: Transcript, { birthYear }: DateContext): Da
 
 function findStatedAges(transcript: Transcript): PhraseMatch[] {
   const subjectlessAges = findMatches(transcript, SUBJECTLESS_AGE_PATTERN).filter((match) => {
-    const after = getWordsAfter(transcript, match.endIndex);
-    if (FIRST_PERSON_AFTER_PATTERN.test(after)) return true;
-    const before = getWordsBefore(transcript, match.startIndex);
-    if (OTHER_SUBJECT_PATTERN.test(before) || OTHER_SUBJECT_AFTER_PATTERN.test(after)) return false;
-    return /\b(?:i|me)\b[^.]*$/.test(before);
+    const wordsAfter = getWordsAfter(transcript, match.endIndex);
+    if (FIRST_PERSON_AFTER_PATTERN.test(wordsAfter)) return true;
+    const wordsBefore = getWordsBefore(transcript, match.startIndex);
+    if (OTHER_SUBJECT_PATTERN.test(wordsBefore) || OTHER_SUBJECT_AFTER_PATTERN.test(wordsAfter))
+      return false;
+    return /\b(?:i|me)\b[^.]*$/.test(wordsBefore);
   });
   return [...findMatches(transcript, FIRST_PERSON_AGE_PATTERN), ...subjectlessAges].filter(
     (match) => isAge(transcript, match),

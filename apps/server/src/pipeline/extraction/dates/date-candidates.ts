@@ -1,16 +1,16 @@
 import type { PersonMention } from '../people/person-mention';
-import { createEndPattern, skipWords } from '../text/patterns';
+import { createEndPattern, createWordGap } from '../text/patterns';
 import { getWordsBefore, type Transcript } from '../text/transcript';
 import { findAges } from './age-rule';
 import type { DateCandidate, DateContext } from './date-candidate';
-import { weighCandidates } from './date-weights';
+import { applyContextWeights } from './date-weights';
 import { findDecades } from './decade-rule';
 import { findFamilyEvents } from './family-event-rule';
 import { findHistoricEvents } from './historic-event-rule';
 import { findRelativeDates } from './relative-date-rule';
 import { findYears } from './year-rule';
 
-const BIRTH_LEAD_PATTERN = createEndPattern(`(?:i was|\\.) born(?: ${skipWords(6)}[^ .]+)?`);
+const BIRTH_PREFIX_PATTERN = createEndPattern(`(?:i was|\\.) born(?: ${createWordGap(6)}[^ .]+)?`);
 
 /** Every phrase that may date the story, weighted, in order of position. */
 export function listDateCandidates(
@@ -20,7 +20,7 @@ export function listDateCandidates(
 ): DateCandidate[] {
   const years = findYears(transcript, treeContext);
   const statedBirthYear = years.find(({ startIndex }) =>
-    BIRTH_LEAD_PATTERN.test(getWordsBefore(transcript, startIndex)),
+    BIRTH_PREFIX_PATTERN.test(getWordsBefore(transcript, startIndex)),
   )?.yearStart;
   const context = { ...treeContext, birthYear: treeContext.birthYear ?? statedBirthYear ?? null };
   const candidates = [
@@ -31,5 +31,5 @@ export function listDateCandidates(
     ...findRelativeDates(transcript, context),
     ...findFamilyEvents(transcript, personMentions),
   ];
-  return weighCandidates(transcript, candidates, context);
+  return applyContextWeights(transcript, candidates, context);
 }

@@ -1,4 +1,4 @@
-import { createEndPattern, createStartPattern, skipWords } from '../text/patterns';
+import { createEndPattern, createStartPattern, createWordGap } from '../text/patterns';
 import type { SentenceKind } from '../text/token';
 import { getWords, getWordsAfter, getWordsBefore, type Transcript } from '../text/transcript';
 import { PAST_PERFECT } from '../text/vocabulary';
@@ -11,11 +11,11 @@ const SENTENCE_FACTORS: Record<SentenceKind, number> = {
   denied_question: 0,
 };
 
-/** Words before a date that show it is named in passing, with the factor for its weight. */
-const PASSING_LEADS: [RegExp, number][] = [
+/** Words before a date that mark it as incidental, with the factor for its weight. */
+const INCIDENTAL_PREFIXES: [RegExp, number][] = [
   [
     createEndPattern(
-      `(?<!(?:i|we|he|she|they|dad|father) )(?:built|founded|established|invented|published|written|dates|dated|dating)(?: ${skipWords(1)}back)?`,
+      `(?<!(?:i|we|he|she|they|dad|father) )(?:built|founded|established|invented|published|written|dates|dated|dating)(?: ${createWordGap(1)}back)?`,
     ),
     0.4,
   ],
@@ -23,23 +23,23 @@ const PASSING_LEADS: [RegExp, number][] = [
   [createEndPattern('like|unlike|than|compared (?:to|with)|not|wasnt'), 0.35],
   [
     createEndPattern(
-      `(?:too young|too old|wasnt born|wasnt alive|(?:read|heard|learned|stories|book|film|movie) about)(?: ${skipWords(3)}[^ .]+)?`,
+      `(?:too young|too old|wasnt born|wasnt alive|(?:read|heard|learned|stories|book|film|movie) about)(?: ${createWordGap(3)}[^ .]+)?`,
     ),
     0.3,
   ],
   [
     createEndPattern(
-      `(?:later|eventually|finally|since then|now|today|nowadays)(?: ${skipWords(3)}[^ .]+)?`,
+      `(?:later|eventually|finally|since then|now|today|nowadays)(?: ${createWordGap(3)}[^ .]+)?`,
     ),
     0.7,
   ],
-  [createEndPattern(`(?:who|which) ${skipWords(4)}[^ .]+`), 0.7],
-  [createEndPattern(`${PAST_PERFECT}(?: ${skipWords(3)}[^ .]+)?`), 0.55],
-  [createEndPattern(`(?:it|he|she|they) had been ${skipWords(7)}[^ .]+`), 0.5],
+  [createEndPattern(`(?:who|which) ${createWordGap(4)}[^ .]+`), 0.7],
+  [createEndPattern(`${PAST_PERFECT}(?: ${createWordGap(3)}[^ .]+)?`), 0.55],
+  [createEndPattern(`(?:it|he|she|they) had been ${createWordGap(7)}[^ .]+`), 0.5],
   [createEndPattern('(?<!i )(?:was|were) born(?: [^ .]+){0,3}'), 0.75],
   [createEndPattern('(?:died|passed away|dead)(?: [^ .]+){0,2}'), 0.55],
 ];
-/** These give the edge of a period, which may be far from the story's events. */
+/** These give the boundary of a period, which may be far from the story's events. */
 const BOUNDARY_PATTERN = /(?:^| )(?:since|until|till|til)(?: |$)/;
 const BOUNDARY_FACTOR = 0.65;
 const BEFORE_BIRTH_FACTOR = 0.7;
@@ -50,7 +50,7 @@ const CORRECTION_PATTERN = createStartPattern(`
 const MAX_CORRECTION_DISTANCE = 10;
 
 /** Drops impossible dates and lowers the weight of those that the context weakens. */
-export function weighCandidates(
+export function applyContextWeights(
   transcript: Transcript,
   candidates: DateCandidate[],
   context: DateContext,
@@ -59,10 +59,10 @@ export function weighCandidates(
   return candidates
     .filter((candidate) => candidate.yearStart <= latestYear)
     .toSorted((first, second) => first.startIndex - second.startIndex)
-    .map((candidate, index, sorted) => ({
+    .map((candidate, index, sortedCandidates) => ({
       ...candidate,
       yearEnd: Math.min(candidate.yearEnd, latestYear),
-      weight: isCorrected(transcript, candidate, sorted[index + 1])
+      weight: isCorrected(transcript, candidate, sortedCandidates[index + 1])
         ? 0
         : candidate.weight * calculateContextFactor(transcript, candidate, context),
     }))
@@ -75,15 +75,15 @@ function calculateContextFactor(
   { birthYear }: DateContext,
 ): number {
   const { startIndex } = candidate;
-  const before = getWordsBefore(transcript, startIndex);
-  const leadFactors = PASSING_LEADS.filter(([pattern]) => pattern.test(before)).map(
+  const wordsBefore = getWordsBefore(transcript, startIndex);
+  const prefixFactors = INCIDENTAL_PREFIXES.filter(([pattern]) => pattern.test(wordsBefore)).map(
     ([, factor]) => factor,
   );
-  const lead = getWords(transcript, { startIndex: startIndex - 1, endIndex: startIndex + 1 });
+  const prefix = getWords(transcript, { startIndex: startIndex - 1, endIndex: startIndex + 1 });
   const isBeforeBirth = birthYear !== null && candidate.yearEnd < birthYear;
   return (
     SENTENCE_FACTORS[transcript.tokens[startIndex]?.sentenceKind ?? 'statement'] *
-    Math.min(1, ...leadFactors, BOUNDARY_PATTERN.test(lead) ? BOUNDARY_FACTOR : 1) *
+    Math.min(1, ...prefixFactors, BOUNDARY_PATTERN.test(prefix) ? BOUNDARY_FACTOR : 1) *
     (isBeforeBirth ? BEFORE_BIRTH_FACTOR : 1)
   );
 }

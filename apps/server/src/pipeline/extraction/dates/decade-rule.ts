@@ -1,4 +1,4 @@
-import { createEndPattern, createPhrasePattern, skipWords } from '../text/patterns';
+import { createEndPattern, createPhrasePattern, createWordGap } from '../text/patterns';
 import { findMatches, getWordsBefore, type Transcript } from '../text/transcript';
 import { expandTwoDigitYear } from './century';
 import type { DateCandidate, DateContext } from './date-candidate';
@@ -10,7 +10,7 @@ const DECADE_PATTERN = createPhrasePattern(
 );
 const NOT_A_DECADE_PATTERN = createEndPattern(`
   (?:my|his|her|their|our|your)(?: early| mid| late)?(?: \\d0s (?:or|and)| to)?|
-  (?:temperatures?|degrees|hot|heat|scores?|scored|marks|grades) ${skipWords(3)}[^ .]+|high|low|upper`);
+  (?:temperatures?|degrees|hot|heat|scores?|scored|marks|grades) ${createWordGap(3)}[^ .]+|high|low|upper`);
 
 /** The first and last year of a decade's part, counted from the start of the decade. */
 export function getDecadePartOffsets(part = ''): [number, number] {

@@ -2,7 +2,7 @@ import type { Transcript } from '../text/transcript';
 import type { DateCandidate } from './date-candidate';
 
 /** A run of sentences about one period. */
-export interface Episode {
+interface Episode {
   sentenceIndex: number;
   tokenCount: number;
   candidates: DateCandidate[];
@@ -46,8 +46,10 @@ export function listEpisodes(transcript: Transcript, candidates: DateCandidate[]
 
 /** The first episode, unless another is more than twice as long. */
 export function chooseMainEpisode(episodes: Episode[]): Episode | undefined {
-  const longest = episodes.toSorted((first, second) => second.tokenCount - first.tokenCount)[0];
-  return episodes.find((episode) => episode.tokenCount * 2 >= (longest?.tokenCount ?? 0));
+  const longestEpisode = episodes.toSorted(
+    (first, second) => second.tokenCount - first.tokenCount,
+  )[0];
+  return episodes.find((episode) => episode.tokenCount * 2 >= (longestEpisode?.tokenCount ?? 0));
 }
 
 function areYearsApart(first: DateCandidate, second: DateCandidate): boolean {
@@ -58,10 +60,10 @@ function areYearsApart(first: DateCandidate, second: DateCandidate): boolean {
 /** The start of the sentence at `tokenIndex`, or of the question that the sentence answers. */
 function findEpisodeStart({ tokens }: Transcript, tokenIndex: number): number {
   const sentenceIndex = tokens[tokenIndex]?.sentenceIndex;
-  const previous = tokens
+  const previousTokenIndex = tokens
     .slice(0, tokenIndex)
     .findLastIndex(
       (token) => token.sentenceIndex !== sentenceIndex && token.sentenceKind === 'statement',
     );
-  return previous + 1;
+  return previousTokenIndex + 1;
 }

@@ -4,7 +4,7 @@ import { countWords, getWordsAfter, getWordsBefore, type Transcript } from '../t
 import { UNIT } from '../text/vocabulary';
 import type { DateCandidate } from './date-candidate';
 
-const LEAD_PATTERN = createEndPattern(`
+const PREFIX_PATTERN = createEndPattern(`
   (?:(?<count>\\d+|a|the) years? |just |right |soon |shortly )?(?<direction>before|after)|
   when|the (?:year|day|night|week|month|spring|summer|autumn|fall|winter)(?: that| when)?`);
 const BIRTH_PATTERN = createStartPattern(
@@ -23,23 +23,23 @@ export function findFamilyEvents(
   return mentions.flatMap((mention) => {
     const [person, ...otherPersons] = mention.candidates;
     if (!person || otherPersons.length > 0) return [];
-    const after = getWordsAfter(transcript, mention.endIndex);
-    const birth = BIRTH_PATTERN.exec(after);
-    const death = DEATH_PATTERN.exec(after);
-    const age = AGE_PATTERN.exec(after);
+    const wordsAfter = getWordsAfter(transcript, mention.endIndex);
+    const birth = BIRTH_PATTERN.exec(wordsAfter);
+    const death = DEATH_PATTERN.exec(wordsAfter);
+    const age = AGE_PATTERN.exec(wordsAfter);
     const event = birth ?? death ?? age;
     const baseYear = death ? person.deathYear : person.birthYear;
-    const lead = LEAD_PATTERN.exec(getWordsBefore(transcript, mention.startIndex));
-    if (!event || baseYear === null || (!lead && !birth)) return [];
+    const prefix = PREFIX_PATTERN.exec(getWordsBefore(transcript, mention.startIndex));
+    if (!event || baseYear === null || (!prefix && !birth)) return [];
 
-    const year = baseYear + Number(age?.groups?.age ?? 0) + getYearOffset(lead?.groups ?? {});
+    const year = baseYear + Number(age?.groups?.age ?? 0) + getYearOffset(prefix?.groups ?? {});
     return {
-      startIndex: mention.startIndex - countWords(lead?.[0]),
+      startIndex: mention.startIndex - countWords(prefix?.[0]),
       endIndex: mention.endIndex + countWords(event[0]),
       yearStart: year,
       yearEnd: year,
       isApproximate: true,
-      weight: lead ? 0.85 : 0.5,
+      weight: prefix ? 0.85 : 0.5,
     };
   });
 }

@@ -2,7 +2,7 @@ import {
   createEndPattern,
   createPhrasePattern,
   createStartPattern,
-  skipWords,
+  createWordGap,
 } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import {
@@ -36,20 +36,20 @@ const UNNAMED_WAR_PATTERN = createPhrasePattern(`
   (?<=(?:the|de) )(?:world )?war(?= (?:i|in) (?!korea|viet))|war ?time|(?<=(?:when|after|before) )war`);
 
 const ARTICLE = '(?: the| de| that)?';
-const END_LEAD_PATTERN = createEndPattern(
+const END_PREFIX_PATTERN = createEndPattern(
   `(?:the )?(?:end|close|last (?:year|days|months)) of${ARTICLE}`,
 );
-const START_LEAD_PATTERN = createEndPattern(`(?:the )?(?:start|beginning|outbreak) of${ARTICLE}`);
-const AFTER_LEAD_PATTERN = createEndPattern(
+const START_PREFIX_PATTERN = createEndPattern(`(?:the )?(?:start|beginning|outbreak) of${ARTICLE}`);
+const AFTER_PREFIX_PATTERN = createEndPattern(
   `(?:(?<count>\\d+) years? |just |right |soon |shortly )?(?:after|atter|following)${ARTICLE}`,
 );
-const BEFORE_LEAD_PATTERN = createEndPattern(
+const BEFORE_PREFIX_PATTERN = createEndPattern(
   `(?:(?<count>\\d+) years? |just |right |shortly )?(?:before|befo|fore|prior to)${ARTICLE}`,
 );
-const DURING_LEAD_PATTERN = createEndPattern(`
+const DURING_PREFIX_PATTERN = createEndPattern(`
   (?:during|durin|in|at|for|around|through|throughout|(?:time|middle|height|days?|night|morning|year|years) of|
   (?:it|that|this) was|then came|along came|watch(?:ed|ing)|remember(?: much of| a lot about)?|work(?:ed|ing)(?: on)?|there for)${ARTICLE}|
-  (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${skipWords(2)}(?!of )[^ .]+)??`);
+  (?:when|while|until|till|the (?:day|night|morning|year|week|summer))(?: ${createWordGap(2)}(?!of )[^ .]+)??`);
 const START_PATTERN = createStartPattern(
   '(?:had )?(?:broke out|started|began|came(?: along| on)?|come(?: along| on)?|hit|struck|was declared|set in)',
 );
@@ -73,7 +73,9 @@ export function findHistoricEvents(transcript: Transcript, context: DateContext)
   const unnamedMentions = findMatches(transcript, UNNAMED_WAR_PATTERN).map(
     ({ startIndex, endIndex }) => ({ startIndex, endIndex, event }),
   );
-  return [...namedMentions, ...unnamedMentions].map((mention) => dateMention(transcript, mention));
+  return [...namedMentions, ...unnamedMentions].map((mention) =>
+    createEventCandidate(transcript, mention),
+  );
 }
 
 /** "The war" is one that the teller names and lived through, or else that of their generation. */
@@ -86,19 +88,19 @@ function chooseUnnamedWar(mentions: EventMention[], birthYear: number | null): H
   return birthYear <= AMERICAN_CIVIL_WAR[2] ? AMERICAN_CIVIL_WAR : FIRST_WORLD_WAR;
 }
 
-function dateMention(transcript: Transcript, mention: EventMention): DateCandidate {
+function createEventCandidate(transcript: Transcript, mention: EventMention): DateCandidate {
   const [, firstYear, lastYear] = mention.event;
-  const before = getWordsBefore(transcript, mention.startIndex);
-  const after = getWordsAfter(transcript, mention.endIndex);
-  const startVerb = START_PATTERN.exec(after);
-  const endVerb = END_PATTERN.exec(after);
-  const verb = startVerb ?? endVerb ?? ONGOING_PATTERN.exec(after);
+  const wordsBefore = getWordsBefore(transcript, mention.startIndex);
+  const wordsAfter = getWordsAfter(transcript, mention.endIndex);
+  const startVerb = START_PATTERN.exec(wordsAfter);
+  const endVerb = END_PATTERN.exec(wordsAfter);
+  const verb = startVerb ?? endVerb ?? ONGOING_PATTERN.exec(wordsAfter);
   const createCandidate = (
-    lead: RegExpExecArray | null,
+    prefix: RegExpExecArray | null,
     [yearStart, yearEnd]: [number, number],
     weight: number,
   ): DateCandidate => ({
-    startIndex: mention.startIndex - countWords(lead?.[0]),
+    startIndex: mention.startIndex - countWords(prefix?.[0]),
     endIndex: mention.endIndex + countWords(verb?.[0]),
     yearStart,
     yearEnd,
@@ -106,27 +108,27 @@ function dateMention(transcript: Transcript, mention: EventMention): DateCandida
     weight,
   });
 
-  const beforeLead = BEFORE_LEAD_PATTERN.exec(before);
-  if (beforeLead) {
-    const year = (endVerb ? lastYear : firstYear) - Number(beforeLead.groups?.count ?? 1);
-    return createCandidate(beforeLead, [year, year], ADJACENT_WEIGHT);
+  const beforePrefix = BEFORE_PREFIX_PATTERN.exec(wordsBefore);
+  if (beforePrefix) {
+    const year = (endVerb ? lastYear : firstYear) - Number(beforePrefix.groups?.count ?? 1);
+    return createCandidate(beforePrefix, [year, year], ADJACENT_WEIGHT);
   }
-  const afterLead = AFTER_LEAD_PATTERN.exec(before);
-  if (afterLead) {
-    const year = (startVerb ? firstYear : lastYear) + Number(afterLead.groups?.count ?? 0);
-    return createCandidate(afterLead, [year, year + 1], ADJACENT_WEIGHT);
+  const afterPrefix = AFTER_PREFIX_PATTERN.exec(wordsBefore);
+  if (afterPrefix) {
+    const year = (startVerb ? firstYear : lastYear) + Number(afterPrefix.groups?.count ?? 0);
+    return createCandidate(afterPrefix, [year, year + 1], ADJACENT_WEIGHT);
   }
-  const duringLead = DURING_LEAD_PATTERN.exec(before);
-  const startLead = START_LEAD_PATTERN.exec(before);
-  if (startLead ?? startVerb) {
-    return createCandidate(startLead ?? duringLead, [firstYear, firstYear], ANCHORED_WEIGHT);
+  const duringPrefix = DURING_PREFIX_PATTERN.exec(wordsBefore);
+  const startPrefix = START_PREFIX_PATTERN.exec(wordsBefore);
+  if (startPrefix ?? startVerb) {
+    return createCandidate(startPrefix ?? duringPrefix, [firstYear, firstYear], ANCHORED_WEIGHT);
   }
-  const endLead = END_LEAD_PATTERN.exec(before);
-  if (endLead ?? endVerb) {
-    return createCandidate(endLead ?? duringLead, [lastYear, lastYear], ANCHORED_WEIGHT);
+  const endPrefix = END_PREFIX_PATTERN.exec(wordsBefore);
+  if (endPrefix ?? endVerb) {
+    return createCandidate(endPrefix ?? duringPrefix, [lastYear, lastYear], ANCHORED_WEIGHT);
   }
   // An event that begins in a decade's last year belongs to the chapter that holds most of it.
   const mainYear = firstYear % 10 === 9 && lastYear - firstYear > 2 ? firstYear + 1 : firstYear;
-  const weight = (duringLead ?? verb) ? ANCHORED_WEIGHT : UNANCHORED_WEIGHT;
-  return createCandidate(duringLead, [mainYear, lastYear], weight);
+  const weight = (duringPrefix ?? verb) ? ANCHORED_WEIGHT : UNANCHORED_WEIGHT;
+  return createCandidate(duringPrefix, [mainYear, lastYear], weight);
 }

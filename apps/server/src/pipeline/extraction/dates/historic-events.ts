@@ -36,7 +36,7 @@ export const WARS: HistoricEvent[] = [
   ['iraq war|invasion of iraq', 2003, 2009],
 ];
 
-const KILLED = '(?:was|got|had been) (?:shot|killed|assassinated|murdered)';
+const KILLED_PHRASE = '(?:was|got|had been) (?:shot|killed|assassinated|murdered)';
 
 export const OTHER_EVENTS: HistoricEvent[] = [
   ['slavery (?:times?|days)', 1850, 1865],
@@ -48,7 +48,7 @@ export const OTHER_EVENTS: HistoricEvent[] = [
   ['klondike gold rush', 1897, 1899],
   ['turn of the century', 1900, 1900],
   ['galveston (?:storm|flood|hurricane)', 1900, 1900],
-  [`queen victoria died|mckinley ${KILLED}`, 1901, 1901],
+  [`queen victoria died|mckinley ${KILLED_PHRASE}`, 1901, 1901],
   ['san francisco (?:earthquake|fire)', 1906, 1906],
   ['titanic (?:sank|sunk|went down)|sinking of the titanic', 1912, 1912],
   ['gallipoli', 1915, 1915],
@@ -105,7 +105,7 @@ export const OTHER_EVENTS: HistoricEvent[] = [
   ],
   ['(?:cuban )?missile crisis', 1962, 1962],
   [
-    `(?<!bobby |robert )(?:president )?(?:kennedy|jfk) (?:${KILLED}|died|(?:'s )?(?:assassination|death|funeral))|assassination of (?:president |john f )?(?:kennedy|jfk)|march on washington`,
+    `(?<!bobby |robert )(?:president )?(?:kennedy|jfk) (?:${KILLED_PHRASE}|died|(?:'s )?(?:assassination|death|funeral))|assassination of (?:president |john f )?(?:kennedy|jfk)|march on washington`,
     1963,
     1963,
   ],
@@ -115,7 +115,7 @@ export const OTHER_EVENTS: HistoricEvent[] = [
   ['cultural revolution', 1966, 1976],
   ['summer of love|expo 67|apollo (?:1 )?fire', 1967, 1967],
   [
-    `(?:martin luther king|dr king|(?:bobby|robert) kennedy) (?:${KILLED}|(?:'s )?assassination)|tet offensive|prague spring|apollo [78]`,
+    `(?:martin luther king|dr king|(?:bobby|robert) kennedy) (?:${KILLED_PHRASE}|(?:'s )?assassination)|tet offensive|prague spring|apollo [78]`,
     1968,
     1968,
   ],
@@ -133,9 +133,9 @@ export const OTHER_EVENTS: HistoricEvent[] = [
   ['elvis died|silver jubilee', 1977, 1977],
   ['winter of discontent', 1978, 1979],
   ['(?:iranian|islamic) revolution|3 mile island|hostage crisis', 1979, 1979],
-  [`lennon ${KILLED}|saint helens erupted|st helens erupted`, 1980, 1980],
+  [`lennon ${KILLED_PHRASE}|saint helens erupted|st helens erupted`, 1980, 1980],
   [
-    `reagan ${KILLED}|first shuttle (?:flight|launch)|charles and diana (?:'s wedding|got married)`,
+    `reagan ${KILLED_PHRASE}|first shuttle (?:flight|launch)|charles and diana (?:'s wedding|got married)`,
     1981,
     1981,
   ],

@@ -16,10 +16,10 @@ export function chooseStoryDate(
   transcript: Transcript,
   candidates: DateCandidate[],
 ): FiledDate | null {
-  const usable = candidates.filter((candidate) => candidate.weight >= MIN_WEIGHT);
+  const usableCandidates = candidates.filter((candidate) => candidate.weight >= MIN_WEIGHT);
   const scoreByDecade = new Map<number, number>();
   let orderFactor = 1;
-  for (const candidate of usable) {
+  for (const candidate of usableCandidates) {
     const decade = getDecade(candidate.yearStart);
     const score = candidate.weight * Math.max(orderFactor, MIN_ORDER_FACTOR);
     orderFactor *= 1 - ORDER_DECAY * candidate.weight;
@@ -27,14 +27,21 @@ export function chooseStoryDate(
     scoreByDecade.set(decade, previousScore ? previousScore + score * SUPPORT_FACTOR : score);
   }
   const bestScore = Math.max(...scoreByDecade.values());
-  const first = usable.find(
+  const firstCandidate = usableCandidates.find(
     ({ yearStart }) => scoreByDecade.get(getDecade(yearStart)) === bestScore,
   );
-  if (!first) return null;
+  if (!firstCandidate) return null;
 
-  const chosen = usable.find((candidate) => isMorePrecise(candidate, first)) ?? first;
-  const { yearStart, yearEnd, isApproximate } = chosen;
-  return { yearStart, yearEnd, isApproximate, evidence: getOriginalText(transcript, chosen) };
+  const selectedCandidate =
+    usableCandidates.find((candidate) => isMorePrecise(candidate, firstCandidate)) ??
+    firstCandidate;
+  const { yearStart, yearEnd, isApproximate } = selectedCandidate;
+  return {
+    yearStart,
+    yearEnd,
+    isApproximate,
+    evidence: getOriginalText(transcript, selectedCandidate),
+  };
 }
 
 /** "During the war, in 1943" and "I was five, so it was 1950" state one date twice. */

@@ -22,23 +22,23 @@ const YEAR_PATTERN = createPhrasePattern(YEAR);
 const RANGE_END_PATTERN = createStartPattern(
   `(?<link>to|till|til|until|through|and|or) (?:${HEDGE} )?(?:${MONTH} (?:of )?)?${YEAR}(?! (?:${UNIT}|years?)(?![^ ]))`,
 );
-const CALENDAR_LEAD = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|part|class|storm|flood|floods|blizzard|drought|freeze|fires?|panic|crash|strike|election) of|early|late|mid|year)(?: of)?`;
-const LEAD_PATTERN = createEndPattern(`
+const CALENDAR_PREFIX = `(?:the )?(?:${MONTH}(?: ${DAY})?|${SEASON}|(?:end|beginning|start|middle|part|class|storm|flood|floods|blizzard|drought|freeze|fires?|panic|crash|strike|election) of|early|late|mid|year)(?: of)?`;
+const PREFIX_PATTERN = createEndPattern(`
   (?:(?:back in|in|on|from|between|during|by|since|until|till|til|before|after) )?
-  (?:${HEDGE} )?(?:${CALENDAR_LEAD})|
+  (?:${HEDGE} )?(?:${CALENDAR_PREFIX})|
   (?:back in|in|from|between|during|by|since|until|till|til|before|after)(?: ${HEDGE})?|${HEDGE}`);
-const TWO_DIGIT_LEAD_PATTERN = createEndPattern(`
-  (?:in|since|until|till|til)(?: ${HEDGE})?|${CALENDAR_LEAD}|
+const TWO_DIGIT_PREFIX_PATTERN = createEndPattern(`
+  (?:in|since|until|till|til)(?: ${HEDGE})?|${CALENDAR_PREFIX}|
   (?:(?:that|this|it) (?:was|wouldve been|would have been|would be|must have been)|(?:itd|thatd) be)(?: ${HEDGE})?`);
-const TWO_DIGIT_RANGE_LEAD_PATTERN = createEndPattern('from|between|\\.');
-const ROUND_YEAR_LEAD_PATTERN = createEndPattern(
-  `(?:in|since|until|till|before|after|from|by|was|along)(?: ${HEDGE})?|${CALENDAR_LEAD}`,
+const TWO_DIGIT_RANGE_PREFIX_PATTERN = createEndPattern('from|between|\\.');
+const ROUND_YEAR_PREFIX_PATTERN = createEndPattern(
+  `(?:in|since|until|till|before|after|from|by|was|along)(?: ${HEDGE})?|${CALENDAR_PREFIX}`,
 );
-const DATE_PREPOSITION_PATTERN = createEndPattern(`in|since|until|till|during|${CALENDAR_LEAD}`);
-const BARE_IN_PATTERN = createEndPattern('(?<!\\d )in');
+const DATE_PREPOSITION_PATTERN = createEndPattern(`in|since|until|till|during|${CALENDAR_PREFIX}`);
+const IN_PREFIX_PATTERN = createEndPattern('(?<!\\d )in');
 const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
 
-const LABEL_LEAD_PATTERN = createEndPattern(`
+const LABEL_PREFIX_PATTERN = createEndPattern(`
   [$£€]|number|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
   at|cost|costs|paid|pay|earned|worth|owed|population of|population was|altitude of`);
 const QUANTITY_PATTERN = createStartPattern(
@@ -47,7 +47,7 @@ const QUANTITY_PATTERN = createStartPattern(
 const STREET_PATTERN = createStartPattern(`
   (?:(?!(?:the|an?|on|in|to|we|i|and|my|our|at|that|when|\\w+ed) )[a-z0-9]+ ){1,3}
   (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|terrace|crescent)`);
-const MODEL_LEAD_PATTERN = createEndPattern('an?|old|new|my|his|her|our|their');
+const MODEL_PREFIX_PATTERN = createEndPattern('an?|old|new|my|his|her|our|their');
 const PAST_VERB_PATTERN = /^(?:\w+ed|went|came|got|took|left|began)$/;
 
 const MAX_RANGE_YEARS = 60;
@@ -74,34 +74,38 @@ function parseYear({ groups }: { groups?: PhraseMatch['groups'] }): number {
 }
 
 function isYear(transcript: Transcript, match: PhraseMatch): boolean {
-  const before = getWordsBefore(transcript, match.startIndex);
-  const after = getWordsAfter(transcript, match.endIndex);
+  const wordsBefore = getWordsBefore(transcript, match.startIndex);
+  const wordsAfter = getWordsAfter(transcript, match.endIndex);
   const token = transcript.tokens[match.endIndex - 1];
   if (/^['’‘]/.test(token?.text ?? '')) return true;
-  if (LABEL_LEAD_PATTERN.test(before)) return false;
+  if (LABEL_PREFIX_PATTERN.test(wordsBefore)) return false;
 
   const isFullYear = parseYear(match) >= 100;
-  if (isFullYear && DATE_PREPOSITION_PATTERN.test(before) && parseYear(match) % 100 !== 0)
+  if (isFullYear && DATE_PREPOSITION_PATTERN.test(wordsBefore) && parseYear(match) % 100 !== 0)
     return true;
-  if (!token?.hasPauseAfter && (QUANTITY_PATTERN.test(after) || STREET_PATTERN.test(after))) {
+  if (
+    !token?.hasPauseAfter &&
+    (QUANTITY_PATTERN.test(wordsAfter) || STREET_PATTERN.test(wordsAfter))
+  ) {
     return false;
   }
   if (!isFullYear) return isTwoDigitYear(transcript, match);
-  return parseYear(match) % 100 !== 0 || ROUND_YEAR_LEAD_PATTERN.test(before);
+  return parseYear(match) % 100 !== 0 || ROUND_YEAR_PREFIX_PATTERN.test(wordsBefore);
 }
 
 /** Without an apostrophe, two digits are a year only after a word that introduces a date. */
 function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
-  const before = getWordsBefore(transcript, match.startIndex);
-  const isSmall = /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
+  const wordsBefore = getWordsBefore(transcript, match.startIndex);
+  const canBeDayOfMonth =
+    /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
   // A small number may be a day of the month or a count, except in "back in twenty-nine".
-  const isTwentiesYear = parseYear(match) > 20 && BARE_IN_PATTERN.test(before);
-  if (isSmall && !isTwentiesYear)
-    return before.endsWith(' of') && TWO_DIGIT_LEAD_PATTERN.test(before);
+  const isTwentiesYear = parseYear(match) > 20 && IN_PREFIX_PATTERN.test(wordsBefore);
+  if (canBeDayOfMonth && !isTwentiesYear)
+    return wordsBefore.endsWith(' of') && TWO_DIGIT_PREFIX_PATTERN.test(wordsBefore);
 
-  const after = getWordsAfter(transcript, match.endIndex);
-  if (after.startsWith('was the year')) return true;
-  if (RANGE_END_PATTERN.test(after) && TWO_DIGIT_RANGE_LEAD_PATTERN.test(before))
+  const wordsAfter = getWordsAfter(transcript, match.endIndex);
+  if (wordsAfter.startsWith('was the year')) return true;
+  if (RANGE_END_PATTERN.test(wordsAfter) && TWO_DIGIT_RANGE_PREFIX_PATTERN.test(wordsBefore))
     return parseYear(match) % 5 !== 0;
   const nextWord = getWord(transcript, match.endIndex);
   const endsPhrase =
@@ -109,20 +113,20 @@ function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
     FUNCTION_WORDS.has(nextWord) ||
     PAST_VERB_PATTERN.test(nextWord) ||
     !nextWord.endsWith('s');
-  return endsPhrase && TWO_DIGIT_LEAD_PATTERN.test(before);
+  return endsPhrase && TWO_DIGIT_PREFIX_PATTERN.test(wordsBefore);
 }
 
 function createCandidate(transcript: Transcript, match: TokenRange, year: number): DateCandidate {
-  const before = getWordsBefore(transcript, match.startIndex);
-  const lead = LEAD_PATTERN.exec(before)?.[0] ?? '';
+  const wordsBefore = getWordsBefore(transcript, match.startIndex);
+  const prefix = PREFIX_PATTERN.exec(wordsBefore)?.[0] ?? '';
   const candidate = {
-    startIndex: match.startIndex - countWords(lead),
+    startIndex: match.startIndex - countWords(prefix),
     endIndex: match.endIndex,
     yearStart: year,
     yearEnd: year,
-    isApproximate: HEDGE_PATTERN.test(lead),
+    isApproximate: HEDGE_PATTERN.test(prefix),
     // "A 1957 Chevy" dates the car.
-    weight: MODEL_LEAD_PATTERN.test(before) ? 0.3 : 1,
+    weight: MODEL_PREFIX_PATTERN.test(wordsBefore) ? 0.3 : 1,
   };
   return extendRange(transcript, candidate);
 }

@@ -31,14 +31,14 @@ export function createFamilyGraph({
     addEdge(kind === 'parent' ? 'parent' : spouseStep, toPersonId, fromPersonId);
   }
 
-  const takeStep = (personId: string, step: KinshipStep): string[] =>
+  const listAdjacentIds = (personId: string, step: KinshipStep): string[] =>
     step === 'sibling'
       ? followPath(personId, ['parent', 'child'])
       : (edges[step].get(personId) ?? []);
   const followPath = (personId: string, path: KinshipStep[]): string[] => {
     let personIds = [personId];
     for (const step of path)
-      personIds = [...new Set(personIds.flatMap((id) => takeStep(id, step)))];
+      personIds = [...new Set(personIds.flatMap((id) => listAdjacentIds(id, step)))];
     return personIds.filter((id) => id !== personId);
   };
 

@@ -43,7 +43,7 @@ export const AMBIGUOUS_NAMES = createWordSet(`
   odessa olympia orlando paris phoenix preston regina salem savannah selma siena sofia sydney troy
   tyler victoria virginia washington april may june august`);
 
-/** Given names that are also everyday words, so that lower-case text needs context for them. */
+/** Given names that are also dictionary words, so that lower-case text needs context for them. */
 export const WORD_LIKE_NAMES = createWordSet(`
   bill bob daisy dolly don earl eve fanny flora frank glen grace hank hazel heather iris ivy jack
   lily mark max nick olive paddy pat pearl peg ray rob robin rod rose rosemary ruby sandy sue

@@ -14,7 +14,7 @@ import type { NameIndex } from './name-rule';
 import type { PersonMention } from './person-mention';
 import { listRelatives, narrowByModifiers, narrowCandidates } from './relatives';
 
-export interface KinshipContext {
+interface KinshipContext {
   transcript: Transcript;
   graph: FamilyGraph;
   nameIndex: NameIndex;
@@ -84,9 +84,9 @@ function findFollowingName(
   nameByStartIndex: Map<number, PersonMention>,
 ): PersonMention | undefined {
   for (let wordCount = 0; wordCount <= MAX_NAMING_WORD_COUNT; wordCount += 1) {
-    const between = { startIndex: match.endIndex, endIndex: match.endIndex + wordCount };
-    const name = nameByStartIndex.get(between.endIndex);
-    if (name && NAMING_PATTERN.test(getWords(transcript, between))) return name;
+    const gapRange = { startIndex: match.endIndex, endIndex: match.endIndex + wordCount };
+    const name = nameByStartIndex.get(gapRange.endIndex);
+    if (name && NAMING_PATTERN.test(getWords(transcript, gapRange))) return name;
   }
   return undefined;
 }
@@ -137,14 +137,14 @@ function chooseRelatives(
   relatives: FilingPerson[],
 ): FilingPerson[] {
   if (term.isCollective) return relatives;
-  const aliasHolders = nameIndex.get(word) ?? [];
+  const aliasedPersons = nameIndex.get(word) ?? [];
   if (relatives.length === 0 && owner.kind === 'teller') {
     // The tree lacks the relation, but someone is known as "Nan". The teller's spouse is "Dad" only to others.
     const spouseIds = graph.followPath(ownerId, ['spouse']);
-    return aliasHolders.filter(({ id }) => id !== ownerId && !spouseIds.includes(id));
+    return aliasedPersons.filter(({ id }) => id !== ownerId && !spouseIds.includes(id));
   }
   const filters = [
-    (person: FilingPerson): boolean => aliasHolders.includes(person),
+    (person: FilingPerson): boolean => aliasedPersons.includes(person),
     (person: FilingPerson): boolean => term.gender !== null && person.gender === term.gender,
     (person: FilingPerson): boolean =>
       nameMentions.some(({ candidates }) => candidates.includes(person)),

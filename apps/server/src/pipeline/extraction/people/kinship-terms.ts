@@ -143,7 +143,7 @@ export const KINSHIP_TERMS: ReadonlyMap<string, KinshipTerm> = new Map(
   TERM_GROUPS.flatMap(listTerms),
 );
 
-/** A pattern group for any term, longest first so that "mother in law" wins over "mother". */
+/** A pattern group for any term, longest first so that "mother in law" matches before "mother". */
 export const KINSHIP_WORD = `(?:${[...KINSHIP_TERMS.keys()]
   .toSorted((first, second) => second.length - first.length)
   .join('|')})`;

@@ -1,4 +1,4 @@
-import { createEndPattern, createStartPattern, matchAnyWord } from '../text/patterns';
+import { createEndPattern, createStartPattern, createAlternation } from '../text/patterns';
 import { POSSESSIVE, type TokenRange } from '../text/token';
 import {
   getJoinedWordsAfter,
@@ -14,10 +14,10 @@ import { AMBIGUOUS_NAMES, STORM_NAMES } from './given-names';
 import { KINSHIP_WORD } from './kinship-terms';
 
 /** What the surrounding words say about a name: that it is a person's, that it is not, or nothing. */
-export type NameContext = 'person' | 'other' | 'neutral';
+type NameContext = 'person' | 'other' | 'neutral';
 
-export const HONORIFIC = matchAnyWord('mr mrs ms miss mister dr doctor');
-export const PERSON_VERB = matchAnyWord(`
+export const HONORIFIC = createAlternation('mr mrs ms miss mister dr doctor');
+export const PERSON_VERB = createAlternation(`
   said says told asked replied shouted laughed cried smiled thought knew wanted loved liked hated
   came went took gave got drove ran walked sat stood brought bought made looked turned worked lived
   died married wrote called phoned rang helped taught decided stayed met saw played tried kept`);
@@ -25,23 +25,23 @@ export const PERSON_VERB = matchAnyWord(`
 const INTRODUCTION_PATTERN = createEndPattern(
   `${KINSHIP_WORD}|${HONORIFIC}|friend|neighbou?r|name (?:was|is)|(?:named|called) (?:him|her)`,
 );
-const PERSON_LEAD_PATTERN = createEndPattern(
+const PERSON_PREFIX_PATTERN = createEndPattern(
   'with|me and|told|tell|asked|ask|met|married|marry|kissed|phoned|rang|(?:said|talked|spoke|wrote) to|little|young|dear|poor',
 );
-const PERSON_TAIL_PATTERN = createStartPattern(
+const PERSON_SUFFIX_PATTERN = createStartPattern(
   `(?:always |never |just |then )?${PERSON_VERB}|and (?:i|me|her|his)|was born|
   (?:was|turned) \\d\\d?(?! ${UNIT})|used to|who|my ${KINSHIP_WORD}`,
 );
-const MODAL_TAIL_PATTERN = createStartPattern(
+const MODAL_SUFFIX_PATTERN = createStartPattern(
   "'s|was|wasnt|had|hadnt|didnt|would|wouldnt|could|couldnt",
 );
-const NOT_A_PERSON_LEAD_PATTERN = createEndPattern(`
+const NOT_A_PERSON_PREFIX_PATTERN = createEndPattern(`
   the|an?|st|saint|san|santa|lake|mount|mt|fort|port|cape|hurricane|cyclone|storm|typhoon|
   king|queen|prince|princess|president|governor|senator|general|pope|lord|uss|hms`);
-const NOT_A_PERSON_TAIL_PATTERN = createStartPattern(
+const NOT_A_PERSON_SUFFIX_PATTERN = createStartPattern(
   `${FACILITY_NOUN}|county|city|springs|beach|island|state|park|harbou?r|falls|valley|heights|bay`,
 );
-const PLACE_OR_MONTH_LEAD_PATTERN = createEndPattern(`
+const PLACE_OR_MONTH_PREFIX_PATTERN = createEndPattern(`
   in|at|near|around|across|through|throughout|outside|from|of|into|until|till|since|by|
   last|next|that|this|every|early|late|mid|north|south|east|west|new|northern|southern|
   (?:move[ds]?|moving|went|go|goes|going|gone|came|come|coming|got|get|back|down|up|over|out|off|
@@ -51,25 +51,27 @@ const SUBJECT_PATTERN = createEndPattern(
 );
 const DAY_OR_YEAR_PATTERN = createStartPattern('(?:of )?\\d\\S*|the \\S+(?:st|nd|rd|th)');
 const LOCATIVE_PATTERN = createEndPattern('in|near');
-const TOWN_LEAD_PATTERN = createEndPattern(`
+const TOWN_PREFIX_PATTERN = createEndPattern(`
   (?:in|at|near|from|to|of) (?!(?:the|my|our|a|and|see|visit|meet) )(?:[^ .]+ )?
   (?!(?:and|when|where|but|so|then|with|because)$)[a-z]+`);
 const STORM_CONTEXT_WORD_COUNT = 40;
 
 export function classifyNameContext(transcript: Transcript, range: TokenRange): NameContext {
-  const before = getWordsBefore(transcript, range.startIndex);
-  const after = getWordsAfter(transcript, range.endIndex);
-  if (INTRODUCTION_PATTERN.test(before)) return 'person';
+  const wordsBefore = getWordsBefore(transcript, range.startIndex);
+  const wordsAfter = getWordsAfter(transcript, range.endIndex);
+  if (INTRODUCTION_PATTERN.test(wordsBefore)) return 'person';
   const otherReadings = [isInOtherName, isPlaceOrMonth, isStormName];
   if (otherReadings.some((isReading) => isReading(transcript, range))) return 'other';
-  if (PERSON_LEAD_PATTERN.test(before)) return 'person';
+  if (PERSON_PREFIX_PATTERN.test(wordsBefore)) return 'person';
 
   // "I will", "to mark", "my rose": a verb or a noun that is spelled like a name.
   const isCapitalized = transcript.tokens[range.startIndex]?.isCapitalized;
   if (!isCapitalized && SUBJECT_PATTERN.test(getJoinedWordsBefore(transcript, range)))
     return 'neutral';
-  if (PERSON_TAIL_PATTERN.test(after)) return 'person';
-  return !isAmbiguous(transcript, range) && MODAL_TAIL_PATTERN.test(after) ? 'person' : 'neutral';
+  if (PERSON_SUFFIX_PATTERN.test(wordsAfter)) return 'person';
+  return !isAmbiguous(transcript, range) && MODAL_SUFFIX_PATTERN.test(wordsAfter)
+    ? 'person'
+    : 'neutral';
 }
 
 function isAmbiguous(transcript: Transcript, range: TokenRange): boolean {
@@ -79,21 +81,22 @@ function isAmbiguous(transcript: Transcript, range: TokenRange): boolean {
 /** "Lake Louise", "Anna Street". */
 function isInOtherName(transcript: Transcript, range: TokenRange): boolean {
   return (
-    NOT_A_PERSON_LEAD_PATTERN.test(getJoinedWordsBefore(transcript, range)) ||
-    NOT_A_PERSON_TAIL_PATTERN.test(getJoinedWordsAfter(transcript, range))
+    NOT_A_PERSON_PREFIX_PATTERN.test(getJoinedWordsBefore(transcript, range)) ||
+    NOT_A_PERSON_SUFFIX_PATTERN.test(getJoinedWordsAfter(transcript, range))
   );
 }
 
 /** "Moved to Georgia", "in May", "June the third", but not "in May's kitchen". */
 function isPlaceOrMonth(transcript: Transcript, range: TokenRange): boolean {
-  const before = getJoinedWordsBefore(transcript, range);
-  const after = getWordsAfter(transcript, range.endIndex);
-  if (after.startsWith(POSSESSIVE)) return false;
-  if (!isAmbiguous(transcript, range)) return LOCATIVE_PATTERN.test(before);
-  const isDate = CALENDAR_WORDS.has(getWords(transcript, range)) && DAY_OR_YEAR_PATTERN.test(after);
+  const wordsBefore = getJoinedWordsBefore(transcript, range);
+  const wordsAfter = getWordsAfter(transcript, range.endIndex);
+  if (wordsAfter.startsWith(POSSESSIVE)) return false;
+  if (!isAmbiguous(transcript, range)) return LOCATIVE_PATTERN.test(wordsBefore);
+  const isDate =
+    CALENDAR_WORDS.has(getWords(transcript, range)) && DAY_OR_YEAR_PATTERN.test(wordsAfter);
   return (
     isDate ||
-    PLACE_OR_MONTH_LEAD_PATTERN.test(before) ||
+    PLACE_OR_MONTH_PREFIX_PATTERN.test(wordsBefore) ||
     isRegionAfterTown(transcript, range.startIndex)
   );
 }
@@ -110,7 +113,7 @@ function isStormName(transcript: Transcript, { startIndex, endIndex }: TokenRang
 
 /** "In Athens, Georgia". */
 function isRegionAfterTown(transcript: Transcript, index: number): boolean {
-  const previous = transcript.tokens[index - 1];
-  if (previous?.isCased && !previous.isCapitalized) return false;
-  return TOWN_LEAD_PATTERN.test(getWordsBefore(transcript, index));
+  const previousToken = transcript.tokens[index - 1];
+  if (previousToken?.isCased && !previousToken.isCapitalized) return false;
+  return TOWN_PREFIX_PATTERN.test(getWordsBefore(transcript, index));
 }

@@ -22,15 +22,15 @@ const MAX_NAME_WORD_COUNT = 5;
 const LEADING_TITLE_PATTERN = new RegExp(
   `^(?:${HONORIFIC}|aunt|auntie|aunty|uncle|cousin|grandma|grandpa|granny|nana|great|little|big|old) `,
 );
-const HONORIFIC_LEAD_PATTERN = createEndPattern(HONORIFIC);
+const HONORIFIC_PREFIX_PATTERN = createEndPattern(HONORIFIC);
 
 /** Indexes persons by every form of their names, as normalized words. */
 export function createNameIndex(persons: FilingPerson[]): NameIndex {
   const nameIndex: NameIndex = new Map();
   for (const person of persons) {
     for (const form of listNameForms(person)) {
-      const holders = nameIndex.get(form);
-      if (holders) holders.push(person);
+      const namedPersons = nameIndex.get(form);
+      if (namedPersons) namedPersons.push(person);
       else nameIndex.set(form, [person]);
     }
   }
@@ -54,7 +54,7 @@ function listNameForms({ displayName, aliases, gender }: FilingPerson): Set<stri
 export function findNames(transcript: Transcript, nameIndex: NameIndex): PersonMention[] {
   const mentions: PersonMention[] = [];
   const confirmedNames = new Set<string>();
-  const unconfirmed: PersonMention[] = [];
+  const unconfirmedMentions: PersonMention[] = [];
   let nextIndex = 0;
   for (const index of transcript.tokens.keys()) {
     if (index < nextIndex) continue;
@@ -64,17 +64,17 @@ export function findNames(transcript: Transcript, nameIndex: NameIndex): PersonM
     const context = classifyNameContext(transcript, mention);
     if (context === 'other') continue;
     nextIndex = mention.endIndex;
-    if (context === 'person' || isEvidentName(transcript, mention)) {
+    if (context === 'person' || isUnambiguousName(transcript, mention)) {
       confirmedNames.add(getWords(transcript, mention));
       mentions.push(mention);
     } else if (transcript.tokens[index]?.isCapitalized && !isSentenceStart(transcript, index)) {
-      unconfirmed.push(mention);
+      unconfirmedMentions.push(mention);
     }
   }
-  const repeated = unconfirmed.filter((mention) =>
+  const repeatedMentions = unconfirmedMentions.filter((mention) =>
     confirmedNames.has(getWords(transcript, mention)),
   );
-  return [...mentions, ...repeated].toSorted(
+  return [...mentions, ...repeatedMentions].toSorted(
     (first, second) => first.startIndex - second.startIndex,
   );
 }
@@ -103,9 +103,11 @@ function matchKnownName(
 function isPartOfLongerName(transcript: Transcript, range: TokenRange): boolean {
   if (range.endIndex - range.startIndex > 1) return false;
   if (KINSHIP_TERMS.has(getWord(transcript, range.startIndex - 1))) return false;
-  const previous = transcript.tokens[range.startIndex - 1];
+  const previousToken = transcript.tokens[range.startIndex - 1];
   const followsGivenName =
-    previous?.isCapitalized && !previous.hasPauseAfter && GIVEN_NAMES.has(previous.word);
+    previousToken?.isCapitalized &&
+    !previousToken.hasPauseAfter &&
+    GIVEN_NAMES.has(previousToken.word);
   return followsGivenName === true || isSurname(transcript, range.endIndex);
 }
 
@@ -124,18 +126,18 @@ function matchUnknownName(transcript: Transcript, startIndex: number): PersonMen
   const token = transcript.tokens[startIndex];
   if (!token || KINSHIP_TERMS.has(token.word) || (token.isCased && !token.isCapitalized))
     return null;
-  const previous = transcript.tokens[startIndex - 1];
+  const previousToken = transcript.tokens[startIndex - 1];
   const isIntroduced =
     /(?:^| )(?:my|our) (?:\w+ )?\w+$|(?:aunt|auntie|aunty|uncle|cousin)$/.test(
       getWordsBefore(transcript, startIndex),
-    ) && KINSHIP_TERMS.has(previous?.word ?? '');
+    ) && KINSHIP_TERMS.has(previousToken?.word ?? '');
   const isLikelyName = token.isCapitalized
     ? !FUNCTION_WORDS.has(token.word) || CALENDAR_WORDS.has(token.word)
     : !isDictionaryWord(token.word);
   const isGivenName =
     GIVEN_NAMES.has(token.word) && (token.isCapitalized || !FUNCTION_WORDS.has(token.word));
   if (!isGivenName && !(isIntroduced && isLikelyName)) return null;
-  if (!isIntroduced && HONORIFIC_LEAD_PATTERN.test(previous?.word ?? '')) return null;
+  if (!isIntroduced && HONORIFIC_PREFIX_PATTERN.test(previousToken?.word ?? '')) return null;
   const range = {
     startIndex,
     endIndex: startIndex + (isSurname(transcript, startIndex + 1) ? 2 : 1),
@@ -144,7 +146,7 @@ function matchUnknownName(transcript: Transcript, startIndex: number): PersonMen
 }
 
 /** A name that needs no support from its context, since it is not also a word or a place. */
-function isEvidentName(transcript: Transcript, mention: PersonMention): boolean {
+function isUnambiguousName(transcript: Transcript, mention: PersonMention): boolean {
   const token = transcript.tokens[mention.startIndex];
   if (!token) return false;
   const isFullName = mention.endIndex - mention.startIndex > 1;

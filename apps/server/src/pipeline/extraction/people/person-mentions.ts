@@ -41,10 +41,10 @@ export function findPersonMentions(
   return mentions.map((mention) => {
     if (!mention.isName || mention.candidates.length < 2) return mention;
     const candidates = filters.reduce(narrowCandidates, mention.candidates);
-    const closestFirst = candidates.toSorted(
+    const sortedCandidates = candidates.toSorted(
       (first, second) =>
         Number(immediateFamilyIds.has(second.id)) - Number(immediateFamilyIds.has(first.id)),
     );
-    return { ...mention, candidates: closestFirst };
+    return { ...mention, candidates: sortedCandidates };
   });
 }

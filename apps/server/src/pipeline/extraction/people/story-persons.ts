@@ -7,10 +7,10 @@ import type { PersonMention } from './person-mention';
 const MAX_SUGGESTION_COUNT = 6;
 const MAX_SUGGESTED_CANDIDATE_COUNT = 8;
 
-const PRESENT_LEAD_PATTERN = createEndPattern(
+const PRESENT_PREFIX_PATTERN = createEndPattern(
   '(?:with|me and|i and|beside|next to|(?:i|we) (?:told|asked|begged|met|gave|took|helped|visited|married|found|saw|said to))(?: my| our)?(?: \\w+ and)?',
 );
-const PRESENT_TAIL_PATTERN = createStartPattern(`
+const PRESENT_SUFFIX_PATTERN = createStartPattern(`
   and (?:i|me|myself)|(?:and (?:my )?\\w+ )?(?:
   (?:would |used to )?(?:took|take|gave|drove|drive|brought|taught|showed|sent|met|picked|carried|woke|held|told|asked) (?:me|us)|
   said|shouted|laughed|cried|smiled|came|sat|stood|walked|ran|looked|(?:was|were) (?:there|with|sitting|standing|waiting|driving))`);
@@ -29,7 +29,7 @@ export function summarizePersons(
     const personId = mention.candidates.length === 1 ? mention.candidates[0]?.id : undefined;
     if (personId === undefined || personId === tellerPersonId) continue;
     const isPresent =
-      personById.get(personId)?.role === 'present' || isTakingPart(transcript, mention);
+      personById.get(personId)?.role === 'present' || isParticipant(transcript, mention);
     personById.set(personId, { personId, role: isPresent ? 'present' : 'mentioned' });
     const nameSpan = createNameSpan(transcript, mention, personId);
     if (nameSpan && !isOverlappingSpan(nameSpans.at(-1), nameSpan)) nameSpans.push(nameSpan);
@@ -41,12 +41,12 @@ export function summarizePersons(
   };
 }
 
-function isTakingPart(transcript: Transcript, { startIndex, endIndex }: PersonMention): boolean {
-  const after = getWordsAfter(transcript, endIndex);
-  if (after.startsWith("'s")) return false;
+function isParticipant(transcript: Transcript, { startIndex, endIndex }: PersonMention): boolean {
+  const wordsAfter = getWordsAfter(transcript, endIndex);
+  if (wordsAfter.startsWith("'s")) return false;
   return (
-    PRESENT_TAIL_PATTERN.test(after) ||
-    PRESENT_LEAD_PATTERN.test(getWordsBefore(transcript, startIndex))
+    PRESENT_SUFFIX_PATTERN.test(wordsAfter) ||
+    PRESENT_PREFIX_PATTERN.test(getWordsBefore(transcript, startIndex))
   );
 }
 

@@ -1,7 +1,7 @@
 import { createPhrasePattern } from '../text/patterns';
 import type { Transcript } from '../text/transcript';
 
-/** Words of one variety of English, which tell Birmingham, England from Birmingham, Alabama. */
+/** Words of one variety of English, which distinguish Birmingham, England from Birmingham, Alabama. */
 const DIALECT_WORDS: [string[], string][] = [
   [
     ['US'],
@@ -18,7 +18,7 @@ const DIALECT_WORDS: [string[], string][] = [
     neighbours?|colour(?:ed)?|harbour|primary school|railway|the pictures|cricket|council|shops|
     telly|nan|wireless|lollies|nappies|headmaster|grammar school|demobbed`,
   ],
-  // What a teller calls their mother is the surest sign, so these two words count twice.
+  // The word for mother is the most reliable cue, so these two words count twice.
   [['US', 'CA'], 'mom'],
   [['GB', 'AU', 'NZ', 'IE'], 'mum'],
   [

@@ -21,7 +21,7 @@ const LOCAL_FACILITY_PATTERN = createStartPattern(
   '(?:district |general |base |public |high |primary |railway |train |air force )?(?:hospital|infirmary|school|station|airport|harbou?r|docks|university|cathedral|council|show|base|field)|high',
 );
 const FACILITY_PATTERN = createStartPattern(`${FACILITY_NOUN}|county|state`);
-const PERSON_LEAD_PATTERN = createEndPattern(
+const PERSON_PREFIX_PATTERN = createEndPattern(
   `${HONORIFIC}|president|governor|senator|general|captain|colonel|judge|professor|king|queen|prince|lord|lady|sir|saint|st|hurricane|named|uss|hms|hmas|ss|destroyer|cruiser|battleship|liner|steamer|lake|camp|fort|mount`,
 );
 
@@ -31,7 +31,7 @@ const MIN_POPULATIONS: Record<PlaceCue, [number, number]> = {
   setting: [0, 10_000],
   background: [0, 10_000],
   weak: [5_000, 100_000],
-  passing: [5_000, 100_000],
+  incidental: [5_000, 100_000],
   none: [50_000, 1_000_000],
 };
 const MIN_UNCASED_POPULATION = 2_000;
@@ -51,14 +51,14 @@ export function calculateMinPopulation(
 ): number {
   const name = getWords(transcript, range);
   const words = name.split(' ');
-  const first = transcript.tokens[range.startIndex];
+  const firstToken = transcript.tokens[range.startIndex];
   const hasArticle = getWord(transcript, range.startIndex - 1) === 'the';
   if (ARTICLE_PLACE_PATTERN.test(name) && hasArticle) return 0;
   if (NON_PLACE_WORDS.has(name) || name === 'states' || isPartOfOtherName(transcript, range))
     return UNLIKELY_POPULATION;
 
   const hasCaseEvidence =
-    first?.isCapitalized === true && !isSentenceStart(transcript, range.startIndex);
+    firstToken?.isCapitalized === true && !isSentenceStart(transcript, range.startIndex);
   const isCommonWords = words.every(isDictionaryWord);
   const isWordLikePlace = WORD_LIKE_PLACES.has(name);
   if (isCommonWords && !hasCaseEvidence && words.length === 1) {
@@ -76,25 +76,25 @@ export function calculateMinPopulation(
     hasCaseEvidence || cue === 'residence' ? 0 : MIN_UNCASED_POPULATION,
     isLocalFacility(transcript, range) ? MIN_FACILITY_POPULATION : 0,
     hasArticle ? MIN_POPULATIONS.weak[1] : 0,
-    name.length <= 3 && !first?.isCapitalized ? MIN_POPULATIONS.none[1] : 0,
+    name.length <= 3 && !firstToken?.isCapitalized ? MIN_POPULATIONS.none[1] : 0,
   );
 }
 
 /** The words are part of a person's, street's or organisation's name. */
 function isPartOfOtherName(transcript: Transcript, range: TokenRange): boolean {
-  const previous = transcript.tokens[range.startIndex - 1];
-  if (previous && !previous.hasPauseAfter) {
-    if (PERSON_LEAD_PATTERN.test(getWordsBefore(transcript, range.startIndex))) return true;
-    if (GIVEN_NAMES.has(previous.word) && isNameWord(previous)) return true;
+  const previousToken = transcript.tokens[range.startIndex - 1];
+  if (previousToken && !previousToken.hasPauseAfter) {
+    if (PERSON_PREFIX_PATTERN.test(getWordsBefore(transcript, range.startIndex))) return true;
+    if (GIVEN_NAMES.has(previousToken.word) && isNameWord(previousToken)) return true;
     const isDirection = /^(?:north|south|east|west)(?:ern)?$|^(?:central|old|greater)$/.test(
-      previous.word,
+      previousToken.word,
     );
-    const isInsideName = previous.isCased && isNameWord(previous) && !isDirection;
+    const isInsideName = previousToken.isCased && isNameWord(previousToken) && !isDirection;
     if (isInsideName && !isSentenceStart(transcript, range.startIndex - 1)) return true;
   }
-  const next = transcript.tokens[range.endIndex];
+  const nextToken = transcript.tokens[range.endIndex];
   if (transcript.tokens[range.endIndex - 1]?.hasPauseAfter || isLocalFacility(transcript, range))
     return false;
-  if (next?.isCased) return isNameWord(next) || next.word === 'county';
+  if (nextToken?.isCased) return isNameWord(nextToken) || nextToken.word === 'county';
   return FACILITY_PATTERN.test(getWordsAfter(transcript, range.endIndex));
 }

@@ -10,9 +10,10 @@ const NAME_ENDINGS = createWordSet(`${POSSESSIVE} county`);
 /** Every run of words that could be a place name: capitalized ones, or any in uncased text. */
 export function listNameRanges({ tokens }: Transcript, excludedIndexes: Set<number>): TokenRange[] {
   const ranges: TokenRange[] = [];
-  for (const [startIndex, first] of tokens.entries()) {
+  for (const [startIndex, firstToken] of tokens.entries()) {
     const canStart =
-      isNameWord(first) || (first.word === 'us' && tokens[startIndex - 1]?.word === 'the');
+      isNameWord(firstToken) ||
+      (firstToken.word === 'us' && tokens[startIndex - 1]?.word === 'the');
     if (!canStart) continue;
     for (const [offset, token] of tokens
       .slice(startIndex, startIndex + MAX_NAME_TOKEN_COUNT)

@@ -26,13 +26,13 @@ const SETTING_SCORES: Record<PlaceCue, number> = {
   background: 1.5,
   weak: 1.5,
   none: 1,
-  passing: 0,
+  incidental: 0,
 };
 const FACILITY_SCORE = 1.5;
 const MAX_RESIDENCE_DATE_DISTANCE = 8;
 const FACILITY_NAME_PATTERN = new RegExp(`(?:^| )${FACILITY_NOUN}$`);
 const AREA_NOUN_PATTERN = createStartPattern('area|district|region|suburbs|countryside');
-const THING_NOUN_PATTERN = createStartPattern(
+const MODIFIED_NOUN_PATTERN = createStartPattern(
   "'s|border|coast|office|plant|motors?|papers?|newspaper|team|accent|style|train|bus|boat|government|embassy",
 );
 
@@ -84,23 +84,25 @@ function inheritListCue(
 function calculateSettingScore(transcript: Transcript, range: TokenRange, cue: PlaceCue): number {
   const sentenceKind = transcript.tokens[range.startIndex]?.sentenceKind;
   if (sentenceKind === 'denied_question') return 0;
-  const isIndirect = sentenceKind === 'question' || isDescribingThing(transcript, range);
+  const isIndirect = sentenceKind === 'question' || isAttributive(transcript, range);
   const maxScore = isLocalFacility(transcript, range) ? FACILITY_SCORE : Infinity;
   return Math.min(SETTING_SCORES[cue], isIndirect ? SETTING_SCORES.none : maxScore);
 }
 
 /** "The Boston train", "Leeds's team": the name describes something that may be anywhere. */
-function isDescribingThing(transcript: Transcript, range: TokenRange): boolean {
-  const after = getWordsAfter(transcript, range.endIndex);
-  if (AREA_NOUN_PATTERN.test(after) || isLocalFacility(transcript, range)) return false;
+function isAttributive(transcript: Transcript, range: TokenRange): boolean {
+  const wordsAfter = getWordsAfter(transcript, range.endIndex);
+  if (AREA_NOUN_PATTERN.test(wordsAfter) || isLocalFacility(transcript, range)) return false;
   const hasArticle = getWord(transcript, range.startIndex - 1) === 'the';
   if (hasArticle && !ARTICLE_PLACE_PATTERN.test(getWords(transcript, range))) return true;
-  return !transcript.tokens[range.endIndex - 1]?.hasPauseAfter && THING_NOUN_PATTERN.test(after);
+  return (
+    !transcript.tokens[range.endIndex - 1]?.hasPauseAfter && MODIFIED_NOUN_PATTERN.test(wordsAfter)
+  );
 }
 
 function getName(transcript: Transcript, range: TokenRange): string {
-  const previous = transcript.tokens[range.startIndex - 1];
-  const followsTown = previous?.isCapitalized && previous.hasPauseAfter;
+  const previousToken = transcript.tokens[range.startIndex - 1];
+  const followsTown = previousToken?.isCapitalized && previousToken.hasPauseAfter;
   const stateName = followsTown
     ? STATE_BY_ABBREVIATION.get(getWords(transcript, range))
     : undefined;
@@ -109,15 +111,15 @@ function getName(transcript: Transcript, range: TokenRange): string {
 }
 
 function isWholeWrittenName(transcript: Transcript, range: TokenRange): boolean {
-  const last = transcript.tokens[range.endIndex - 1];
+  const lastToken = transcript.tokens[range.endIndex - 1];
   const words = getWords(transcript, range);
-  const continues =
-    !last?.hasPauseAfter &&
+  const isNameContinued =
+    !lastToken?.hasPauseAfter &&
     (isNameWord(transcript.tokens[range.endIndex]) || getWord(transcript, range.endIndex) === "'s");
   return (
-    last?.isCased === true &&
-    last.isCapitalized &&
-    !continues &&
+    lastToken?.isCased === true &&
+    lastToken.isCapitalized &&
+    !isNameContinued &&
     !/ (?:and|on) /.test(words) &&
     !FACILITY_NAME_PATTERN.test(words)
   );
@@ -130,18 +132,18 @@ function findResidenceYears(
   dates: DateCandidate[],
 ): YearRange {
   const date = dates.find((candidate) => {
-    const between = {
+    const gapRange = {
       startIndex: Math.min(candidate.endIndex, range.endIndex),
       endIndex: Math.max(candidate.startIndex, range.startIndex),
     };
-    const isNear = between.endIndex - between.startIndex <= MAX_RESIDENCE_DATE_DISTANCE;
-    return isNear && !getWords(transcript, between).includes(SENTENCE_END);
+    const isNear = gapRange.endIndex - gapRange.startIndex <= MAX_RESIDENCE_DATE_DISTANCE;
+    return isNear && !getWords(transcript, gapRange).includes(SENTENCE_END);
   });
   if (!date) return { yearFrom: null, yearTo: null };
-  const lead = getWords(transcript, {
+  const prefix = getWords(transcript, {
     startIndex: date.startIndex - 1,
     endIndex: date.startIndex + 1,
   });
-  if (/\b(?:until|till|til)\b/.test(lead)) return { yearFrom: null, yearTo: date.yearEnd };
+  if (/\b(?:until|till|til)\b/.test(prefix)) return { yearFrom: null, yearTo: date.yearEnd };
   return { yearFrom: date.yearStart, yearTo: date.yearEnd > date.yearStart ? date.yearEnd : null };
 }

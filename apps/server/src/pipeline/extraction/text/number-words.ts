@@ -1,6 +1,6 @@
 import { splitWords } from './patterns';
 
-export interface SpokenNumber {
+interface SpokenNumber {
   /** Digits, with a trailing `s` for a decade. */
   digits: string;
   wordCount: number;
@@ -45,19 +45,19 @@ function parseYear(firstValue: number, words: string[]): SpokenNumber | null {
   // "nineteen oh eight" and "nineteen and twenty-two" have a word between the two numbers.
   const hasZero = ZERO_WORDS.has(words[0] ?? '');
   const skipCount = hasZero || (words[0] === 'and' && firstValue === 19) ? 1 : 0;
-  const rest = parseBelowHundred(words.slice(skipCount));
-  if (!rest || (rest.value < 10 && skipCount === 0 && firstValue !== 19)) return null;
+  const remainder = parseBelowHundred(words.slice(skipCount));
+  if (!remainder || (remainder.value < 10 && skipCount === 0 && firstValue !== 19)) return null;
   // In "May nineteen nineteen thirty two" the first number is the day.
-  const startsOwnYear = rest.value >= 18 && rest.value <= 19 && skipCount === 0;
-  if (startsOwnYear && parseYear(rest.value, words.slice(rest.wordCount))) return null;
-  return { digits: String(century + rest.value), wordCount: skipCount + rest.wordCount };
+  const startsOwnYear = remainder.value >= 18 && remainder.value <= 19 && skipCount === 0;
+  if (startsOwnYear && parseYear(remainder.value, words.slice(remainder.wordCount))) return null;
+  return { digits: String(century + remainder.value), wordCount: skipCount + remainder.wordCount };
 }
 
 function parseAfterMultiplier(base: number, words: string[]): SpokenNumber {
   const restIndex = words[1] === 'and' ? 2 : 1;
-  const rest = parseBelowHundred(words.slice(restIndex));
-  if (!rest) return { digits: String(base), wordCount: 1 };
-  return { digits: String(base + rest.value), wordCount: restIndex + rest.wordCount };
+  const remainder = parseBelowHundred(words.slice(restIndex));
+  if (!remainder) return { digits: String(base), wordCount: 1 };
+  return { digits: String(base + remainder.value), wordCount: restIndex + remainder.wordCount };
 }
 
 function parseBelowHundred([first = '', second = '']: string[]): ParsedNumber | null {

@@ -1,23 +1,23 @@
 // Rules are regular expressions over a transcript's normalized words, joined by single spaces.
 // A pattern may be wrapped over lines next to a `|`.
 
-function unwrapLines(source: string): string {
+function removeLineBreaks(source: string): string {
   return source.trim().replace(/\s*\n\s*/g, '');
 }
 
 /** Matches whole words anywhere. For `findMatches`. */
 export function createPhrasePattern(source: string): RegExp {
-  return new RegExp(`(?<![^ ])(?:${unwrapLines(source)})(?![^ ])`, 'g');
+  return new RegExp(`(?<![^ ])(?:${removeLineBreaks(source)})(?![^ ])`, 'g');
 }
 
 /** Matches the last words of `getWordsBefore`. */
 export function createEndPattern(source: string): RegExp {
-  return new RegExp(`(?<![^ ])(?:${unwrapLines(source)})$`);
+  return new RegExp(`(?<![^ ])(?:${removeLineBreaks(source)})$`);
 }
 
 /** Matches the first words of `getWordsAfter`. */
 export function createStartPattern(source: string): RegExp {
-  return new RegExp(`^(?:${unwrapLines(source)})(?![^ ])`);
+  return new RegExp(`^(?:${removeLineBreaks(source)})(?![^ ])`);
 }
 
 export function splitWords(text: string): string[] {
@@ -29,11 +29,11 @@ export function createWordSet(text: string): ReadonlySet<string> {
 }
 
 /** A group that matches any one of the words in `text`. */
-export function matchAnyWord(text: string): string {
+export function createAlternation(text: string): string {
   return `(?:${splitWords(text).join('|')})`;
 }
 
 /** Up to `count` words of the same sentence, each with its trailing space. */
-export function skipWords(count: number): string {
+export function createWordGap(count: number): string {
   return `(?:[^ .]+ ){0,${count}}?`;
 }

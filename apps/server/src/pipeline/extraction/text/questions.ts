@@ -1,8 +1,9 @@
 import { createEndPattern, createStartPattern } from './patterns';
 import { SENTENCE_END, type SentenceKind, type Token } from './token';
 
-const OPENER = '(?:(?:and|so|now|but|well|okay|ok|mum|mom|dad|grandma|grandpa|nan) ){0,2}';
-const QUESTION_PATTERN = createStartPattern(`${OPENER}(?:
+const DISCOURSE_MARKERS =
+  '(?:(?:and|so|now|but|well|okay|ok|mum|mom|dad|grandma|grandpa|nan) ){0,2}';
+const QUESTION_PATTERN = createStartPattern(`${DISCOURSE_MARKERS}(?:
   (?:did|didnt|do|dont|were|werent|have|can|could|would|are) you|
   (?:was|wasnt|is|isnt|did|didnt) (?:that|it|this|there|your|he|she)|
   (?:what|when|where|who|why|how)(?: old| long| many| year| else)? (?:did|do|was|were|is|about)|
@@ -20,7 +21,7 @@ const MAX_UNPUNCTUATED_QUESTION_LENGTH = 14;
 
 /** Sets `sentenceKind` on the tokens of a question. `nextTokens` are the following sentence's. */
 export function markQuestion(tokens: Token[], nextTokens: Token[]): Token[] {
-  const questionLength = measureQuestion(tokens);
+  const questionLength = countQuestionTokens(tokens);
   if (questionLength === 0) return tokens;
   const answerTokens = questionLength < tokens.length ? tokens.slice(questionLength) : nextTokens;
   const sentenceKind = classifyQuestion(joinWords(answerTokens.slice(0, 5)));
@@ -34,8 +35,8 @@ function classifyQuestion(answer: string): SentenceKind {
   return DENIAL_PATTERN.test(answer) ? 'denied_question' : 'question';
 }
 
-/** The number of leading tokens that form a question. Without punctuation, the answer may run on. */
-function measureQuestion(tokens: Token[]): number {
+/** The number of leading tokens that form a question. Without punctuation, the answer can be in the same sentence. */
+function countQuestionTokens(tokens: Token[]): number {
   const words = joinWords(tokens);
   if (!QUESTION_PATTERN.test(words)) {
     const reportsSpeech = /\b(?:said|says|asked|thought)\b/.test(words);

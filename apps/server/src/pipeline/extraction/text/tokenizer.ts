@@ -19,7 +19,7 @@ const FILLERS = createWordSet('uh um er erm uhm hmm mm');
 const ABBREVIATIONS = createWordSet('mr mrs ms dr st mt ft rev prof capt col gen lt sgt jr sr');
 const MAX_NUMBER_WORD_COUNT = 5;
 /** "I was eighteen nineteen" gives two ages, not a year. */
-const AGE_LEAD_PATTERN = createEndPattern('(?:i|we|he|she) (?:was|were)(?: about| only| maybe)?');
+const AGE_PREFIX_PATTERN = createEndPattern('(?:i|we|he|she) (?:was|were)(?: about| only| maybe)?');
 
 /** Splits one sentence into tokens. The last token is always `SENTENCE_END`. */
 export function tokenizeSentence(text: string, sentenceIndex: number): Token[] {
@@ -39,12 +39,12 @@ export function tokenizeSentence(text: string, sentenceIndex: number): Token[] {
   const tokens: Token[] = [];
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const word = normalizeWord(match[0]);
-    const previous = tokens.at(-1);
+    const previousToken = tokens.at(-1);
     if (word === SENTENCE_END) {
-      if (previous && canEndSentence(previous))
+      if (previousToken && canEndSentence(previousToken))
         tokens.push(createToken(word, match[0], match.index));
     } else if (word === '') {
-      if (previous) previous.hasPauseAfter = true;
+      if (previousToken) previousToken.hasPauseAfter = true;
     } else if (!FILLERS.has(word)) {
       tokens.push(createToken(word, match[0], match.index));
     }
@@ -65,31 +65,34 @@ function normalizeWord(text: string): string {
   return /^[-–]$/.test(text) ? 'to' : foldText(text).replaceAll(' ', '');
 }
 
-function canEndSentence(previous: Token): boolean {
-  const isInitial = previous.isCapitalized && previous.text.length === 1 && previous.word !== 'i';
-  return previous.word !== SENTENCE_END && !ABBREVIATIONS.has(previous.word) && !isInitial;
+function canEndSentence(previousToken: Token): boolean {
+  const isInitial =
+    previousToken.isCapitalized && previousToken.text.length === 1 && previousToken.word !== 'i';
+  return (
+    previousToken.word !== SENTENCE_END && !ABBREVIATIONS.has(previousToken.word) && !isInitial
+  );
 }
 
 function mergeNumberWords(tokens: Token[], text: string): Token[] {
-  const merged: Token[] = [];
+  const mergedTokens: Token[] = [];
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
-    const following = tokens.slice(index, index + MAX_NUMBER_WORD_COUNT);
-    const pauseIndex = following.findIndex((candidate) => candidate.hasPauseAfter);
-    const words = following.slice(0, pauseIndex < 0 ? undefined : pauseIndex + 1).map(getWord);
-    const isAfterAgeLead = AGE_LEAD_PATTERN.test(merged.slice(-3).map(getWord).join(' '));
-    const number = parseSpokenNumber(words, !isAfterAgeLead);
-    const { endOffset, hasPauseAfter } = following[(number?.wordCount ?? 1) - 1] ?? token;
+    const nextTokens = tokens.slice(index, index + MAX_NUMBER_WORD_COUNT);
+    const pauseIndex = nextTokens.findIndex((candidate) => candidate.hasPauseAfter);
+    const words = nextTokens.slice(0, pauseIndex < 0 ? undefined : pauseIndex + 1).map(getWord);
+    const followsAgePrefix = AGE_PREFIX_PATTERN.test(mergedTokens.slice(-3).map(getWord).join(' '));
+    const number = parseSpokenNumber(words, !followsAgePrefix);
+    const { endOffset, hasPauseAfter } = nextTokens[(number?.wordCount ?? 1) - 1] ?? token;
     const numberText = text.slice(token.startOffset, endOffset);
-    merged.push(
+    mergedTokens.push(
       number
         ? { ...token, word: number.digits, text: numberText, endOffset, hasPauseAfter }
         : token,
     );
     nextIndex = index + (number?.wordCount ?? 1);
   }
-  return merged;
+  return mergedTokens;
 }
 
 function getWord(token: Token): string {

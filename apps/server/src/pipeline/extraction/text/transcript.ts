@@ -74,11 +74,15 @@ export function getJoinedWordsAfter(transcript: Transcript, { endIndex }: TokenR
 
 /** The range as it is written, up to the end of the sentence in which it starts. */
 export function getOriginalText(transcript: Transcript, range: TokenRange): string {
-  const first = transcript.tokens[Math.max(range.startIndex, 0)];
-  const last = transcript.tokens[range.endIndex - 1];
-  if (!first || !last) return '';
-  const endOffset = last.sentenceIndex === first.sentenceIndex ? last.endOffset : undefined;
-  return transcript.sentenceTexts[first.sentenceIndex]?.slice(first.startOffset, endOffset) ?? '';
+  const firstToken = transcript.tokens[Math.max(range.startIndex, 0)];
+  const lastToken = transcript.tokens[range.endIndex - 1];
+  if (!firstToken || !lastToken) return '';
+  const endOffset =
+    lastToken.sentenceIndex === firstToken.sentenceIndex ? lastToken.endOffset : undefined;
+  return (
+    transcript.sentenceTexts[firstToken.sentenceIndex]?.slice(firstToken.startOffset, endOffset) ??
+    ''
+  );
 }
 
 export function isSentenceStart(transcript: Transcript, index: number): boolean {

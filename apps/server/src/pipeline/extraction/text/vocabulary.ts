@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
-import { createWordSet, matchAnyWord } from './patterns';
+import { createWordSet, createAlternation } from './patterns';
 
-export const MONTH = matchAnyWord(`
+export const MONTH = createAlternation(`
   january february march april may june july august september october november december`);
-export const SEASON = matchAnyWord('spring summer autumn fall winter christmas easter');
+export const SEASON = createAlternation('spring summer autumn fall winter christmas easter');
 
 export const CALENDAR_WORDS = createWordSet(`
   january february march april may june july august september october november december
@@ -49,7 +49,7 @@ export const PAST_PARTICIPLE =
 export const PAST_PERFECT = `(?:had|id|hed|shed|wed|theyd) (?:already |once |previously )?${PAST_PARTICIPLE}`;
 
 /** Nouns that make the preceding words the name of a street, building or organisation. */
-export const FACILITY_NOUN = matchAnyWord(`
+export const FACILITY_NOUN = createAlternation(`
   street st road rd avenue ave lane drive boulevard highway terrace crescent square parade
   river creek canal bridge dam hotel motel inn theatre theater hall church cathedral chapel
   hospital infirmary school high grammar primary elementary public college university academy
@@ -57,7 +57,7 @@ export const FACILITY_NOUN = matchAnyWord(`
   times tribune journal herald post news gazette railroad railway line library museum`);
 
 /** Words that make the preceding number a quantity. */
-export const UNIT = matchAnyWord(`
+export const UNIT = createAlternation(`
   dollars? bucks cents? pounds? quid shillings? bob pence guineas euros? francs? marks pesos?
   rupees? percent per degrees miles? kilometers? kilometres? meters? metres? feet foot ft yards?
   inches acres? hectares? tons? tonnes? kilos? gallons? bushels? bales? head stone hundred

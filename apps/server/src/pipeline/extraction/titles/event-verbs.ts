@@ -1,9 +1,9 @@
 import { createWordSet, splitWords } from '../text/patterns';
 
-export interface EventVerb {
+interface EventVerb {
   /** How a title starts for "I" or "we" with this verb: "moved" gives "moving". */
   gerund: string;
-  /** Higher for verbs that name a turning point. */
+  /** Higher for verbs that name a major life event. */
   salience: number;
   /** The verb makes a title without an object: "Getting married". */
   isComplete: boolean;
@@ -63,7 +63,7 @@ export const EVENT_VERBS: ReadonlyMap<string, EventVerb> = new Map(
 );
 
 /** Nouns that say nothing about a story when they head a phrase. */
-export const VAGUE_NOUNS = createWordSet(`
+export const GENERIC_NOUNS = createWordSet(`
   time times thing things way ways lot lots while bit year years day days week weeks month months
   hour hours minute minutes place places kind sort course people stuff part rest end side point
   couple few number fact reason case matter idea sense moment period area others other same

@@ -11,7 +11,7 @@ import {
   isProperNoun,
   PREPOSITIONS,
 } from '../text/vocabulary';
-import { VAGUE_NOUNS } from './event-verbs';
+import { GENERIC_NOUNS } from './event-verbs';
 
 const MAX_NOUN_WORD_COUNT = 4;
 const MAX_COMPLEMENT_WORD_COUNT = 7;
@@ -56,7 +56,7 @@ function isNounWord(token: Token | undefined, followsDeterminer: boolean): boole
 }
 
 /** The end of the noun phrase at `startIndex` ("my Dad's farm"), or null if it is vague or absent. */
-export function readNounPhrase(transcript: Transcript, startIndex: number): number | null {
+function readNounPhrase(transcript: Transcript, startIndex: number): number | null {
   const { tokens } = transcript;
   const hasDeterminer = TITLE_DETERMINERS.has(getWord(transcript, startIndex));
   const nounIndex = startIndex + (hasDeterminer ? 1 : 0);
@@ -82,7 +82,7 @@ export function readNounPhrase(transcript: Transcript, startIndex: number): numb
   }
   const head = getWord(transcript, index - 1);
   const isSpecific =
-    index > nounIndex && index - nounIndex <= MAX_NOUN_WORD_COUNT && !VAGUE_NOUNS.has(head);
+    index > nounIndex && index - nounIndex <= MAX_NOUN_WORD_COUNT && !GENERIC_NOUNS.has(head);
   if (!isSpecific || (/ed$/.test(head) && head.length > 4 && !tokens[index - 1]?.isCapitalized))
     return null;
   if (getWord(transcript, index) === POSSESSIVE && tokens[index - 1]?.isCapitalized)

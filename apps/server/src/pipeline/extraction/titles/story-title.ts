@@ -12,7 +12,7 @@ import {
   isProperNoun,
   PREPOSITIONS,
 } from '../text/vocabulary';
-import { VAGUE_NOUNS } from './event-verbs';
+import { GENERIC_NOUNS } from './event-verbs';
 import { listTitleCandidates, type TitleCandidate } from './title-candidates';
 import { capitalizeText, formatFirstSentence, formatWords, MAX_TITLE_LENGTH } from './title-format';
 
@@ -20,16 +20,16 @@ const MAX_WHOLE_TEXT_TOKEN_COUNT = 7;
 const MAX_TOPIC_SCORE = 3;
 const MAX_GENERIC_WORD_COUNT = 3;
 const MIN_ANNOUNCED_SALIENCE = 5;
-const TURNING_POINT_SALIENCE = 4;
+const LIFE_EVENT_SALIENCE = 4;
 const MIN_EVENT_SALIENCE = 2;
 const MIN_EVENT_SCORE = 2.25;
 const MIN_TOPIC_COUNT = 3;
 const NAME_BONUS = 0.75;
 const LATE_POSITION_PENALTY = 2;
 const QUESTION_PENALTY = 3;
-const BARE_TITLE_PENALTY = 1;
+const SINGLE_NOUN_PENALTY = 1;
 
-export interface StoryTitle {
+interface StoryTitle {
   title: string;
   isTitleWeak: boolean;
 }
@@ -59,18 +59,17 @@ export function createTitle(transcript: Transcript, placeMentions: PlaceMention[
     .toSorted((first, second) => second.score - first.score);
   return {
     title: capitalizeText(best?.text ?? formatKeyword(transcript, wordCounts)),
-    isTitleWeak: !best || !(isNotableEvent(best) || isRecurringTopic(transcript, best, wordCounts)),
+    isTitleWeak: !best || !(isSalientEvent(best) || isRecurringTopic(transcript, best, wordCounts)),
   };
 }
 
-function isNotableEvent({ salience, score }: { salience: number; score: number }): boolean {
+function isSalientEvent({ salience, score }: { salience: number; score: number }): boolean {
   return (
-    salience >= TURNING_POINT_SALIENCE ||
-    (salience >= MIN_EVENT_SALIENCE && score >= MIN_EVENT_SCORE)
+    salience >= LIFE_EVENT_SALIENCE || (salience >= MIN_EVENT_SALIENCE && score >= MIN_EVENT_SCORE)
   );
 }
 
-/** The story keeps returning to the phrase's last word, which is not a name or a kinship word. */
+/** The phrase's last word occurs `MIN_TOPIC_COUNT` times, and is not a name or a kinship word. */
 function isRecurringTopic(
   { tokens }: Transcript,
   { endIndex }: TitleCandidate,
@@ -81,7 +80,7 @@ function isRecurringTopic(
   return (wordCounts.get(getStem(head)) ?? 0) >= MIN_TOPIC_COUNT;
 }
 
-/** "Getting married" or "My first job" could be anyone's story. */
+/** "Getting married" or "My first job" is not specific to one story. */
 function isGeneric({ tokens }: Transcript, candidate: TitleCandidate): boolean {
   const words = tokens.slice(candidate.startIndex, candidate.endIndex);
   const isShort = words.length + countWords(candidate.prefix) <= MAX_GENERIC_WORD_COUNT;
@@ -121,7 +120,7 @@ function isName({ word, isCased, isCapitalized }: Token): boolean {
 function isTopicWord({ word }: Token): boolean {
   return (
     /^\p{L}{3}/u.test(word) &&
-    ![FUNCTION_WORDS, VAGUE_NOUNS, IRREGULAR_VERB_FORMS].some((words) => words.has(word))
+    ![FUNCTION_WORDS, GENERIC_NOUNS, IRREGULAR_VERB_FORMS].some((words) => words.has(word))
   );
 }
 
@@ -143,18 +142,18 @@ function scoreCandidate(
     .map((stem) => Math.log2(wordCounts.get(stem) ?? 1))
     .reduce((sum, score) => sum + score, 0);
   const hasName = topicWords.some(isName);
-  const isBare = candidate.salience < 1 && topicWords.length < 2;
+  const isSingleNoun = candidate.salience < 1 && topicWords.length < 2;
   return (
     candidate.salience +
     Math.min(topicScore * 0.8, MAX_TOPIC_SCORE) +
     (hasName ? NAME_BONUS : 0) -
-    (isBare ? BARE_TITLE_PENALTY : 0) -
+    (isSingleNoun ? SINGLE_NOUN_PENALTY : 0) -
     (LATE_POSITION_PENALTY * candidate.startIndex) / tokens.length -
     (tokens[candidate.startIndex]?.sentenceKind === 'statement' ? 0 : QUESTION_PENALTY)
   );
 }
 
-/** The last resort: the most repeated word, and the longer one in a tie. */
+/** The fallback: the most repeated word, and the longer one in a tie. */
 function formatKeyword({ tokens }: Transcript, wordCounts: Map<string, number>): string {
   const scoreKeyword = (token: Token): number =>
     (wordCounts.get(getStem(token)) ?? 0) * MAX_TITLE_LENGTH + token.word.length;

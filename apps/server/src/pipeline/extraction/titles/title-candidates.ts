@@ -1,5 +1,5 @@
 import { KINSHIP_TERMS, KINSHIP_WORD } from '../people/kinship-terms';
-import { createEndPattern, createPhrasePattern, matchAnyWord } from '../text/patterns';
+import { createEndPattern, createPhrasePattern, createAlternation } from '../text/patterns';
 import type { TokenRange } from '../text/token';
 import { findMatches, getWord, getWordsBefore, type Transcript } from '../text/transcript';
 import { DETERMINERS, MONTH, SEASON } from '../text/vocabulary';
@@ -13,9 +13,9 @@ export interface TitleCandidate extends TokenRange {
 }
 
 const MAX_TOPIC_WORD_COUNT = 7;
-const ADVERBS = `(?:${matchAnyWord('first just then finally eventually actually all both also later always even soon had')} ){0,2}`;
+const ADVERBS = `(?:${createAlternation('first just then finally eventually actually all both also later always even soon had')} ){0,2}`;
 const EVENT_VERB = `(?<verb>${[...EVENT_VERBS.keys()].toSorted((first, second) => second.length - first.length).join('|')})`;
-const INCIDENT_VERB = `(?:${matchAnyWord(`
+const INCIDENT_VERB = `(?:${createAlternation(`
   died drowned emigrated disappeared proposed exploded collapsed flooded sank crashed escaped
   arrived closed opened ended froze burst`)}|had (?:polio|measles|pneumonia|malaria|scarlet fever)|went out(?= \\.)|passed away|burne?[dt] down|caught fire|blew (?:up|away|off)|
   broke (?:down|out)|ran (?:away|off)|got (?:out|loose|lost|stuck|married|sick)|came (?:home|back|down)|
@@ -49,7 +49,7 @@ export function listTitleCandidates(transcript: Transcript): TitleCandidate[] {
     findOccasions,
     findDatedEvents,
     findTellerEvents,
-    findOthersEvents,
+    findThirdPersonEvents,
     findNounPhrases,
   ].flatMap((findCandidates) => findCandidates(transcript));
 }
@@ -123,7 +123,7 @@ function findTellerEvents(transcript: Transcript): TitleCandidate[] {
 }
 
 /** "My father emigrated" gives "When my father emigrated". */
-function findOthersEvents(transcript: Transcript): TitleCandidate[] {
+function findThirdPersonEvents(transcript: Transcript): TitleCandidate[] {
   const incidents = findMatches(transcript, INCIDENT_PATTERN).map(({ startIndex, endIndex }) => ({
     startIndex,
     endIndex,
@@ -140,7 +140,7 @@ function findOthersEvents(transcript: Transcript): TitleCandidate[] {
   return [...incidents, ...events];
 }
 
-/** "The steam trains". These win only when the story keeps returning to their words. */
+/** "The steam trains". These score highest only when the transcript repeats their words. */
 function findNounPhrases(transcript: Transcript): TitleCandidate[] {
   return findMatches(transcript, DETERMINER_PATTERN).flatMap(({ startIndex }) => {
     const endIndex = readExtendedNounPhrase(

@@ -10,10 +10,10 @@ export const MAX_TITLE_LENGTH = 60;
 export function formatWords(transcript: Transcript, { startIndex, endIndex }: TokenRange): string {
   let text = '';
   for (const [offset, token] of transcript.tokens.slice(startIndex, endIndex).entries()) {
-    const previous = transcript.tokens[startIndex + offset - 1];
+    const previousToken = transcript.tokens[startIndex + offset - 1];
     const gap =
       transcript.sentenceTexts[token.sentenceIndex]?.slice(
-        previous?.endOffset,
+        previousToken?.endOffset,
         token.startOffset,
       ) ?? '';
     const separator = /^(?:-|\. |)$/.test(gap) ? gap : ' ';
