@@ -16,6 +16,13 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
+// Parts of those packages that are CommonJS already, or that belong to the transformer.
+const UNTRANSFORMED_PATHS = [
+  '@react-native/babel-preset/',
+  'expo-router/build/(?!testing-library)',
+  'react-native-(gesture-handler|screens|svg)/lib/commonjs/',
+];
+
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   const [transformer, transformerOptions] = preset.transform[SOURCE_FILE_PATTERN];
   return {
@@ -27,13 +34,13 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
       ...preset.transform,
       [SOURCE_FILE_PATTERN]: [
         transformer,
-        { ...transformerOptions, configFile: require.resolve('./babel.config.js') },
+        { ...transformerOptions, configFile: require.resolve('./test/babel.config.js') },
       ],
       '\\.html$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
+      `/node_modules/(${UNTRANSFORMED_PATHS.join('|')})`,
     ],
   };
 }

@@ -1,6 +1,10 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { resetFeedback } from '../src/shared/feedback';
+import { resetFeedback } from '../src/shared/feedback/feedback-service';
+
+// Babel inlines this variable, but expo-router is not transformed and reads it at run time.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's test library installs Reanimated's mock, which lacks this hook.
@@ -30,8 +34,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 
-// The first test of a file also loads the app, which takes minutes when the transform cache is empty.
-jest.setTimeout(600_000);
+// The first test of a file also loads the app, which is slow when the transform cache is empty.
+jest.setTimeout(300_000);
 configure({ asyncUtilTimeout: 5_000 });
 
 afterEach(resetFeedback);
