@@ -23,6 +23,7 @@ interface MeasuredSegment extends RecordingSegment {
 export interface MeasuredDraft extends Draft {
   segments: MeasuredSegment[];
   durationSec: number;
+  hasSoundlessVideo: boolean;
 }
 
 /** The fields that a user can change in Review. */
@@ -74,8 +75,13 @@ export class DraftStore {
     if (segments.length === 0) return null;
 
     const durationSec = Math.max(1, Math.round(sumDurationMs(segments) / 1000));
-    const maxDurationSec = draft.mediaType === 'video' ? MAX_VIDEO_DURATION_SEC : Infinity;
-    return { ...draft, segments, durationSec: Math.min(durationSec, maxDurationSec) };
+    const isVideo = draft.mediaType === 'video';
+    return {
+      ...draft,
+      segments,
+      durationSec: Math.min(durationSec, isVideo ? MAX_VIDEO_DURATION_SEC : Infinity),
+      hasSoundlessVideo: isVideo && (await this.hasSoundlessSegment(segments)),
+    };
   }
 
   /** Returns null for a missing or empty file. An unreadable one is kept for the server to try. */
@@ -128,6 +134,15 @@ export class DraftStore {
     for (const draft of await this.drafts.listManifests()) {
       if (!(await this.hasMedia(draft))) await this.drafts.removeManifest(draft.id);
     }
+  }
+
+  /** A camera records on without sound while a call holds the microphone, and has no level meter. */
+  private async hasSoundlessSegment(segments: MeasuredSegment[]): Promise<boolean> {
+    for (const segment of segments) {
+      const media = await probeMedia(this.fileStore, segment);
+      if (media && !media.hasSound) return true;
+    }
+    return false;
   }
 
   private async hasMedia({ segments }: Draft): Promise<boolean> {

@@ -89,6 +89,8 @@ export const t = createTranslator({
     missingMessage: 'This recording has already been kept or discarded.',
     damagedTitle: 'Part of it may be damaged',
     damagedMessage: 'Keep it, and we’ll save everything that can be read.',
+    soundlessTitle: 'Some or all of this video has no sound',
+    soundlessMessage: 'A call may have been using the microphone. Play it now to check.',
     recoveredTitle: 'We recovered this recording',
     recoveredMessage: 'The app closed while you were recording. Here is the story so far.',
     quota_limit: 'Recording stopped because this month’s minutes ran out. It’s all here.',

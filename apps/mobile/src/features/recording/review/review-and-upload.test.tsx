@@ -1,4 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { MEDIA_FIXTURES_DIRECTORY } from '../../../../test/fakes/recording-recorder';
 import { addPerson, grantPlan } from '../../../../test/in-memory-server/seed';
 import { typeText } from '../../../../test/interactions';
 import {
@@ -68,6 +71,21 @@ describe('Review', () => {
 
     expect(await screen.findByText(/it’s still here/)).toBeOnTheScreen();
     expect(await app.services.fileStore.list('captures')).toHaveLength(1);
+  });
+
+  it('warns about a video without an audio track', async () => {
+    const app = createRecordingApp({ plan: 'legacy' });
+    const { videoRecorder, fileStore } = app.services;
+    const soundlessVideo = readFileSync(join(MEDIA_FIXTURES_DIRECTORY, 'video/soundless.mp4'));
+    await app.launch('/record');
+    await pressControl('Video', 'radio');
+    await pressControl('Start recording');
+    await app.captureMedia(2000, videoRecorder);
+    fileStore.files.set(videoRecorder.getOpenPath(), new Uint8Array(soundlessVideo));
+
+    await pressControl('Stop');
+
+    expect(await screen.findByText('Some or all of this video has no sound')).toBeOnTheScreen();
   });
 
   it('offers the recording of a killed app on the next launch', async () => {

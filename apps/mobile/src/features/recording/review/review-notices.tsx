@@ -6,12 +6,16 @@ import type { MeasuredDraft } from '../draft-store';
 import { formatRemainingTime, t } from '../recording-text';
 import { useAvailableSec } from '../use-available-sec';
 
-/** Explains why the recording ended, unless the user ended it. */
+/** Names a defect of the recording, or else why it ended, unless the user ended it. */
 export function StopNotice({ draft }: { draft: MeasuredDraft }): ReactElement | null {
   const { stopReason, segments } = draft;
   if (segments.some((segment) => !segment.isReadable)) {
     const title = t('review.damagedTitle');
     return <Banner tone="warning" title={title} message={t('review.damagedMessage')} />;
+  }
+  if (draft.hasSoundlessVideo) {
+    const title = t('review.soundlessTitle');
+    return <Banner tone="warning" title={title} message={t('review.soundlessMessage')} />;
   }
   if (stopReason === null) {
     const title = t('review.recoveredTitle');
