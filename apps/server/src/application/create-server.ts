@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import { ApiError, MAX_JSON_BODY_BYTES } from '@oftentold/contracts';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { sendErrorResponse } from '../infrastructure/http/error-handler';
 import { type ApiDependencies, registerRoutes } from './register-routes';
 
@@ -22,6 +22,15 @@ function registerRequestLog(app: FastifyInstance): void {
       'Request',
     );
   });
+}
+
+/** Strips unknown keys. The type provider's serializer uses `encode`, which zod cannot compile. */
+function createSerializer(schema: ZodType): (body: unknown) => string {
+  let compiledSchema: ZodType | undefined;
+  return (body) => {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(body));
+  };
 }
 
 async function registerOpenApiDocument(app: FastifyInstance): Promise<void> {
@@ -51,12 +60,7 @@ export async function createServer(dependencies: ApiDependencies): Promise<Fasti
   app.decorate('dependencies', dependencies);
   app.decorateRequest('actor', null);
   app.setValidatorCompiler(validatorCompiler);
-  // `parse` strips unknown keys like the type provider's `encode`, and takes a third of the time.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (body) =>
-        JSON.stringify(schema.parse(body)),
-  );
+  app.setSerializerCompiler<ZodType>(({ schema }) => createSerializer(schema));
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);

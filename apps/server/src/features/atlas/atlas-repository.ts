@@ -50,25 +50,21 @@ export async function listPlacedStories(
 ): Promise<AtlasInput['stories']> {
   const { rows } = await sql<AtlasInput['stories'][number]>`
     with person_story_places as (
-      select story_places.story_id, story_places.place_id
-      from story_places join stories on stories.id = story_places.story_id
-      where stories.teller_person_id = ${personId}
+      select id as story_id, unnest(place_ids) as place_id from stories where teller_person_id = ${personId}
       union
-      select story_places.story_id, story_places.place_id
-      from story_places join story_persons using (story_id)
-      where story_persons.person_id = ${personId}
-        and story_persons.role = 'present' and not story_persons.is_removed
+      select story_id, unnest(place_ids) from story_persons join stories on stories.id = story_id
+      where person_id = ${personId} and role = 'present' and not is_removed
       union
-      select source_story_id, place_id from person_places where person_id = ${personId}
+      select source_story_id, place_id from person_places
+      where person_id = ${personId} and not exists (
+        select from story_places
+        where story_id = source_story_id and place_id = person_places.place_id and is_removed
+      )
     )
-    select stories.id, place_id, teller_person_id, title, duration_sec,
-      year_start, year_end, is_date_approximate
-    from person_story_places
-    join stories on stories.id = person_story_places.story_id
-    left join story_places using (story_id, place_id)
-    where stories.family_id = ${familyId} and stories.deleted_at is null
-      and story_places.is_removed is not true
-    order by year_start nulls last, stories.created_at
+    select id, place_id, teller_person_id, title, duration_sec, year_start, year_end, is_date_approximate
+    from person_story_places join stories on id = story_id
+    where family_id = ${familyId} and deleted_at is null
+    order by year_start nulls last, created_at
   `.execute(database);
   return rows;
 }

@@ -8,9 +8,11 @@ export interface AtlasInput {
   residenceRows: (ResidenceRow & { placeId: string })[];
 }
 
+function getFirstYear(place: AtlasPlace): number {
+  return place.yearFrom ?? place.yearTo ?? Number.MAX_SAFE_INTEGER;
+}
+
 function compareByLifeOrder(left: AtlasPlace, right: AtlasPlace): number {
-  const getFirstYear = (place: AtlasPlace): number =>
-    place.yearFrom ?? place.yearTo ?? Number.MAX_SAFE_INTEGER;
   return getFirstYear(left) - getFirstYear(right) || left.name.localeCompare(right.name);
 }
 

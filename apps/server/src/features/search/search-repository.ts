@@ -2,6 +2,12 @@ import type { SearchResults } from '@oftentold/contracts';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
+/**
+ * A word that occurs in more stories than this ranks them by title alone. Its frequency says little,
+ * and counting it would read the word list of every transcript.
+ */
+export const MAX_FREQUENCY_RANKED_COUNT = 300;
+
 export interface SearchRequest {
   familyId: string;
   text: string;
@@ -17,8 +23,8 @@ export interface StoryMatch {
 /** One prefix query per word of `text`. The words are lexemes, so no operator in `text` survives. */
 function selectTerms(text: string): RawBuilder<unknown> {
   return sql`
-    select (quote_literal(lexeme) || ':*')::tsquery as query
-    from unnest(to_search_vector(${text}))
+    select (quote_literal(lexeme) || ':*')::tsquery as query, ordinality as term_index
+    from unnest(to_search_vector(${text})) with ordinality
   `;
 }
 
@@ -71,29 +77,35 @@ export async function searchStories(
   const { rows } = await sql<StoryMatch>`
     with terms as (${selectTerms(text)}),
     matching_persons as (
-      select persons.id, query from terms
+      select persons.id, term_index from terms
       join persons on family_id = ${familyId} and to_name_vector(display_name, aliases) @@ query
     ),
-    term_matches as (
-      select id as story_id, query, ts_rank(search_vector, query) as rank from terms
-      join stories on family_id = ${familyId} and search_vector @@ query
-      union all
-      select stories.id, query, 0 from matching_persons
+    name_matches as (
+      select stories.id as story_id, term_index from matching_persons
       join stories on teller_person_id = matching_persons.id
-      union all
-      select story_id, query, 0 from matching_persons
+      union
+      select story_id, term_index from matching_persons
       join story_persons on person_id = matching_persons.id and not is_removed
-      union all
-      select story_id, query, 0 from terms
+      union
+      select story_id, term_index from terms
       join places on family_id = ${familyId} and to_search_vector(name) @@ query
       join story_places on place_id = places.id and not is_removed
     ),
+    term_matches as (
+      select id, revision_id, year_start, term_index,
+        case when count(*) over (partition by term_index) <= ${MAX_FREQUENCY_RANKED_COUNT}
+          then ts_rank(search_vector, query) else ts_rank(title_vector, query) end as rank
+      from terms join stories on family_id = ${familyId} and deleted_at is null and search_vector @@ query
+      union all
+      select id, revision_id, year_start, term_index, 0
+      from name_matches join stories on id = story_id and deleted_at is null
+    ),
     best_stories as (
-      select stories.id, revision_id, sum(rank) as rank, year_start, count(*) over () as total_count
-      from term_matches join stories on stories.id = story_id and deleted_at is null
-      group by stories.id
-      having count(distinct query) = (select count(*) from terms)
-      order by rank desc, year_start, stories.id
+      select id, revision_id, year_start, sum(rank) as rank, count(*) over () as total_count
+      from term_matches
+      group by id, revision_id, year_start
+      having count(distinct term_index) = (select count(*) from terms)
+      order by rank desc, year_start, id
       limit ${limit}
     )
     select best_stories.id as story_id, total_count,

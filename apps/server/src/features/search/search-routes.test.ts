@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { addPerson, createFamily, type TestFamily } from '../../../test/account-fixtures';
 import { addStory, PORTO, type StoryFixture } from '../../../test/story-fixtures';
 import { useTestServer } from '../../../test/use-test-server';
+import { MAX_FREQUENCY_RANKED_COUNT } from './search-repository';
 
 const server = useTestServer();
 let family: TestFamily;
@@ -62,6 +63,15 @@ it('ranks a title match above a transcript match', async () => {
   const titleMatchId = await addToldStory({ title: 'The ferry' });
 
   expect(await searchStoryIds('ferry')).toEqual([titleMatchId, transcriptMatchId]);
+});
+
+it('ranks a title match first when the word is too common to rank by frequency', async () => {
+  for (let index = 0; index < MAX_FREQUENCY_RANKED_COUNT; index += 1) {
+    await addToldStory({ yearStart: 1950, sentenceTexts: ['The ferry was late.'] });
+  }
+  const titleMatchId = await addToldStory({ yearStart: 1990, title: 'The ferry' });
+
+  expect((await searchStoryIds('ferry'))[0]).toBe(titleMatchId);
 });
 
 it('finds a person by an alias without its accent', async () => {

@@ -4,7 +4,8 @@ import type { Database, Tables } from '../../infrastructure/database/database';
 
 const EXCERPT_LENGTH = 160;
 
-export type StorySummaryRow = Omit<StorySummary, 'createdAt'> & { createdAt: Date };
+/** Its `excerpt` is the start of the transcript, not yet shortened at a word boundary. */
+export type StorySummaryRow = StorySummary;
 
 /** Shortens `text` to `EXCERPT_LENGTH` at a word boundary. */
 export function createExcerpt(text: string): string {
@@ -36,7 +37,9 @@ export function selectStorySummaries(
       'stories.yearEnd',
       'stories.isDateApproximate',
       'stories.chapterDecade',
-      'stories.createdAt',
+      sql<string>`to_char(stories.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
+        'createdAt',
+      ),
       sql<StorySummary['places']>`to_json(array(
         select (select json_build_object('id', id, 'name', name) from places where id = place_id)
         from unnest(stories.place_ids) as place_id
@@ -46,5 +49,5 @@ export function selectStorySummaries(
 }
 
 export function convertToStorySummary(row: StorySummaryRow): StorySummary {
-  return { ...row, excerpt: createExcerpt(row.excerpt), createdAt: row.createdAt.toISOString() };
+  return { ...row, excerpt: createExcerpt(row.excerpt) };
 }
