@@ -1,6 +1,7 @@
 import type { FamilyDeletionPreview } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import type { MembershipKey } from '../families/family-repository';
+import { deleteRecordingsWithoutStories } from '../stories/deleted-story-repository';
 
 export interface AffectedFamily {
   familyId: string;
@@ -72,21 +73,7 @@ export async function deleteRecordedStories(
     .returning('recordingId')
     .execute();
   const recordingIds = deletedStories.map(({ recordingId }) => recordingId);
-
-  await transaction
-    .deleteFrom('recordings')
-    .where((row) => row('id', '=', row.fn.any(row.val(recordingIds))))
-    .where((row) =>
-      row.not(
-        row.exists(
-          row
-            .selectFrom('stories')
-            .select('stories.id')
-            .whereRef('stories.recordingId', '=', 'recordings.id'),
-        ),
-      ),
-    )
-    .execute();
+  await deleteRecordingsWithoutStories(transaction, recordingIds);
   return deletedStories.length;
 }
 

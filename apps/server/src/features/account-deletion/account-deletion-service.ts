@@ -16,7 +16,7 @@ import {
 } from '../families/family-repository';
 import { replaceOwner } from '../families/membership-service';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
-import { endUserUploads } from '../recordings/recording-service';
+import { enqueueAbandonedRecordingSearch } from '../stories/story-jobs';
 import {
   type AffectedFamily,
   countStoriesByTeller,
@@ -62,7 +62,7 @@ async function removeUserFromFamily(
   const memberStatus = getMemberStatus(members, userId);
   const successor = deletion.successors.find((entry) => entry.familyId === familyId);
 
-  // A successor who has left since the preview must not turn a handover into deleting the family.
+  // A successor who has left since the preview must not turn a transfer of ownership into deleting the family.
   if (memberStatus === 'sole_member' && !successor) return deleteFamily(transaction, familyId);
   if (memberStatus === 'sole_member' || memberStatus === 'owner') {
     const isOtherMember = members.some(
@@ -102,11 +102,11 @@ export function deleteAccount(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const { email } = await lockUser(transaction, userId);
-    await endUserUploads(transaction, userId);
     for (const { familyId } of await listAffectedFamilies(transaction, userId)) {
       await removeUserFromFamily(transaction, { familyId, userId }, deletion);
     }
     await deleteSignInState(transaction, email);
     await deleteUser(transaction, userId);
+    await enqueueAbandonedRecordingSearch(transaction);
   });
 }

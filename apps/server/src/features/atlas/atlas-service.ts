@@ -7,7 +7,7 @@ import {
   type Residence,
 } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
-import { requirePersonRow } from '../persons/person-repository';
+import { lockTreeShared, requirePersonRow } from '../persons/person-repository';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import {
   listPlacedStories,
@@ -44,6 +44,7 @@ export function updateResidence(
   residence: Residence,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    await lockTreeShared(transaction, familyId);
     await requirePersonRow(transaction, { familyId, personId });
     await requirePlace(transaction, familyId, placeId);
     await upsertUserResidence(transaction, { ...residence, personId, placeId });

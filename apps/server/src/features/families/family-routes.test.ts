@@ -28,11 +28,11 @@ async function getRecorderId(storyId: string) {
 describe('createFamily', () => {
   it('refuses more than MAX_FAMILIES_PER_USER families', async () => {
     const user = await createUser(server);
-    const createOne = () => user.callRoute(routes.createFamily, { body: { name: 'Test' } });
+    const sendCreateFamily = () => user.callRoute(routes.createFamily, { body: { name: 'Test' } });
 
-    await Promise.all(Array.from({ length: MAX_FAMILIES_PER_USER }, createOne));
+    await Promise.all(Array.from({ length: MAX_FAMILIES_PER_USER }, sendCreateFamily));
 
-    await expect(createOne()).rejects.toMatchObject({ code: 'too_many_families' });
+    await expect(sendCreateFamily()).rejects.toMatchObject({ code: 'too_many_families' });
   });
 });
 

@@ -2,6 +2,7 @@ import { ApiError } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
 import { deleteFamilySeats } from '../billing/seat-repository';
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
+import { enqueueAbandonedRecordingSearch } from '../stories/story-jobs';
 import {
   deleteMember,
   lockFamily,
@@ -33,6 +34,7 @@ async function endMembership(transaction: Database, membership: MembershipKey): 
   await transferStoriesToOwner(transaction, membership, personId);
   await deleteMember(transaction, membership);
   await enqueueGapDetection(transaction, membership.familyId);
+  await enqueueAbandonedRecordingSearch(transaction);
 }
 
 /** The caller holds the family lock. The previous owner's seats do not pass to the new owner. */

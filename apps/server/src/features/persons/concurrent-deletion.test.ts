@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { addPerson, createFamily } from '../../../test/account-fixtures';
 import { waitUntilBlocked } from '../../../test/lock-fixtures';
-import { addStory } from '../../../test/story-fixtures';
+import { addStory, LISBON } from '../../../test/story-fixtures';
 import { createRecordingInput } from '../../../test/upload-fixtures';
 import { useTestServer } from '../../../test/use-test-server';
+import { findOrCreatePlace } from '../places/place-service';
 
 const server = useTestServer();
 
@@ -17,7 +18,8 @@ async function createFixture() {
     await addPerson(server, family),
   ];
   const storyId = await addStory(server, family, { tellerPersonId: otherPersonId });
-  const params = { familyId, personId, storyId };
+  const placeId = await findOrCreatePlace(server.database, familyId, LISBON);
+  const params = { familyId, personId, storyId, placeId };
   const recording = createRecordingInput({
     tellerPersonId: personId,
     files: [Buffer.from('audio')],
@@ -41,6 +43,8 @@ async function createFixture() {
         body: { targetPersonId: personId, text: 'Why?' },
       }),
     createInvite: () => owner.sendRequest(routes.createInvite, { params, body: { personId } }),
+    updateResidence: () =>
+      owner.sendRequest(routes.updateResidence, { params, body: { yearFrom: 1962, yearTo: null } }),
     deletePerson: () => owner.sendRequest(routes.deletePerson, { params }),
     mergePersons: () =>
       owner.sendRequest(routes.mergePersons, {
@@ -77,6 +81,7 @@ it.each([
   ['deletePerson', 'changeTeller', 'persons', [200, 404]],
   ['deletePerson', 'askQuestion', 'persons', [200, 404]],
   ['deletePerson', 'createInvite', 'persons', [200, 404]],
+  ['deletePerson', 'updateResidence', 'persons', [200, 404]],
   ['mergePersons', 'addToStory', 'persons', [200, 404]],
 ] as const)(
   'finishes %s before a concurrent %s',

@@ -21,8 +21,8 @@ export function listDeletedStoryRows(
     .execute();
 }
 
-/** Returns the recording ids of the removed stories. */
-export async function removeStoriesDeletedBefore(
+/** Returns the recording ids of the purged stories. */
+export async function purgeStoriesDeletedBefore(
   database: Database,
   cutoff: Date,
 ): Promise<string[]> {
@@ -35,7 +35,7 @@ export async function removeStoriesDeletedBefore(
 }
 
 /** A recording that was split is retained until its last story is purged. */
-export async function removeRecordingsWithoutStories(
+export async function deleteRecordingsWithoutStories(
   database: Database,
   recordingIds: string[],
 ): Promise<void> {

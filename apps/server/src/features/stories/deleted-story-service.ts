@@ -12,8 +12,8 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { enqueueGapDetection } from '../prompts/prompt-jobs';
 import {
   listDeletedStoryRows,
-  removeRecordingsWithoutStories,
-  removeStoriesDeletedBefore,
+  deleteRecordingsWithoutStories,
+  purgeStoriesDeletedBefore,
 } from './deleted-story-repository';
 import { processStoryJob } from './story-jobs';
 import { findLinkedUserId, lockStory, type StoryState, updateStoryRow } from './story-repository';
@@ -86,9 +86,9 @@ export async function listDeletedStories(
 export async function purgeDeletedStories({ database, clock }: ServerDependencies): Promise<void> {
   const cutoff = dayjs(clock.getNow()).subtract(RETENTION_HOURS, 'hour').toDate();
   await database.transaction().execute(async (transaction) => {
-    await removeRecordingsWithoutStories(
+    await deleteRecordingsWithoutStories(
       transaction,
-      await removeStoriesDeletedBefore(transaction, cutoff),
+      await purgeStoriesDeletedBefore(transaction, cutoff),
     );
   });
 }

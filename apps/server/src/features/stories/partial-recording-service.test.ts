@@ -17,7 +17,7 @@ const TWO_SECONDS = readFixture('audio/tone.aac');
 const SEGMENT = Buffer.concat([TWO_SECONDS, TWO_SECONDS]);
 const server = useTestServer();
 
-/** A member saves two segments of 4 s, and sends the first `sentSec` seconds: 0, 2 or 6. */
+/** A member saves two segments of 4 s, and sends the first `sentSec` seconds. */
 async function startUpload(sentSec: 0 | 2 | 6) {
   const family = await createFamily(server);
   const { familyId, owner } = family;
@@ -71,7 +71,7 @@ describe('an abandoned upload', () => {
     expect(await getStory()).toMatchObject({
       status: 'ready',
       durationSec: sentSec,
-      media: { files: [{ contentType: 'audio/mp4' }] },
+      media: { isPartial: true, files: [{ contentType: 'audio/mp4' }] },
     });
   });
 
@@ -85,11 +85,22 @@ describe('an abandoned upload', () => {
 
   it('is processed without the timeout when its uploader has left the family', async () => {
     const { member, params, getStory } = await startUpload(2);
-    await member.callRoute(routes.leaveFamily, { params });
 
-    await runJobsAfterDays(0);
+    await member.callRoute(routes.leaveFamily, { params });
+    await server.runJobs();
 
     expect((await getStory()).status).toBe('ready');
+  });
+
+  it("is processed without the timeout when its uploader's account is deleted", async () => {
+    const { member, getStory } = await startUpload(2);
+
+    await member.callRoute(routes.deleteAccount, {
+      body: { storyDisposition: 'transfer', successors: [] },
+    });
+    await server.runJobs();
+
+    expect(await getStory()).toMatchObject({ status: 'ready', durationSec: 2 });
   });
 
   it('is charged for the part that arrived', async () => {
@@ -120,7 +131,11 @@ describe('an abandoned upload that the phone resumes', () => {
 
     await resumeUpload();
 
-    expect(await getStory()).toMatchObject({ status: 'ready', durationSec: 8 });
+    expect(await getStory()).toMatchObject({
+      status: 'ready',
+      durationSec: 8,
+      media: { isPartial: false },
+    });
   });
 
   it('is charged once', async () => {
@@ -140,6 +155,33 @@ describe('an abandoned upload that the phone resumes', () => {
     await resumeUpload();
 
     expect((await getStory()).title).toBe('The ferry');
+  });
+
+  it('extends the last part of a partial story that was split', async () => {
+    const { owner, params, getStory, resumeUpload } = await startUpload(6);
+    await runJobsAfterDays(11);
+    const { revisionId } = await owner.callRoute(routes.updateTranscript, {
+      params,
+      body: {
+        baseRevisionId: (await getStory()).revisionId,
+        sentences: [
+          { text: 'We left.', startMs: 0, endMs: 2_000, isExcluded: false },
+          { text: 'We arrived.', startMs: 2_000, endMs: 6_000, isExcluded: false },
+        ],
+      },
+    });
+    const body = { baseRevisionId: revisionId, sentenceIndex: 1 };
+    const { newStoryId } = await owner.callRoute(routes.splitStory, { params, body });
+
+    await resumeUpload();
+
+    const lastPart = await owner.callRoute(routes.getStory, {
+      params: { ...params, storyId: newStoryId },
+    });
+    expect([await getStory(), lastPart]).toMatchObject([
+      { status: 'ready', durationSec: 2 },
+      { status: 'ready', durationSec: 6 },
+    ]);
   });
 
   it('is cancelled when the partial story was deleted', async () => {

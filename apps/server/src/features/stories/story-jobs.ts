@@ -1,6 +1,7 @@
 import { idSchema } from '@oftentold/contracts';
 import { z } from 'zod';
-import { defineJob } from '../../infrastructure/queue/jobs';
+import type { Database } from '../../infrastructure/database/database';
+import { defineJob, enqueueJob } from '../../infrastructure/queue/jobs';
 
 const storyPayloadSchema = z.object({ storyId: idSchema });
 
@@ -37,3 +38,8 @@ export const createPartialRecordingJob = defineJob({
   isLongRunning: true,
   getJobKey: ({ recordingId }) => recordingId,
 });
+
+/** Call it when a membership ends, because no other user can continue that member's uploads. */
+export function enqueueAbandonedRecordingSearch(transaction: Database): Promise<void> {
+  return enqueueJob(transaction, findAbandonedRecordingsJob, {});
+}
