@@ -3,7 +3,7 @@ import { emptyResponseSchema, idSchema } from './common';
 import { MAX_FAMILIES_PER_USER } from './families';
 import { defineRoute } from './route';
 
-export const familyDeletionPreviewSchema = z.object({
+const familyDeletionPreviewSchema = z.object({
   familyId: idSchema,
   familyName: z.string(),
   /** Deleting the account of a `sole_member` also deletes the family. */
@@ -21,7 +21,7 @@ export type FamilyDeletionPreview = z.infer<typeof familyDeletionPreviewSchema>;
 export const storyDispositionSchema = z.enum(['transfer', 'delete']);
 export type StoryDisposition = z.infer<typeof storyDispositionSchema>;
 
-export const accountDeletionSchema = z.object({
+const accountDeletionSchema = z.object({
   storyDisposition: storyDispositionSchema,
   /** One entry for each family that the caller owns and shares with other members. */
   successors: z

@@ -19,13 +19,13 @@ export const residenceSchema = z
   });
 export type Residence = z.infer<typeof residenceSchema>;
 
-export const positionSchema = z.object({
+const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
 });
 export type Position = z.infer<typeof positionSchema>;
 
-export const atlasStorySchema = storySummarySchema.pick({
+const atlasStorySchema = storySummarySchema.pick({
   id: true,
   tellerPersonId: true,
   title: true,
@@ -36,7 +36,7 @@ export const atlasStorySchema = storySummarySchema.pick({
 });
 export type AtlasStory = z.infer<typeof atlasStorySchema>;
 
-export const atlasPlaceSchema = placeSchema.extend({
+const atlasPlaceSchema = placeSchema.extend({
   /** The years of residence when `isResidence`, otherwise the span of the dated stories. */
   yearFrom: z.int().nullable(),
   yearTo: z.int().nullable(),
@@ -46,7 +46,7 @@ export const atlasPlaceSchema = placeSchema.extend({
 });
 export type AtlasPlace = z.infer<typeof atlasPlaceSchema>;
 
-export const atlasSchema = z.object({
+const atlasSchema = z.object({
   /** In the order of the person's life, places without a year last. */
   places: z.array(atlasPlaceSchema),
 });

@@ -20,7 +20,7 @@ export const attachmentKindSchema = z.enum(['photo', 'letter', 'keepsake']);
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 /** `failed` means that the uploaded bytes are neither a readable image nor a PDF. */
-export const attachmentStatusSchema = z.enum(['uploading', 'processing', 'ready', 'failed']);
+const attachmentStatusSchema = z.enum(['uploading', 'processing', 'ready', 'failed']);
 export type AttachmentStatus = z.infer<typeof attachmentStatusSchema>;
 
 export const attachmentDetailsSchema = z.object({

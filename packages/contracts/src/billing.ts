@@ -3,7 +3,7 @@ import { emptyResponseSchema, familyParamsSchema, idSchema, timestampSchema } fr
 import { planIdSchema } from './plans';
 import { defineRoute } from './route';
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   plan: z.enum(['none', ...planIdSchema.options]),
   /** The purchaser, when the caller holds a seat on another user's family plan. */
   seatOf: idSchema.nullable(),
@@ -31,7 +31,7 @@ export const NO_ENTITLEMENT: Entitlement = {
   pendingPlan: null,
 };
 
-export const seatsSchema = z.object({
+const seatsSchema = z.object({
   /** 0 when the owner has no active family plan. */
   seatCount: z.int(),
   /** Counts the owner's seat, and seats held in the owner's other families. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
-export const MIN_YEAR = 1;
-export const MAX_YEAR = 2200;
+const MIN_YEAR = 1;
+const MAX_YEAR = 2200;
 
 export const idSchema = z.uuid();
 export const timestampSchema = z.iso.datetime();

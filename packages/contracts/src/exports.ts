@@ -14,16 +14,16 @@ export const EXPORT_RETENTION_DAYS = 7;
 /** The number of exports that one user can have in status `processing`, across families. */
 export const MAX_CONCURRENT_EXPORTS = 2;
 
-export const exportKindSchema = z.enum(['book', 'archive']);
+const exportKindSchema = z.enum(['book', 'archive']);
 export type ExportKind = z.infer<typeof exportKindSchema>;
 
-export const exportStatusSchema = z.enum(['processing', 'ready', 'failed']);
+const exportStatusSchema = z.enum(['processing', 'ready', 'failed']);
 export type ExportStatus = z.infer<typeof exportStatusSchema>;
 
 export const pageSizeSchema = z.enum(['a5', '6x9']);
 export type PageSize = z.infer<typeof pageSizeSchema>;
 
-export const bookOptionsSchema = z.object({
+const bookOptionsSchema = z.object({
   pageSize: pageSizeSchema,
   /** When false, a story whose transcript is a rough draft is printed without its text. */
   hasRoughDraftText: z.boolean().default(true),
@@ -31,7 +31,7 @@ export const bookOptionsSchema = z.object({
 });
 export type BookOptions = z.infer<typeof bookOptionsSchema>;
 
-export const familyExportSchema = z.object({
+const familyExportSchema = z.object({
   id: idSchema,
   kind: exportKindSchema,
   /** Both are null for an archive. */
@@ -47,7 +47,7 @@ export const familyExportSchema = z.object({
 });
 export type FamilyExport = z.infer<typeof familyExportSchema>;
 
-export const printSummarySchema = z.object({
+const printSummarySchema = z.object({
   /** The stories that would be printed: those that the person told and those that mention them. */
   storyCount: z.int(),
   /** Stories that are left out because they are still uploading or processing. */

@@ -15,7 +15,7 @@ export const MAX_NAME_LENGTH = 80;
 export const familyNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 export const userNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
-export const membershipRoleSchema = z.enum(['owner', 'member']);
+const membershipRoleSchema = z.enum(['owner', 'member']);
 export type MembershipRole = z.infer<typeof membershipRoleSchema>;
 
 /** A family as one of its members sees it. */
@@ -29,10 +29,10 @@ export const familySchema = z.object({
 });
 export type Family = z.infer<typeof familySchema>;
 
-export const accountSchema = z.object({ user: userSchema, families: z.array(familySchema) });
+const accountSchema = z.object({ user: userSchema, families: z.array(familySchema) });
 export type Account = z.infer<typeof accountSchema>;
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
   role: membershipRoleSchema,

@@ -8,7 +8,7 @@ export const MAX_GEDCOM_BYTES = 25 * 1024 * 1024;
 const MAX_GEDCOM_BODY_BYTES = Math.ceil(MAX_GEDCOM_BYTES / 3) * 4 + 1024;
 const gedcomFileSchema = z.object({ fileBase64: z.string() });
 
-export const gedcomSummarySchema = z.object({
+const gedcomSummarySchema = z.object({
   personCount: z.int(),
   /** The rest are in the tree already and stay as they are. */
   newPersonCount: z.int(),

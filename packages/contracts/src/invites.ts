@@ -10,7 +10,7 @@ export const INVITE_LIFETIME_DAYS = 14;
 export const MAX_PENDING_INVITES = 100;
 
 /** Upper-cases `text` and removes whitespace and every kind of dash. */
-export function normalizeInviteCode(text: string): string {
+function normalizeInviteCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase();
 }
 
@@ -27,10 +27,10 @@ export const inviteCodeSchema = z
   .length(INVITE_CODE_LENGTH)
   .regex(/^[A-Z0-9]+$/);
 
-export const inviteStatusSchema = z.enum(['pending', 'expired', 'used']);
+const inviteStatusSchema = z.enum(['pending', 'expired', 'used']);
 export type InviteStatus = z.infer<typeof inviteStatusSchema>;
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   id: idSchema,
   code: z.string(),
   /** Opens the Join screen with `code` filled in. */
@@ -44,7 +44,7 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const invitePreviewSchema = z.object({
+const invitePreviewSchema = z.object({
   familyName: z.string(),
   ownerName: z.string(),
   personName: z.string().nullable(),

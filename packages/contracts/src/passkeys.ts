@@ -58,7 +58,7 @@ export const passkeyAssertionSchema = credentialSchema.extend({
 });
 export type PasskeyAssertion = z.infer<typeof passkeyAssertionSchema>;
 
-export const passkeySchema = z.object({
+const passkeySchema = z.object({
   id: idSchema,
   deviceName: z.string(),
   createdAt: timestampSchema,

@@ -1,7 +1,7 @@
 import type { Person, PersonFields, Relative } from './persons';
 import { type RelationErrorCode, type RelationFields, RelationGraph } from './relation-graph';
 
-export const MAX_LIFESPAN_YEARS = 130;
+const MAX_LIFESPAN_YEARS = 130;
 
 export const DEFAULT_PERSON_FIELDS: Omit<PersonFields, 'displayName'> = {
   aliases: [],

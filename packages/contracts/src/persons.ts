@@ -13,7 +13,7 @@ import { defineRoute } from './route';
 
 export const MAX_PERSONS_PER_FAMILY = 20_000;
 export const MAX_ALIASES_PER_PERSON = 30;
-export const MAX_RELATIVES_PER_REQUEST = 100;
+const MAX_RELATIVES_PER_REQUEST = 100;
 export const MAX_PERSON_PHOTO_BYTES = 15 * 1024 * 1024;
 
 const MAX_PHOTO_BASE64_LENGTH = Math.ceil(MAX_PERSON_PHOTO_BYTES / 3) * 4;
@@ -42,7 +42,7 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
-export const relationKindSchema = z.enum(['parent', 'spouse']);
+const relationKindSchema = z.enum(['parent', 'spouse']);
 export type RelationKind = z.infer<typeof relationKindSchema>;
 
 /** In a `parent` relation, `fromPersonId` is the parent. */
@@ -55,22 +55,22 @@ export const relationSchema = z.object({
 });
 export type Relation = z.infer<typeof relationSchema>;
 
-export const relativeRoleSchema = z.enum(['parent', 'child', 'spouse', 'former_spouse']);
+const relativeRoleSchema = z.enum(['parent', 'child', 'spouse', 'former_spouse']);
 export type RelativeRole = z.infer<typeof relativeRoleSchema>;
 
 /** A relation seen from one of its ends: `personId` is that person's `role`. */
-export const relativeSchema = z.object({ personId: idSchema, role: relativeRoleSchema });
+const relativeSchema = z.object({ personId: idSchema, role: relativeRoleSchema });
 export type Relative = z.infer<typeof relativeSchema>;
 
 /** A member's request to be linked to a person who has stories. The owner resolves it. */
-export const personClaimSchema = z.object({
+const personClaimSchema = z.object({
   personId: idSchema,
   userId: idSchema,
   userDisplayName: z.string(),
 });
 export type PersonClaim = z.infer<typeof personClaimSchema>;
 
-export const treeSchema = z.object({
+const treeSchema = z.object({
   persons: z.array(personSchema),
   relations: z.array(relationSchema),
   /** The owner receives every claim. A member receives only their own. */
@@ -96,7 +96,7 @@ export type PersonFields = z.infer<typeof personFieldsSchema>;
 const relativesSchema = z.array(relativeSchema).max(MAX_RELATIVES_PER_REQUEST);
 
 /** An omitted key leaves its value unchanged. */
-export const personChangesSchema = personFieldsSchema.partial().extend({
+const personChangesSchema = personFieldsSchema.partial().extend({
   /** The base64 bytes of an image file. Null removes the photo. */
   photoBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH).nullable().optional(),
   addedRelatives: relativesSchema.optional(),

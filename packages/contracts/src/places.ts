@@ -8,7 +8,7 @@ export type PlaceKind = z.infer<typeof placeKindSchema>;
 export const placeNameSchema = createTextSchema(1, 120);
 
 /** A geographic location. Coordinates are null when no gazetteer knows it. */
-export const locationSchema = z.object({
+const locationSchema = z.object({
   name: z.string(),
   kind: placeKindSchema,
   gazetteerId: z.string().nullable(),

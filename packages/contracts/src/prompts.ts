@@ -11,23 +11,23 @@ import {
 import { defineRoute } from './route';
 
 export const MAX_QUESTION_LENGTH = 280;
-export const MAX_PROMPT_TEXT_LENGTH = 1_000;
+const MAX_PROMPT_TEXT_LENGTH = 1_000;
 export const MAX_LISTED_PROMPT_COUNT = 100;
 export const MAX_MENTION_GAP_COUNT = 50;
 export const MAX_OPEN_QUESTIONS_PER_MEMBER = 100;
 
 /** A question that a member types. */
-export const questionTextSchema = createTextSchema(1, MAX_QUESTION_LENGTH);
+const questionTextSchema = createTextSchema(1, MAX_QUESTION_LENGTH);
 /** Any question as it is read aloud, which can include names and a quotation. */
 export const promptTextSchema = createTextSchema(1, MAX_PROMPT_TEXT_LENGTH);
 
-export const familyPromptKindSchema = z.enum(['gap_decade', 'gap_mention', 'member_question']);
-export type FamilyPromptKind = z.infer<typeof familyPromptKindSchema>;
+const familyPromptKindSchema = z.enum(['gap_decade', 'gap_mention', 'member_question']);
+type FamilyPromptKind = z.infer<typeof familyPromptKindSchema>;
 export type PromptKind = FamilyPromptKind | 'library';
 export type PromptState = 'open' | 'answered' | 'dismissed';
 
 /** An open prompt that belongs to a family. Library prompts are in `LIBRARY_PROMPTS`. */
-export const promptSchema = z.object({
+const promptSchema = z.object({
   id: idSchema,
   kind: familyPromptKindSchema,
   text: z.string(),
@@ -48,7 +48,7 @@ export const promptSchema = z.object({
 });
 export type Prompt = z.infer<typeof promptSchema>;
 
-export const promptInboxSchema = z.object({
+const promptInboxSchema = z.object({
   /** Addressed to the caller, most personal first. At most `MAX_LISTED_PROMPT_COUNT`. */
   prompts: z.array(promptSchema),
   totalCount: z.int(),
@@ -57,13 +57,13 @@ export const promptInboxSchema = z.object({
 });
 export type PromptInbox = z.infer<typeof promptInboxSchema>;
 
-export const libraryProgressSchema = z.object({
+const libraryProgressSchema = z.object({
   dismissedPromptIds: z.array(idSchema),
   answers: z.array(z.object({ promptId: idSchema, tellerPersonId: idSchema })),
 });
 export type LibraryProgress = z.infer<typeof libraryProgressSchema>;
 
-export const lifeDecadeSchema = z.object({
+const lifeDecadeSchema = z.object({
   decade: z.int(),
   storyCount: z.int(),
   /** Null when the decade has a story. */
@@ -74,7 +74,7 @@ export const lifeDecadeSchema = z.object({
 export type LifeDecade = z.infer<typeof lifeDecadeSchema>;
 
 /** Someone whom the person's stories mention, and who has told no story. */
-export const mentionGapSchema = z.object({
+const mentionGapSchema = z.object({
   personId: idSchema,
   displayName: z.string(),
   mentionCount: z.int(),
@@ -85,7 +85,7 @@ export const mentionGapSchema = z.object({
 });
 export type MentionGap = z.infer<typeof mentionGapSchema>;
 
-export const gapsSchema = z.object({
+const gapsSchema = z.object({
   birthYear: z.int().nullable(),
   isRemembrance: z.boolean(),
   /** Every decade of the person's life, in order. Empty without `birthYear`. */

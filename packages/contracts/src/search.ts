@@ -8,10 +8,10 @@ export const MAX_SEARCH_TEXT_LENGTH = 200;
 export const MAX_STORY_RESULT_COUNT = 50;
 export const MAX_NAME_RESULT_COUNT = 10;
 
-export const textPartSchema = z.object({ text: z.string(), isMatch: z.boolean() });
+const textPartSchema = z.object({ text: z.string(), isMatch: z.boolean() });
 export type TextPart = z.infer<typeof textPartSchema>;
 
-export const storyResultSchema = z.object({
+const storyResultSchema = z.object({
   story: storySummarySchema,
   /** The sentence that matches best. Null when only the title, a person or a place matches. */
   sentenceIndex: z.int().nullable(),
@@ -20,7 +20,7 @@ export const storyResultSchema = z.object({
 });
 export type StoryResult = z.infer<typeof storyResultSchema>;
 
-export const searchResultsSchema = z.object({
+const searchResultsSchema = z.object({
   personIds: z.array(idSchema),
   places: z.array(placeSchema.extend({ storyCount: z.int() })),
   /** Best match first. */

@@ -18,7 +18,7 @@ import { nameSpanSchema, sentenceSchema } from './transcripts';
 export const DELETED_STORY_RETENTION_DAYS = 30;
 export const LINKED_STORY_PREVIEW_COUNT = 10;
 export const MAX_LINKED_STORY_COUNT = 200;
-export const MAX_TAGS_PER_STORY = 200;
+const MAX_TAGS_PER_STORY = 200;
 
 export const storyTitleSchema = createTextSchema(1, 160);
 
@@ -28,7 +28,7 @@ export type MediaType = z.infer<typeof mediaTypeSchema>;
 export const storyStatusSchema = z.enum(['uploading', 'processing', 'ready', 'failed']);
 export type StoryStatus = z.infer<typeof storyStatusSchema>;
 
-export const storyFailureCodeSchema = z.enum([
+const storyFailureCodeSchema = z.enum([
   'media_unreadable',
   'audio_track_missing',
   'video_too_long',
@@ -37,14 +37,14 @@ export const storyFailureCodeSchema = z.enum([
 ]);
 export type StoryFailureCode = z.infer<typeof storyFailureCodeSchema>;
 
-export const storyPersonRoleSchema = z.enum(['mentioned', 'present']);
+const storyPersonRoleSchema = z.enum(['mentioned', 'present']);
 export type StoryPersonRole = z.infer<typeof storyPersonRoleSchema>;
 
-export const storyPersonSchema = z.object({ personId: idSchema, role: storyPersonRoleSchema });
+const storyPersonSchema = z.object({ personId: idSchema, role: storyPersonRoleSchema });
 export type StoryPerson = z.infer<typeof storyPersonSchema>;
 
 /** A likely name that matches no Person (`candidatePersonIds` is empty) or several. */
-export const personSuggestionSchema = z.object({
+const personSuggestionSchema = z.object({
   name: z.string(),
   candidatePersonIds: z.array(idSchema),
 });
@@ -72,20 +72,20 @@ export const storySummarySchema = z.object({
 });
 export type StorySummary = z.infer<typeof storySummarySchema>;
 
-export const bookStorySchema = storySummarySchema.extend({
+const bookStorySchema = storySummarySchema.extend({
   /** Other tellers who have an account of the same moment. */
   sameMomentTellerIds: z.array(idSchema),
 });
 export type BookStory = z.infer<typeof bookStorySchema>;
 
 /** Both lists are in order of `yearStart`, undated stories last. */
-export const bookSchema = z.object({
+const bookSchema = z.object({
   stories: z.array(bookStorySchema),
   mentioningStories: z.array(storySummarySchema),
 });
 export type Book = z.infer<typeof bookSchema>;
 
-export const storyMediaSchema = z.object({
+const storyMediaSchema = z.object({
   /** The playback copy. Until it exists, the original segments in order. Empty while uploading. */
   files: z.array(signedMediaSchema),
   poster: signedMediaSchema.nullable(),
@@ -151,10 +151,10 @@ export const storyUpdateSchema = z.object({
 });
 export type StoryUpdate = z.infer<typeof storyUpdateSchema>;
 
-export const storyLinkReasonSchema = z.enum(['place', 'year', 'person']);
+const storyLinkReasonSchema = z.enum(['place', 'year', 'person']);
 export type StoryLinkReason = z.infer<typeof storyLinkReasonSchema>;
 
-export const linkedStorySchema = z.object({
+const linkedStorySchema = z.object({
   story: storySummarySchema,
   /** The strongest thing that the two stories share. */
   reason: storyLinkReasonSchema,
@@ -166,7 +166,7 @@ export const linkedStorySchema = z.object({
 });
 export type LinkedStory = z.infer<typeof linkedStorySchema>;
 
-export const deletedStorySchema = storySummarySchema.extend({
+const deletedStorySchema = storySummarySchema.extend({
   purgeAt: timestampSchema,
   canRestore: z.boolean(),
 });

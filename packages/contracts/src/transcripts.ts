@@ -11,9 +11,9 @@ import {
 import { personNameSchema } from './persons';
 import { defineRoute } from './route';
 
-export const MAX_SENTENCES_PER_STORY = 20_000;
+const MAX_SENTENCES_PER_STORY = 20_000;
 export const MAX_SENTENCE_LENGTH = 5_000;
-export const MAX_TRANSCRIPT_BODY_BYTES = 4 * 1024 * 1024;
+const MAX_TRANSCRIPT_BODY_BYTES = 4 * 1024 * 1024;
 
 /** Times are relative to the whole recording, also in a story that was split from it. */
 export const sentenceSchema = z.object({
@@ -34,7 +34,7 @@ export const nameSpanSchema = z.object({
 });
 export type NameSpan = z.infer<typeof nameSpanSchema>;
 
-export const transcriptRevisionSchema = z.object({
+const transcriptRevisionSchema = z.object({
   id: idSchema,
   source: valueSourceSchema,
   authorName: z.string().nullable(),
@@ -45,7 +45,7 @@ export const transcriptRevisionSchema = z.object({
 export type TranscriptRevision = z.infer<typeof transcriptRevisionSchema>;
 
 /** A transcript edit replaced `heardAs` with `correctName`, a name of the Person. */
-export const nameCorrectionSchema = z.object({
+const nameCorrectionSchema = z.object({
   personId: idSchema,
   heardAs: personNameSchema,
   correctName: personNameSchema,

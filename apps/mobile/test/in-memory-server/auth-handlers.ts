@@ -23,7 +23,7 @@ interface SignInState extends SignInFailures {
 }
 
 const getSignInStates = defineStateSlice(() => new Map<string, SignInState>());
-export const getPasskeys = defineStateSlice(() => new Map<string, Passkey & { userId: string }>());
+const getPasskeys = defineStateSlice(() => new Map<string, Passkey & { userId: string }>());
 
 function requireUnlockedState(state: ServerState, email: string): SignInState {
   const states = getSignInStates(state);

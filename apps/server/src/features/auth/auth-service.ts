@@ -39,7 +39,7 @@ function requireUnlocked({ lockedUntil }: SignInState, now: Date): void {
   if (lockedUntil && lockedUntil > now) throw createLockError(lockedUntil);
 }
 
-function checkCode(state: SignInState, submittedCodeHash: string, now: Date): ApiError | null {
+function findCodeError(state: SignInState, submittedCodeHash: string, now: Date): ApiError | null {
   if (state.codeExpiresAt && state.codeExpiresAt <= now) {
     return new ApiError('code_expired', `code expired at ${state.codeExpiresAt.toISOString()}`);
   }
@@ -120,7 +120,7 @@ export async function verifySignInCode(
     const state = await lockSignInState(transaction, email, now);
     requireUnlocked(state, now);
 
-    const codeError = checkCode(state, hashSignInCode(settings.secret, email, code), now);
+    const codeError = findCodeError(state, hashSignInCode(settings.secret, email, code), now);
     if (codeError) {
       const failures = addSignInFailure(state, now);
       await updateSignInState(transaction, email, failures);

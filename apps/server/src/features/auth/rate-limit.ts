@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 
-export const RATE_LIMIT_WINDOW_MINUTES = 15;
+const RATE_LIMIT_WINDOW_MINUTES = 15;
 
 /** The number of requests that one subject may make in a window. */
 export const RATE_LIMITS = {

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-export const MAX_CONSECUTIVE_FAILURES = 5;
-export const LOCK_DURATION_MINUTES = 15;
-export const MAX_FAILURES_PER_WINDOW = 20;
+const MAX_CONSECUTIVE_FAILURES = 5;
+const LOCK_DURATION_MINUTES = 15;
+const MAX_FAILURES_PER_WINDOW = 20;
 export const FAILURE_WINDOW_HOURS = 24;
 
 export interface SignInFailures {

@@ -137,7 +137,7 @@ describe('a purchase on top of a grant', () => {
     return user;
   }
 
-  it('gives way to the grant when it expires', async () => {
+  it('falls back to the grant when it expires', async () => {
     const user = await purchaseLegacyUntilMarch();
     server.clock.setNow('2027-03-10T12:00:00Z');
 

@@ -1,4 +1,4 @@
-import { routes } from '@oftentold/contracts';
+import { MAX_PENDING_INVITES, routes } from '@oftentold/contracts';
 import { describe, expect, it } from 'vitest';
 import {
   addMember,
@@ -99,6 +99,13 @@ describe('createInvite', () => {
     await expect(createInvite(await createFamily(server), foreignPersonId)).rejects.toMatchObject({
       code: 'not_found',
     });
+  });
+
+  it('refuses an invite beyond MAX_PENDING_INVITES', async () => {
+    const family = await createFamily(server);
+    for (let count = 0; count < MAX_PENDING_INVITES; count++) await createInvite(family);
+
+    await expect(createInvite(family)).rejects.toMatchObject({ code: 'too_many_invites' });
   });
 
   it('refuses a member', async () => {

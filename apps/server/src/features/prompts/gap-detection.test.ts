@@ -92,7 +92,7 @@ describe('decade prompts', () => {
     ]);
   });
 
-  it('moves on when the answer is undated', async () => {
+  it('opens the next decade when the answer is undated', async () => {
     const { family, adaId } = await createFamilyWithAda();
     const [prompt] = await runDetection(family);
     await addStory(server, family, { tellerPersonId: adaId, promptId: prompt.id });
@@ -151,7 +151,7 @@ describe('decade prompts', () => {
     expect(await listPrompts(family)).toMatchObject([{ id: prompt.id, state: 'open' }]);
   });
 
-  it('words the prompt from the places of the stories on both sides', async () => {
+  it('builds the prompt text from the places of the stories on both sides', async () => {
     const { family, adaId } = await createFamilyWithAda();
     await addStory(server, family, { tellerPersonId: adaId, yearStart: 1955, places: [PORTO] });
     await addStory(server, family, {

@@ -60,7 +60,7 @@ export async function deletePrompts(database: Database, promptIds: string[]): Pr
     .execute();
 }
 
-/** The rows travel as one JSON parameter, because a statement takes at most 65,535 parameters. */
+/** The rows are sent as one JSON parameter, because a statement takes at most 65,535 parameters. */
 export async function upsertOpenGapPrompts(
   database: Database,
   { familyId, prompts, now }: { familyId: string; prompts: GapPrompt[]; now: Date },

@@ -20,7 +20,7 @@ describe('listLifeDecades', () => {
     expect(listLifeDecades(createLifeRecord(fields), 2027)).toEqual(expectedDecades);
   });
 
-  it('ends after MAX_LIFESPAN_YEARS when deathYear is unknown', () => {
+  it('ends after ASSUMED_LIFESPAN_YEARS when deathYear is unknown', () => {
     expect(listLifeDecades(createLifeRecord({ birthYear: 1700 }), 2027).at(-1)).toBe(1820);
   });
 });

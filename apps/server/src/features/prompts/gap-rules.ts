@@ -1,6 +1,11 @@
 import { getDecade, type LifeDecade, listDecades } from '@oftentold/contracts';
 import { createDecadeQuestion, createMentionQuestion } from './gap-questions';
-import { isRemembrance, type LifeRecord, type Lifespan, MAX_LIFESPAN_YEARS } from './life-record';
+import {
+  isRemembrance,
+  type LifeRecord,
+  type Lifespan,
+  ASSUMED_LIFESPAN_YEARS,
+} from './life-record';
 
 /** People remember their youth best, so the decade around this age is asked about first. */
 const PREFERRED_AGE = 15;
@@ -29,7 +34,7 @@ export function getGapKey({ targetPersonId, kind, decade }: Gap): string {
 
 export function listLifeDecades({ birthYear, deathYear }: Lifespan, currentYear: number): number[] {
   if (birthYear === null || birthYear > currentYear) return [];
-  const endYear = Math.min(deathYear ?? birthYear + MAX_LIFESPAN_YEARS, currentYear);
+  const endYear = Math.min(deathYear ?? birthYear + ASSUMED_LIFESPAN_YEARS, currentYear);
   return listDecades(getDecade(birthYear), getDecade(endYear));
 }
 

@@ -1,7 +1,7 @@
 import type { Person, Residence } from '@oftentold/contracts';
 
 /** A person born longer ago than this is treated as deceased, and their decades end there. */
-export const MAX_LIFESPAN_YEARS = 120;
+export const ASSUMED_LIFESPAN_YEARS = 120;
 
 export type Lifespan = Pick<Person, 'birthYear' | 'deathYear' | 'isDeceased'>;
 
@@ -15,5 +15,5 @@ export interface LifeRecord extends Lifespan, Pick<Person, 'id' | 'displayName' 
 }
 
 export function isRemembrance({ isDeceased, birthYear }: Lifespan, currentYear: number): boolean {
-  return isDeceased || (birthYear !== null && currentYear - birthYear > MAX_LIFESPAN_YEARS);
+  return isDeceased || (birthYear !== null && currentYear - birthYear > ASSUMED_LIFESPAN_YEARS);
 }
