@@ -20,7 +20,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const UNTRANSFORMED_PATHS = [
   '@react-native/babel-preset/',
   'expo-router/build/(?!testing-library)',
-  'react-native-(gesture-handler|screens|svg)/lib/commonjs/',
+  'react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$',
 ];
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
