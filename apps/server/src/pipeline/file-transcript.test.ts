@@ -34,6 +34,7 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
   it.each([
     ['Lisbon in 1962.', ['Lisbon, PT']],
     ['We sailed from Lisboa to Bombay.', ['Lisbon, PT', 'Mumbai, IN']],
+    ['We married in Galway.', ['Galway, IE']],
     ['We stayed in Breslau.', ['Wrocław, PL']],
     ['I worked in St. Louis.', ['St. Louis, Missouri']],
     ['I worked in Reading for a year.', ['Reading, GB']],
@@ -57,6 +58,12 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
     'We talked about going to Denver.',
     'We should have gone to Denver.',
     'Then I went to Kester.',
+    'She made a Dundee cake.',
+    'Dad supported Liverpool.',
+    'I was offered a job in Toronto.',
+    'We were going to move to Phoenix.',
+    'My son is in Denver.',
+    'I sent a letter to Bristol.',
   ])('finds no setting in "%s"', async (text) => {
     expect(await listPlaces(form, text)).toEqual([]);
   });
@@ -70,7 +77,7 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
     ],
     ['British words', 'Mum worked in Birmingham.', ['Birmingham, GB']],
     ['American words', 'Mom worked at a drugstore in Birmingham.', ['Birmingham, Alabama']],
-  ])('chooses between namesakes by %s', async (_evidence, text, expectedPlaces) => {
+  ])('chooses between homonyms by %s', async (_evidence, text, expectedPlaces) => {
     expect(await listPlaces(form, text)).toEqual(expectedPlaces);
   });
 
@@ -105,7 +112,7 @@ describe.each(TEXT_FORMS)('places in %s text', (form) => {
     expect((await fileStory(form, text)).title).toBe('The mangle in Leeds');
   });
 
-  it('prefers the namesake that the family knows', async () => {
+  it('prefers the homonym that the family knows', async () => {
     const knownPlaces = await createKnownPortland([]);
 
     expect(await listPlaces(form, 'We shopped in Portland.', { knownPlaces })).toEqual([

@@ -4,6 +4,7 @@ import type { DateCandidate, DateContext } from './dates/date-candidate';
 import { listDateCandidates } from './dates/date-candidates';
 import { findDecades } from './dates/decade-rule';
 import { chooseMainEpisode, listEpisodes } from './dates/episodes';
+import { removeFramingDates } from './dates/framing-dates';
 import { chooseStoryDate } from './dates/story-date';
 import type { Extraction, Extractor } from './extractor';
 import { createFamilyGraph, type FamilyGraph } from './people/family-graph';
@@ -42,7 +43,8 @@ export function extractStory(input: FilingInput): Extraction {
   const story = collectEvidence(createTranscript(input.sentences), family);
   const { transcript } = story;
   const captions = transcript.tokens.length > 0 ? collectCaptions(input, family) : [];
-  const episodes = listEpisodes(transcript, story.dates);
+  const storyDates = removeFramingDates(transcript, story.dates, family.dateContext);
+  const episodes = listEpisodes(transcript, storyDates);
   const dates = [
     chooseStoryDate(transcript, chooseMainEpisode(episodes)?.candidates ?? []),
     ...captions.map(chooseCaptionDate),

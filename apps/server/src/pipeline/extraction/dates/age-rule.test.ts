@@ -11,6 +11,8 @@ describe.each(TEXT_FORMS)('ages in %s text', (form) => {
     ['I was in the third grade.', [1948, 1949]],
     ['I was in my early thirties.', [1970, 1973]],
     ['I was born in a snowstorm.', [1940, 1940]],
+    ['When I was ten things changed.', [1950, 1950]],
+    ["I don't know if I was five or six.", [1945, 1946]],
     ['I was eighteen, nineteen.', [1958, 1959]],
   ])('dates "%s" from the birth year', (text, expected) => {
     expect(extractYears(form, text)).toEqual(expected);
@@ -21,6 +23,8 @@ describe.each(TEXT_FORMS)('ages in %s text', (form) => {
     'He died at the age of forty.',
     'I was twenty miles from home.',
     'I was one of six.',
+    'I was thirty points ahead.',
+    'I wish I was twenty again.',
     'I was two years in the army.',
     'I am eighty-six years old.',
   ])('finds no age of the teller in "%s"', (text) => {

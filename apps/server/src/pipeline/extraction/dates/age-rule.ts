@@ -48,6 +48,11 @@ const NOT_AN_AGE_PATTERN = createStartPattern(`
   ${UNIT}|of|in line|
   years? (?:older|younger|in|at|with|on|there|behind|ahead|away|into|a)|and a half (?:hours|miles|months)`);
 
+const HYPOTHETICAL_PREFIX_PATTERN = createEndPattern(
+  '(?<!(?:know|sure|remember|recall) )if(?: only)?|wish(?:ed)?|as though|(?:feel|felt) like',
+);
+const PLURAL_NOUN_PATTERN = /^(?!years$)[a-z]+[^sui]s$/;
+
 const ORDINAL = '(?<ordinal>(?:\\d0 )?(?:first|second|third|\\w+th|\\d+(?:st|nd|rd)))';
 const BIRTHDAY_PATTERN = createPhrasePattern(
   `my ${ORDINAL} birthday|in my (?<yearOfLife>\\w+th) year(?! (?:of|at|in|as|there) )`,
@@ -149,10 +154,17 @@ function findStatedAges(transcript: Transcript): PhraseMatch[] {
   );
 }
 
-function isAge(transcript: Transcript, { endIndex }: PhraseMatch): boolean {
+function isAge(transcript: Transcript, { startIndex, endIndex }: PhraseMatch): boolean {
+  if (HYPOTHETICAL_PREFIX_PATTERN.test(getWordsBefore(transcript, startIndex))) return false;
   if (transcript.tokens[endIndex - 1]?.hasPauseAfter) return true;
-  // "I was one happy man".
-  const isArticle =
-    getWord(transcript, endIndex - 1) === '1' && !FUNCTION_WORDS.has(getWord(transcript, endIndex));
-  return !isArticle && !NOT_AN_AGE_PATTERN.test(getWordsAfter(transcript, endIndex));
+  const lastWord = getWord(transcript, endIndex - 1);
+  const nextWord = getWord(transcript, endIndex);
+  // "I was one happy man", "I was thirty points ahead", but "when I was ten things changed".
+  const isCount =
+    !FUNCTION_WORDS.has(nextWord) &&
+    (lastWord === '1' ||
+      (/^\d+$/.test(lastWord) &&
+        PLURAL_NOUN_PATTERN.test(nextWord) &&
+        getWord(transcript, startIndex) !== 'when'));
+  return !isCount && !NOT_AN_AGE_PATTERN.test(getWordsAfter(transcript, endIndex));
 }

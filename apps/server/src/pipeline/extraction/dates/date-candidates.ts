@@ -1,16 +1,14 @@
 import type { PersonMention } from '../people/person-mention';
-import { createEndPattern, createWordGap } from '../text/patterns';
 import { getWordsBefore, type Transcript } from '../text/transcript';
 import { findAges } from './age-rule';
 import type { DateCandidate, DateContext } from './date-candidate';
 import { applyContextWeights } from './date-weights';
 import { findDecades } from './decade-rule';
 import { findFamilyEvents } from './family-event-rule';
+import { BIRTH_PREFIX_PATTERN } from './framing-dates';
 import { findHistoricEvents } from './historic-event-rule';
 import { findRelativeDates } from './relative-date-rule';
 import { findYears } from './year-rule';
-
-const BIRTH_PREFIX_PATTERN = createEndPattern(`(?:i was|\\.) born(?: ${createWordGap(6)}[^ .]+)?`);
 
 /** Every phrase that may date the story, weighted, in order of position. */
 export function listDateCandidates(

@@ -20,6 +20,13 @@ const INCIDENTAL_PREFIXES: [RegExp, number][] = [
     0.4,
   ],
   [createEndPattern('(?:goes|went|going|go) (?:right |way )?back to(?: the)?'), 0.5],
+  [
+    createEndPattern(
+      '(?:songs?|music|records|hits|films?|movies?|clothes|furniture|styles?|something|ones) (?:from|of|out of)',
+    ),
+    0.4,
+  ],
+  [createEndPattern(`(?:he|she|they) (?:said|says|would say|used to say)(?: to me)?`), 0.55],
   [createEndPattern('like|unlike|than|compared (?:to|with)|not|wasnt'), 0.35],
   [
     createEndPattern(

@@ -11,10 +11,11 @@ describe.each(TEXT_FORMS)('decades in %s text', (form) => {
     expect(extractYears(form, text)).toEqual(expected);
   });
 
-  it.each(['She was in her sixties.', 'The temperature was in the nineties.'])(
-    'finds no decade in "%s"',
-    (text) => {
-      expect(extractYears(form, text)).toBeNull();
-    },
-  );
+  it.each([
+    'She was in her sixties.',
+    'The temperature was in the nineties.',
+    'We sang songs from the forties.',
+  ])('finds no decade in "%s"', (text) => {
+    expect(extractYears(form, text)).toBeNull();
+  });
 });

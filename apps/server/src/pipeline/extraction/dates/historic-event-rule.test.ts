@@ -25,6 +25,18 @@ describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
     expect(extractYears(form, text)).toBeNull();
   });
 
+  it('does not put the teller in a war before their birth', () => {
+    const text = 'During the war we lived in the cellar.';
+
+    expect(extractYears(form, text, withTellerBorn(1978))).toBeNull();
+  });
+
+  it("dates a parent's story by a war before the teller's birth", () => {
+    const text = 'During the war our father drove a tank.';
+
+    expect(extractYears(form, text, withTellerBorn(1958))).toEqual([1940, 1945]);
+  });
+
   it.each([
     [1845, 1861],
     [1895, 1914],

@@ -13,6 +13,7 @@ import {
   type Transcript,
 } from '../text/transcript';
 import type { DateCandidate, DateContext } from './date-candidate';
+import { hasFirstPersonSubject } from './date-subject';
 import {
   AMERICAN_CIVIL_WAR,
   FIRST_WORLD_WAR,
@@ -56,6 +57,9 @@ const START_PATTERN = createStartPattern(
 const END_PATTERN = createStartPattern('(?:had )?(?:ended|finished|closed|was over|was ended)');
 const ONGOING_PATTERN = createStartPattern('was (?:still )?(?:on|going on|raging)');
 
+/** "I was born just after the war". */
+const MAX_AFTERMATH_YEARS = 5;
+
 const ANCHORED_WEIGHT = 0.75;
 const ADJACENT_WEIGHT = 0.6;
 const UNANCHORED_WEIGHT = 0.25;
@@ -73,9 +77,13 @@ export function findHistoricEvents(transcript: Transcript, context: DateContext)
   const unnamedMentions = findMatches(transcript, UNNAMED_WAR_PATTERN).map(
     ({ startIndex, endIndex }) => ({ startIndex, endIndex, event }),
   );
-  return [...namedMentions, ...unnamedMentions].map((mention) =>
-    createEventCandidate(transcript, mention),
-  );
+  // What a teller did "during the war" was not in a war that ended before their birth.
+  const isImpossible = (mention: EventMention): boolean =>
+    mention.event[2] < (context.birthYear ?? -Infinity) - MAX_AFTERMATH_YEARS &&
+    hasFirstPersonSubject(transcript, mention);
+  return [...namedMentions, ...unnamedMentions]
+    .filter((mention) => !isImpossible(mention))
+    .map((mention) => createEventCandidate(transcript, mention));
 }
 
 /** "The war" is one that the teller names and lived through, or else that of their generation. */

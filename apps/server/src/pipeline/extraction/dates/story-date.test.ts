@@ -13,6 +13,8 @@ describe.each(TEXT_FORMS)('the date of a story in %s text', (form) => {
     ['The house was built in 1890, and we took it in 1972.', [1972, 1972]],
     ['We had bought the house in 1951, and it flooded in 1972.', [1972, 1972]],
     ['The design went back to 1951, and we replaced it in 1972.', [1972, 1972]],
+    ['I had the 1950 Morris then, and I was twenty-two.', [1962, 1962]],
+    ['She said, I was twelve when I started. That was in 1961.', [1961, 1961]],
     ['I have been here since 1985, but this was when I was six.', [1946, 1946]],
   ])('skips the year named in passing in "%s"', (text, expected) => {
     expect(extractYears(form, text)).toEqual(expected);

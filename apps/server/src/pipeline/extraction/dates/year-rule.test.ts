@@ -34,6 +34,8 @@ describe.each(TEXT_FORMS)('years in %s text', (form) => {
     'The train left at 19:30.',
     'There were about 2000 of us.',
     'We got there in 45 minutes.',
+    'Our number was 1947.',
+    'It was so hot, it was ninety-five.',
     'He drove a 1957 Chevy.',
     'They say it will flood in 2090.',
   ])('finds no year in "%s"', (text) => {
@@ -42,6 +44,12 @@ describe.each(TEXT_FORMS)('years in %s text', (form) => {
 
   it('expands a two-digit year into the life of the teller', () => {
     expect(extractYears(form, "We married in '98.", withTellerBorn(1875))).toEqual([1898, 1898]);
+  });
+
+  it('expands a two-digit year into the life of a grandparent', () => {
+    const text = "My grandfather came over in '24.";
+
+    expect(extractYears(form, text, withTellerBorn(1950))).toEqual([1924, 1924]);
   });
 
   it('marks a hedged year as approximate', () => {

@@ -11,7 +11,8 @@ import {
 } from '../text/transcript';
 import { FUNCTION_WORDS, MONTH, SEASON, UNIT } from '../text/vocabulary';
 import { expandTwoDigitYear } from './century';
-import type { DateCandidate, DateContext } from './date-candidate';
+import { type DateCandidate, type DateContext, MAX_AGE } from './date-candidate';
+import { countSubjectGenerations } from './date-subject';
 
 const YEAR = '(?<year>(?:1[789]|20)\\d\\d|\\d\\d|(?:oh|o) \\d)';
 const HEDGE =
@@ -39,7 +40,7 @@ const IN_PREFIX_PATTERN = createEndPattern('(?<!\\d )in');
 const HEDGE_PATTERN = new RegExp(`\\b${HEDGE}\\b`);
 
 const LABEL_PREFIX_PATTERN = createEndPattern(`
-  [$£€]|number|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
+  [$£€]|number(?: was| is)?|room|flight|route|highway|box|unit|apartment|extension|model|squadron|local|
   at|cost|costs|paid|pay|earned|worth|owed|population of|population was|altitude of`);
 const QUANTITY_PATTERN = createStartPattern(
   `${UNIT}|years?|below|of (?:us|them|those|these)|in the shade|outside|a (?:week|month|year|day)`,
@@ -48,10 +49,14 @@ const STREET_PATTERN = createStartPattern(`
   (?:(?!(?:the|an?|on|in|to|we|i|and|my|our|at|that|when|\\w+ed) )[a-z0-9]+ ){1,3}
   (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|terrace|crescent)`);
 const MODEL_PREFIX_PATTERN = createEndPattern('an?|old|new|my|his|her|our|their');
+const TEMPERATURE_PREFIX_PATTERN = createEndPattern(
+  `(?:hot|heat|warm|cold|freezing|thermometer|temperature|fever) (?:[^ ]+ ){0,5}it was(?: ${HEDGE})?`,
+);
 const PAST_VERB_PATTERN = /^(?:\w+ed|went|came|got|took|left|began)$/;
 
 const MAX_RANGE_YEARS = 60;
 const MAX_DAY_OF_MONTH = 31;
+const YEARS_PER_GENERATION = 25;
 
 /** "1962", "nineteen oh eight", "the summer of '62", "from 1956 to '59". */
 export function findYears(transcript: Transcript, context: DateContext): DateCandidate[] {
@@ -63,10 +68,26 @@ export function findYears(transcript: Transcript, context: DateContext): DateCan
   for (const match of matches) {
     if (match.startIndex < (candidates.at(-1)?.endIndex ?? 0)) continue;
     const spokenYear = parseYear(match);
-    const year = spokenYear < 100 ? expandTwoDigitYear(spokenYear, context, fullYear) : spokenYear;
+    const subjectContext = {
+      ...context,
+      latestYear: getSubjectLatestYear(transcript, match, context),
+    };
+    const year =
+      spokenYear < 100 ? expandTwoDigitYear(spokenYear, subjectContext, fullYear) : spokenYear;
     candidates.push(createCandidate(transcript, match, year));
   }
   return candidates;
+}
+
+/** "Grandad came over in '24" is not 2024 when the teller was born in 1950. */
+function getSubjectLatestYear(
+  transcript: Transcript,
+  match: TokenRange,
+  { birthYear, latestYear }: DateContext,
+): number {
+  const generationCount = countSubjectGenerations(transcript, match);
+  if (birthYear === null || generationCount === 0) return latestYear;
+  return Math.min(latestYear, birthYear - generationCount * YEARS_PER_GENERATION + MAX_AGE);
 }
 
 function parseYear({ groups }: { groups?: PhraseMatch['groups'] }): number {
@@ -96,6 +117,7 @@ function isYear(transcript: Transcript, match: PhraseMatch): boolean {
 /** Without an apostrophe, two digits are a year only after a word that introduces a date. */
 function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
   const wordsBefore = getWordsBefore(transcript, match.startIndex);
+  if (TEMPERATURE_PREFIX_PATTERN.test(wordsBefore)) return false;
   const canBeDayOfMonth =
     /^\d\d$/.test(match.groups.year ?? '') && parseYear(match) <= MAX_DAY_OF_MONTH;
   // A small number may be a day of the month or a count, except in "back in twenty-nine".
@@ -116,6 +138,15 @@ function isTwoDigitYear(transcript: Transcript, match: PhraseMatch): boolean {
   return endsPhrase && TWO_DIGIT_PREFIX_PATTERN.test(wordsBefore);
 }
 
+/** "A 1957 Chevy" dates the car. "The 1947 flood" dates the story, unless something else does. */
+function getYearWeight(transcript: Transcript, { startIndex, endIndex }: TokenRange): number {
+  if (MODEL_PREFIX_PATTERN.test(getWordsBefore(transcript, startIndex))) return 0.3;
+  const isAttributive =
+    getWord(transcript, startIndex - 1) === 'the' &&
+    !FUNCTION_WORDS.has(getWord(transcript, endIndex));
+  return isAttributive ? 0.65 : 1;
+}
+
 function createCandidate(transcript: Transcript, match: TokenRange, year: number): DateCandidate {
   const wordsBefore = getWordsBefore(transcript, match.startIndex);
   const prefix = PREFIX_PATTERN.exec(wordsBefore)?.[0] ?? '';
@@ -125,8 +156,7 @@ function createCandidate(transcript: Transcript, match: TokenRange, year: number
     yearStart: year,
     yearEnd: year,
     isApproximate: HEDGE_PATTERN.test(prefix),
-    // "A 1957 Chevy" dates the car.
-    weight: MODEL_PREFIX_PATTERN.test(wordsBefore) ? 0.3 : 1,
+    weight: getYearWeight(transcript, match),
   };
   return extendRange(transcript, candidate);
 }

@@ -1,3 +1,4 @@
+import { KINSHIP_WORD } from '../people/kinship-terms';
 import { PERSON_VERB } from '../people/name-context';
 import {
   createEndPattern,
@@ -30,7 +31,7 @@ const MOTION_VERB = createAlternation(`
   days weeks abroad overseas back down up over out off on through across proceed proceeded ordered called invited commuted`);
 
 const PERSON_NOUN = createAlternation(`
-  man men woman women girls? boys? kids? lads? fell(?:ow|er|a)s? guys? blokes? chaps? people friends?
+  man men woman women girls? boys? kids? lads? fell(?:ow|er|a)s? guys? blokes? chaps? people friends? pals?
   lady ladies teachers? relatives? relations cousins? aunts? uncles? sisters? brothers?`);
 
 const RESIDENCE_PATTERN = createEndPattern(`
@@ -58,7 +59,11 @@ const INCIDENTAL_PATTERN = createEndPattern(`(?:
   (?:(?:could|might|should|would) have|(?:could|might|should|would)ve|thought (?:[^ .]+ would|(?:i|we|he|she|they)d)) (?:go|gone|been|move|moved|stay|stayed)${ADVERBS} (?:to|in|at)|
   (?:never|hadnt|havent|didnt|not|couldnt|wouldnt) (?:ever |even |want to |get to )?(?:been|go|gone|went|get|got|seen|see|saw|visit|visited|made it)(?: back)?(?: to| in)?|
   (?:wanted|want|hoped|hoping|wished|dreamed of|dreamt of|(?:talked|thought) (?:about|of)|supposed|planned|meant) (?:to )?(?:go|going|see|seeing|visit|visiting|move|live)(?: to| in)?|
-  (?:heard|read|hear|reading|stories|film|movie|book|map|pictures?) (?:of|about)|named (?:after|for)|made in|
+  (?:(?:was|were) (?:going|supposed|meant) to (?:go|move|live|stay|work|settle|be|honeymoon)|offered|turned down|applied for|(?:nearly|almost) (?:took|went|moved|bought))(?: an? (?:\\w+ )?\\w+)? (?:to|in|at)|
+  (?:letters?|postcards?|cards?|parcels?|telegram|money)(?: back| home)? to|(?:happening|going on) in|
+  ${KINSHIP_WORD} (?:is|'s) in|support(?:ed|s)?|watched|beat|listened to|studying|studied|(?:named|called|christened) (?:him|her)|
+  (?<!(?:in|at|on|to|into) )an?|
+  (?:heard|read|hear|reading|learned|learnt|stories|film|movie|book|map|pictures?) (?:of|about)|named (?:after|for)|made in|
   met|married|told|asked|(?:worked|working|work|voted|vote) for|
   (?:believe|believed|trust|faith|interested|interest|majored|degree|fluent) in|(?:lives|lives now|now lives?|is now|are now|is living|s living|s now)${ADVERBS} (?:in|at)|
   (?:governor|king|queen|president|bank|bishop|prince|duke|government) of)(?: the)?`);
