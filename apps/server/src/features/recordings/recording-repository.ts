@@ -147,34 +147,3 @@ export async function markStoriesProcessing(
     .execute();
   return stories.map((story) => story.id);
 }
-
-/** Ordered by id for locking. */
-export async function listUploadingRecordingIds(
-  database: Database,
-  userId: string,
-): Promise<string[]> {
-  const recordings = await database
-    .selectFrom('recordings')
-    .innerJoin('stories', 'stories.recordingId', 'recordings.id')
-    .select('recordings.id')
-    .where('chargedUserId', '=', userId)
-    .where('status', '=', 'uploading')
-    .orderBy('recordings.id')
-    .execute();
-  return recordings.map((recording) => recording.id);
-}
-
-export async function deleteIncompleteSegments(
-  database: Database,
-  recordingId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('mediaFiles')
-    .where('recordingId', '=', recordingId)
-    .where('completedAt', 'is', null)
-    .execute();
-}
-
-export async function deleteRecording(database: Database, recordingId: string): Promise<void> {
-  await database.deleteFrom('recordings').where('id', '=', recordingId).execute();
-}

@@ -15,12 +15,9 @@ import { findAnsweredPrompt } from '../prompts/prompt-repository';
 import { replacePartialRecording } from '../stories/partial-recording-repository';
 import { processStoryJob } from '../stories/story-jobs';
 import {
-  deleteIncompleteSegments,
-  deleteRecording,
   findRecording,
   insertRecording,
   listSegments,
-  listUploadingRecordingIds,
   lockRecording,
   lockTeller,
   markStoriesProcessing,
@@ -133,19 +130,5 @@ export async function startProcessingIfComplete(
   await replacePartialRecording(transaction, recordingId);
   for (const storyId of await markStoriesProcessing(transaction, recordingId)) {
     await enqueueJob(transaction, processStoryJob, { storyId });
-  }
-}
-
-/**
- * Ends the uploads of an account that is being deleted, because no other user can continue them.
- * The complete segments are processed. A recording that has none is deleted.
- */
-export async function endUserUploads(transaction: Database, userId: string): Promise<void> {
-  for (const recordingId of await listUploadingRecordingIds(transaction, userId)) {
-    await lockRecording(transaction, recordingId);
-    await deleteIncompleteSegments(transaction, recordingId);
-    const segments = await listSegments(transaction, recordingId);
-    if (segments.length > 0) await startProcessingIfComplete(transaction, recordingId);
-    else await deleteRecording(transaction, recordingId);
   }
 }
