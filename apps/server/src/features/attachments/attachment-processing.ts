@@ -22,6 +22,8 @@ const IMAGE_COPIES = [
 /** PDF readers accept the header anywhere in this many leading bytes. */
 const PDF_HEADER_SEARCH_BYTES = 1024;
 
+const RETRY_DELAY_MS = 60_000;
+
 interface ConvertedFile {
   /** Detected from the bytes. The type that the client declared is never served. */
   contentType: string;
@@ -87,4 +89,22 @@ export async function processAttachment(
       await insertMediaFile(transaction, { ...copy, familyId: original.familyId, attachmentId });
     }
   });
+}
+
+/**
+ * The queue's own retries back off to six hours and end after four days, which would leave the
+ * attachment in status `processing` long after a storage outage.
+ */
+export async function processAttachmentWithRetry(
+  dependencies: ServerDependencies,
+  attachmentId: string,
+): Promise<void> {
+  try {
+    await processAttachment(dependencies, attachmentId);
+  } catch (error) {
+    dependencies.logger.error({ err: error, attachmentId }, 'Attachment processing failed');
+    // The queue compares runAt with the database's time, so the injected clock does not apply.
+    const runAt = new Date(Date.now() + RETRY_DELAY_MS);
+    await enqueueJob(dependencies.database, processAttachmentJob, { attachmentId }, { runAt });
+  }
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS_PER_STORY, routes } from '@oftentold/contracts';
+import { sql } from 'kysely';
 import sharp from 'sharp';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import {
   addMember,
   addPerson,
@@ -98,6 +99,24 @@ it('keeps the same copies when the job runs twice', async () => {
   await processAttachment(server.dependencies, attachment.id);
 
   expect(await listAttachments()).toEqual([attachment]);
+});
+
+it('retries within a minute however long the storage has been failing', async () => {
+  const fixture = { storyId: params.storyId, bytes: PDF_BYTES };
+  const attachmentId = await uploadAttachment(server, family, fixture);
+  const readObject = vi.spyOn(server.dependencies.storage, 'readObject');
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    readObject.mockRejectedValueOnce(new Error('EIO'));
+    await server.skipJobDelays();
+    await server.runJobs();
+  }
+
+  const { rows } = await sql`
+    select from graphile_worker.jobs
+    where key = ${`processAttachment:${attachmentId}`} and run_at <= now() + interval '1 minute'
+  `.execute(server.database);
+
+  expect(rows).toHaveLength(1);
 });
 
 it('accepts a declaration of exactly MAX_ATTACHMENT_BYTES', async () => {

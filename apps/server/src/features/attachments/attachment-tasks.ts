@@ -1,13 +1,13 @@
 import { createTask, type Task } from '../../infrastructure/queue/jobs';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { processAttachmentJob, purgeAbandonedAttachmentsJob } from './attachment-jobs';
-import { processAttachment } from './attachment-processing';
+import { processAttachmentWithRetry } from './attachment-processing';
 import { purgeAbandonedAttachments } from './attachment-service';
 
 export function createAttachmentTasks(dependencies: ServerDependencies): Task[] {
   return [
     createTask(processAttachmentJob, ({ attachmentId }) =>
-      processAttachment(dependencies, attachmentId),
+      processAttachmentWithRetry(dependencies, attachmentId),
     ),
     createTask(purgeAbandonedAttachmentsJob, () => purgeAbandonedAttachments(dependencies)),
   ];
