@@ -26,10 +26,10 @@ test('download everything', async ({ page, phone, browser, demoFamily, capture }
         path: path.join(REPOSITORY_DIRECTORY, `screenshots/archive/page-${subject}-${name}.png`),
       });
     await archivePage.goto(indexUrl);
-    await saveScreenshot('shelf');
+    await saveScreenshot('book-list');
     await archivePage.goto(`${indexUrl}#story-${demoFamily.storyIds.trunk}`);
     await archivePage.locator(':target [data-start-ms]').nth(1).click();
-    await expect(archivePage.locator('.spoken')).toBeVisible();
+    await expect(archivePage.locator('.current')).toBeVisible();
     await saveScreenshot('story');
     await archivePage.close();
   }
