@@ -18,11 +18,11 @@ export async function requirePerson(database: Database, personKey: PersonKey): P
 }
 
 export async function getBook(database: Database, personKey: PersonKey): Promise<Book> {
-  await requirePerson(database, personKey);
-  const [toldStories, mentioningStories, sameMomentTellerIds] = await Promise.all([
+  const [sameMomentTellerIds, toldStories, mentioningStories] = await Promise.all([
+    mapSameMomentTellerIds(database, personKey),
     listToldStories(database, personKey),
     listMentioningStories(database, personKey),
-    mapSameMomentTellerIds(database, personKey),
+    requirePerson(database, personKey),
   ]);
   const stories = toldStories.map((story) => ({
     ...story,

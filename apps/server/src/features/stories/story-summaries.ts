@@ -2,6 +2,7 @@ import type { StorySummary } from '@oftentold/contracts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
 
+/** `stories.transcript_start` holds one character more than this. */
 const EXCERPT_LENGTH = 160;
 
 /** Its `excerpt` is the start of the transcript, not yet shortened at a word boundary. */
@@ -29,7 +30,7 @@ export function selectStorySummaries(
       'recordings.mediaType',
       'stories.durationSec',
       'stories.title',
-      sql<string>`substr(stories.transcript, 1, ${EXCERPT_LENGTH + 1})`.as('excerpt'),
+      'stories.transcriptStart as excerpt',
       'stories.status',
       'stories.progressPercent',
       'recordings.isAwaitingQuota',

@@ -49,6 +49,7 @@ export interface StoryTables {
     titleSource: Generated<ValueSource>;
     revisionId: string | null;
     transcript: Generated<string>;
+    transcriptStart: GeneratedAlways<string>;
     yearStart: number | null;
     yearEnd: number | null;
     isDateApproximate: Generated<boolean>;
