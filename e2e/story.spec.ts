@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures';
 
 const ONE_MINUTE_STORY = { durationSec: 60, audio: createSilentWav(60) };
 
-async function createRecordingFamily(backend: Backend) {
+async function createPipelineFixture(backend: Backend) {
   const family = await createFamily(backend, { plan: 'keepsake' });
 
   async function waitUntilReady(storyId: string) {
@@ -44,7 +44,7 @@ test('acceptance 07: two stories of Lisbon in 1962 show each other in Same momen
   backend,
   fakeTranscriber,
 }) => {
-  const { owner, recordStory } = await createRecordingFamily(backend);
+  const { owner, recordStory } = await createPipelineFixture(backend);
   fakeTranscriber.text = 'We moved to Lisbon in 1962.';
   const adaStoryId = await recordStory('Ada');
   fakeTranscriber.text = 'I was working in Lisbon in 1962.';
@@ -64,7 +64,7 @@ test('acceptance 10: a corrected year stays 1965 after processing runs again', a
   backend,
   fakeTranscriber,
 }) => {
-  const { owner, recordStory, waitUntilReady } = await createRecordingFamily(backend);
+  const { owner, recordStory, waitUntilReady } = await createPipelineFixture(backend);
   fakeTranscriber.text = 'We moved to Lisbon in 1962.';
   const storyId = await recordStory('Ada');
   await phone.signIn(owner, `/story/${storyId}`);

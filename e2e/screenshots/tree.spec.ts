@@ -5,7 +5,7 @@ import {
   addRelations,
   createCostaFamily,
   createLargeFamily,
-  describeCouple,
+  createCoupleRelations,
 } from '../support/tree-fixtures';
 
 test('an empty tree, then one person', async ({ page, phone, backend, capture }) => {
@@ -77,17 +77,17 @@ test('three marriages with half-siblings', async ({ page, phone, backend, captur
     addPerson(backend, family, { displayName, birthYear });
   const otto = await addNamedPerson('Otto', 1931);
   await addRelations(backend, family, [
-    ...describeCouple(
+    ...createCoupleRelations(
       [otto, await addNamedPerson('Greta', 1933)],
       [await addNamedPerson('Karl', 1954), await addNamedPerson('Liesel', 1956)],
       true,
     ),
-    ...describeCouple(
+    ...createCoupleRelations(
       [otto, await addNamedPerson('Irene', 1938)],
       [await addNamedPerson('Nina', 1965)],
       true,
     ),
-    ...describeCouple(
+    ...createCoupleRelations(
       [otto, await addNamedPerson('Maud', 1944)],
       [await addNamedPerson('Peter', 1974)],
     ),

@@ -20,7 +20,7 @@ export async function createFamilyWithStory(backend: Backend) {
     yearStart: 1962,
     places: [LISBON],
     sentenceTexts: ['We came down to Lisbon in the summer.'],
-    audio: await readFixture('audio/tone.m4a'),
+    audio: readFixture('audio/tone.m4a'),
   });
   return { ...family, storyId };
 }

@@ -10,7 +10,7 @@ export function createTown(name: string, lat: number | null, lng: number | null)
   return { name, kind: 'town', gazetteerId, regionName: null, countryCode: null, lat, lng };
 }
 
-export const SINTRA = createTown('Sintra', 38.8, -9.38);
+const SINTRA = createTown('Sintra', 38.8, -9.38);
 export const PARIS = createTown('Paris', 48.85, 2.35);
 export const FARM = createTown('Quinta da Oliveira', null, null);
 

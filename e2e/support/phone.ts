@@ -56,7 +56,7 @@ export async function createPhone(page: Page, apiBaseUrl: string) {
       await page.goto(path);
     },
 
-    /** Cuts or restores the connection to the API. It outlasts `page.reload()`. */
+    /** Blocks or unblocks requests to the API. The state persists across `page.reload()`. */
     async setOffline(isOffline: boolean) {
       const apiPattern = `${apiBaseUrl}/**`;
       if (isOffline) await page.route(apiPattern, (route) => route.abort('internetdisconnected'));

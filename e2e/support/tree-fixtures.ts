@@ -33,7 +33,7 @@ export async function addRelations(
 }
 
 /** Returns the relations of a couple and their children. */
-export function describeCouple(
+export function createCoupleRelations(
   [firstId, secondId]: [string, string],
   childIds: string[],
   isFormer = false,
@@ -74,8 +74,8 @@ export async function createCostaFamily(server: FixtureServer) {
     linkedUserId: family.owner.userId,
   });
   await addRelations(server, family, [
-    ...describeCouple([ada, ben], [rosa]),
-    ...describeCouple([rosa, tomas], [clara]),
+    ...createCoupleRelations([ada, ben], [rosa]),
+    ...createCoupleRelations([rosa, tomas], [clara]),
   ]);
   for (const tellerPersonId of [ada, ada, ada, ada, rosa, rosa, tomas, clara]) {
     await addStory(server, family, { tellerPersonId });

@@ -3,7 +3,7 @@ import { type AttachmentKind, routes } from '@oftentold/contracts';
 import type { TestFamily } from './account-fixtures';
 import { declareFile, uploadFile } from './upload-fixtures';
 
-export interface AttachmentFixture {
+interface AttachmentFixture {
   storyId: string;
   bytes: Uint8Array;
   contentType?: string;

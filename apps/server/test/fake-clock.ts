@@ -6,7 +6,7 @@ export interface FakeClock extends Clock {
   reset(): void;
 }
 
-export const TEST_START_TIME = '2027-01-10T12:00:00.000Z';
+const TEST_START_TIME = '2027-01-10T12:00:00.000Z';
 
 export function createFakeClock(): FakeClock {
   let nowMs = Date.parse(TEST_START_TIME);

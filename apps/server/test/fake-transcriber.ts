@@ -5,7 +5,7 @@ import type {
   TranscriptionRequest,
 } from '../src/pipeline/transcription/transcriber';
 
-export const SAMPLE_TRANSCRIPT =
+const SAMPLE_TRANSCRIPT =
   'This is a sample transcript, because no speech engine is installed. We moved to Lisbon in 1962.';
 
 export interface FakeTranscriber extends Transcriber {

@@ -17,7 +17,7 @@ export function createPerson(
   return { id: displayName, displayName, ...defaults, ...details };
 }
 
-export function linkChildren(parentId: string, ...childIds: string[]): FilingRelation[] {
+export function createParentRelations(parentId: string, ...childIds: string[]): FilingRelation[] {
   return childIds.map((toPersonId) => ({
     kind: 'parent',
     fromPersonId: parentId,
@@ -26,7 +26,7 @@ export function linkChildren(parentId: string, ...childIds: string[]): FilingRel
   }));
 }
 
-export function linkSpouses(
+function createSpouseRelation(
   fromPersonId: string,
   toPersonId: string,
   isFormer = false,
@@ -53,15 +53,15 @@ export const FAMILY = {
     createPerson('Ines', { gender: 'female' }),
   ],
   relations: [
-    ...linkChildren('Edith', 'Ada', 'Tom', 'Benjamin Reed'),
-    ...linkChildren('Walter', 'Ada', 'Tom', 'Benjamin Reed'),
-    ...linkChildren('Ada', 'Anna', 'Will'),
-    ...linkChildren('Nora', 'Edith', 'May'),
-    ...linkChildren('Olga', 'Walter'),
-    ...linkChildren('May', 'Georgia'),
-    ...linkChildren('Ines', 'Hugo'),
-    linkSpouses('Ada', 'Hugo'),
-    linkSpouses('Ada', 'Carl', true),
+    ...createParentRelations('Edith', 'Ada', 'Tom', 'Benjamin Reed'),
+    ...createParentRelations('Walter', 'Ada', 'Tom', 'Benjamin Reed'),
+    ...createParentRelations('Ada', 'Anna', 'Will'),
+    ...createParentRelations('Nora', 'Edith', 'May'),
+    ...createParentRelations('Olga', 'Walter'),
+    ...createParentRelations('May', 'Georgia'),
+    ...createParentRelations('Ines', 'Hugo'),
+    createSpouseRelation('Ada', 'Hugo'),
+    createSpouseRelation('Ada', 'Carl', true),
   ],
 };
 
@@ -100,6 +100,6 @@ export function extractPersonIds(...parameters: Parameters<typeof createStoryInp
   return extractFromText(...parameters).persons.map(({ personId }) => personId);
 }
 
-export function withTellerBorn(birthYear: number | null): Partial<FilingInput> {
+export function createTellerOverrides(birthYear: number | null): Partial<FilingInput> {
   return { persons: [createPerson('Ada', { birthYear })], relations: [] };
 }

@@ -1,6 +1,6 @@
 import type { RelationFields } from '@oftentold/contracts';
 
-export interface SyntheticTree {
+interface SyntheticTree {
   persons: { id: string; birthYear: number }[];
   relations: RelationFields[];
 }

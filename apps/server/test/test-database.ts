@@ -36,7 +36,7 @@ export async function withAdminClient<Result>(
   }
 }
 
-export async function hashMigrations(): Promise<string> {
+async function hashMigrations(): Promise<string> {
   const hash = createHash('sha256');
   for (const fileName of (await readdir(MIGRATIONS_DIRECTORY)).sort()) {
     hash.update(await readFile(new URL(fileName, MIGRATIONS_DIRECTORY)));

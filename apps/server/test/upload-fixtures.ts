@@ -15,7 +15,7 @@ interface Server {
   baseUrl: string;
 }
 
-export interface UploadClient {
+interface UploadClient {
   createUpload(id: string, sizeBytes: number): Promise<Response>;
   getUpload(id: string): Promise<Response>;
   sendChunk(id: string, offset: number, bytes: Uint8Array): Promise<Response>;

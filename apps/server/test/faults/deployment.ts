@@ -21,7 +21,7 @@ import type { PipelineStage } from './stalling-worker';
 const SKIPPED_GAZETTEER_VERSION = 1_000_000;
 
 export type Environment = Record<string, string>;
-export type ApiProcess = ChildProcess & FixtureServer;
+type ApiProcess = ChildProcess & FixtureServer;
 
 export interface Deployment {
   databaseName: string;

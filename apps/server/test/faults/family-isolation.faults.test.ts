@@ -110,13 +110,13 @@ function listSubstitutions(operation: Operation): { fieldIndex: number; targetId
 describe.each(
   operations.map((operation) => [operation.method, operation.path, operation] as const),
 )('%s %s', (_method, _path, operation) => {
-  const outsiders = {
+  const nonMemberFactories = {
     'an anonymous caller': async () => server.anonymousClient,
     'a removed member': createRemovedMember,
     "another family's owner": async () => (await createFamily(server, { plan: 'legacy' })).owner,
   };
 
-  it.each(Object.entries(outsiders))(
+  it.each(Object.entries(nonMemberFactories))(
     'reveals and changes nothing for %s',
     async (_name, createClient) => {
       const { status, effects } = await callOperation(
@@ -151,7 +151,7 @@ describe.each(
   );
 });
 
-describe('the test itself', () => {
+describe('test harness', () => {
   it('detects the canary in a response to a member', async () => {
     const { effects } = await callOperation(target.owner, routes.getTree, (fieldName) =>
       getId(target, fieldName),

@@ -54,7 +54,7 @@ it('finishes every story after a worker is killed in each stage', async () => {
   const deployment = await createDeployment();
   const api = await deployment.startApi();
   const family = await createRecordingFamily(api);
-  // A stalled worker holds its story, so the next story goes to the next worker.
+  // A stalled worker keeps its job locked, so each story is processed by a different worker.
   const stalledWorkers = [];
   for (const stage of PIPELINE_STAGES) {
     const worker = await deployment.startWorker(stage);

@@ -65,7 +65,7 @@ describe('shutdown', () => {
     expect(await api.stop('SIGTERM')).toBe(0);
   });
 
-  it('hands the story of a terminated worker to the next one', async () => {
+  it('requeues the story of a terminated worker', async () => {
     const deployment = await createDeployment();
     const worker = deployment.startEntryPoint('src/worker.ts', [], { TRANSCRIBER: 'pocketsphinx' });
     const [api] = await Promise.all([

@@ -60,7 +60,7 @@ describe('full disk', () => {
   async function mountSmallVolume() {
     const mountPoint = await createTemporaryDirectory();
     const script = 'mount -t tmpfs -o size=4m tmpfs "$0" && echo Mounted && exec sleep infinity';
-    const holder = startProcess('unshare', [
+    const mountProcess = startProcess('unshare', [
       '--map-root-user',
       '--mount',
       'sh',
@@ -68,8 +68,8 @@ describe('full disk', () => {
       script,
       mountPoint,
     ]);
-    await holder.waitForOutput('Mounted');
-    return `/proc/${holder.pid}/root${mountPoint}`;
+    await mountProcess.waitForOutput('Mounted');
+    return `/proc/${mountProcess.pid}/root${mountPoint}`;
   }
 
   /** Returns a function that frees the space again. */

@@ -5,9 +5,7 @@ import { addPerson, createFamily, type FixtureServer, type TestFamily } from '..
 import { createRecordingInput, createUploadClient, uploadRecording } from '../upload-fixtures';
 import { waitUntil } from './wait-until';
 
-export const SPOKEN_CLIP = await readFile(
-  new URL('../fixtures/audio/lisbon-1962.wav', import.meta.url),
-);
+const SPOKEN_CLIP = await readFile(new URL('../fixtures/audio/lisbon-1962.wav', import.meta.url));
 const WAV_HEADER_BYTES = 44;
 const WAV_BYTES_PER_SEC = 32_000;
 

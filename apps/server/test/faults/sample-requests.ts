@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export interface JsonSchema {
+interface JsonSchema {
   type?: string;
   format?: string;
   pattern?: string;

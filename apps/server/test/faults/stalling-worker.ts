@@ -1,4 +1,4 @@
-// A worker process with the fake pipeline. It prints "Stalled" and hangs in the stage that
+// A worker process with the fake pipeline. It prints "Stalled" and blocks in the stage that
 // STALL_STAGE names, so that a test can kill it there.
 import { readConfiguration } from '../../src/application/configuration';
 import { createWorker } from '../../src/application/create-worker';

@@ -1,10 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 
 /** The time within which work must resume after a fault has ended. */
-export const RECOVERY_TIMEOUT_MS = 120_000;
+const RECOVERY_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;
 
-/** A rejection counts as "not yet". The last one becomes the cause of the timeout error. */
+/** Polls `isMet`. A rejection counts as false, and the last one is the timeout error's cause. */
 export async function waitUntil(description: string, isMet: () => unknown): Promise<void> {
   const deadlineMs = Date.now() + RECOVERY_TIMEOUT_MS;
   let lastError: unknown;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { extractYears, TEXT_FORMS, withTellerBorn } from '../../../../test/filing-fixtures';
+import { extractYears, TEXT_FORMS, createTellerOverrides } from '../../../../test/filing-fixtures';
 
 describe.each(TEXT_FORMS)('ages in %s text', (form) => {
   it.each([
@@ -32,12 +32,12 @@ describe.each(TEXT_FORMS)('ages in %s text', (form) => {
   });
 
   it('leaves an age undated without a birth year', () => {
-    expect(extractYears(form, 'I was twelve.', withTellerBorn(null))).toBeNull();
+    expect(extractYears(form, 'I was twelve.', createTellerOverrides(null))).toBeNull();
   });
 
   it('counts from a birth year that the teller states', () => {
     const sentences = ['This happened when I was twenty.', 'I was born in 1934.'];
 
-    expect(extractYears(form, sentences, withTellerBorn(null))).toEqual([1954, 1954]);
+    expect(extractYears(form, sentences, createTellerOverrides(null))).toEqual([1954, 1954]);
   });
 });

@@ -3,7 +3,7 @@ import {
   extractFromText,
   extractYears,
   TEXT_FORMS,
-  withTellerBorn,
+  createTellerOverrides,
 } from '../../../../test/filing-fixtures';
 
 describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
@@ -28,13 +28,13 @@ describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
   it('does not put the teller in a war before their birth', () => {
     const text = 'During the war we lived in the cellar.';
 
-    expect(extractYears(form, text, withTellerBorn(1978))).toBeNull();
+    expect(extractYears(form, text, createTellerOverrides(1978))).toBeNull();
   });
 
   it("dates a parent's story by a war before the teller's birth", () => {
     const text = 'During the war our father drove a tank.';
 
-    expect(extractYears(form, text, withTellerBorn(1958))).toEqual([1940, 1945]);
+    expect(extractYears(form, text, createTellerOverrides(1958))).toEqual([1940, 1945]);
   });
 
   it.each([
@@ -45,7 +45,7 @@ describe.each(TEXT_FORMS)('historic events in %s text', (form) => {
     const { date } = extractFromText(
       form,
       'It was hard during the war.',
-      withTellerBorn(birthYear),
+      createTellerOverrides(birthYear),
     );
 
     expect(date?.yearStart).toBe(expectedYear);

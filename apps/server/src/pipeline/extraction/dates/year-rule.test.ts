@@ -3,7 +3,7 @@ import {
   extractFromText,
   extractYears,
   TEXT_FORMS,
-  withTellerBorn,
+  createTellerOverrides,
 } from '../../../../test/filing-fixtures';
 
 describe.each(TEXT_FORMS)('years in %s text', (form) => {
@@ -43,13 +43,15 @@ describe.each(TEXT_FORMS)('years in %s text', (form) => {
   });
 
   it('expands a two-digit year into the life of the teller', () => {
-    expect(extractYears(form, "We married in '98.", withTellerBorn(1875))).toEqual([1898, 1898]);
+    expect(extractYears(form, "We married in '98.", createTellerOverrides(1875))).toEqual([
+      1898, 1898,
+    ]);
   });
 
   it('expands a two-digit year into the life of a grandparent', () => {
     const text = "My grandfather came over in '24.";
 
-    expect(extractYears(form, text, withTellerBorn(1950))).toEqual([1924, 1924]);
+    expect(extractYears(form, text, createTellerOverrides(1950))).toEqual([1924, 1924]);
   });
 
   it('marks a hedged year as approximate', () => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createPerson,
   extractPersonIds,
-  linkChildren,
+  createParentRelations,
   TEXT_FORMS,
 } from '../../../../test/filing-fixtures';
 
@@ -50,7 +50,7 @@ describe.each(TEXT_FORMS)('kinship words in %s text', (form) => {
   it('accepts a relative of unknown gender', () => {
     const family = {
       persons: [createPerson('Ada'), createPerson('Kim')],
-      relations: linkChildren('Kim', 'Ada'),
+      relations: createParentRelations('Kim', 'Ada'),
     };
 
     expect(extractPersonIds(form, 'My mother sewed it.', family)).toEqual(['Kim']);
