@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { createLaunchOptions } from './support/chromium';
 import { DEVICES } from './support/phone';
 
-// Workers load this file again and inherit the value. Runs at the same time then stay apart.
+// Gives concurrent runs separate output directories. Workers reload this file and inherit the value.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
@@ -10,7 +10,8 @@ export default defineConfig({
   outputDir: `../test-results/${process.env.TEST_RUN_ID}`,
   globalSetup: './support/global-setup.ts',
   reporter: 'list',
-  workers: 1,
+  // Each worker has its own backend. The count ignores the cores, since recording is mostly idle time.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -30,6 +31,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: './screenshots',
+      workers: 1,
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],

@@ -12,6 +12,9 @@ import {
   waitForRecordedTime,
 } from './support/recording';
 
+// These tests record in real time, for up to two minutes each.
+test.describe.configure({ mode: 'parallel' });
+
 async function waitForReadyStory({ owner, familyId, adaId }: TestFamily & { adaId: string }) {
   const getStories = async () =>
     (await owner.callRoute(routes.getBook, { params: { familyId, personId: adaId } })).stories;

@@ -79,13 +79,15 @@ test('a double tap zooms in', async ({ page, phone, backend }) => {
   const family = await createCostaFamily(backend);
   await phone.signIn(family.owner);
   await expect(getNodes(page)).toHaveCount(5);
-  const initialLevel = await page.getByText(/^\d+%$/).innerText();
+  const getZoomPercent = async () => parseInt(await page.getByText(/^\d+%$/).innerText());
+  const initialZoomPercent = await getZoomPercent();
 
-  await page.mouse.dblclick(8, 620);
+  // The gesture times out when a busy page handles the two taps over 500 ms apart.
+  await expect(async () => {
+    await page.mouse.dblclick(8, 620);
 
-  await expect
-    .poll(async () => parseInt(await page.getByText(/^\d+%$/).innerText()))
-    .toBeGreaterThan(parseInt(initialLevel) * 1.5);
+    await expect.poll(getZoomPercent, { timeout: 5_000 }).toBeGreaterThan(initialZoomPercent * 1.5);
+  }).toPass({ timeout: 30_000 });
 });
 
 test('the list moves the focus to a person outside the laid-out part', async ({
