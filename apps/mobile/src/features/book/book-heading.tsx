@@ -60,6 +60,7 @@ export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
 const styles = StyleSheet.create({
   heading: {
     gap: spacing.md,
+    paddingBottom: spacing.xs,
   },
   row: {
     flexDirection: 'row',

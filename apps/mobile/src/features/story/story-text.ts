@@ -101,7 +101,7 @@ export const t = createTranslator({
     none: 'No one else has told about this yet.',
     noneTitle: 'No related stories',
     failed: 'Related stories didn’t load.',
-    offline: 'Related stories appear when you’re back online.',
+    offline: 'Connect to see related stories.',
     ask: 'Ask for their version',
     askLabel: 'Ask %{name} for their version',
     asked: 'Asked',

@@ -1,18 +1,16 @@
-import { radius, spacing } from '@oftentold/tokens';
+import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, ListGroup, ListRow, Text } from '../components';
 import { commonText } from '../i18n';
-import { createThemedStyles } from '../theme';
 import { type ActionMenuOptions, hideActionMenu } from './feedback-service';
 import { ModalOverlay } from './modal-overlay';
 
 export function ActionMenu({ title, actions }: ActionMenuOptions): ReactElement {
-  const styles = useStyles();
   const visibleActions = actions.filter((action) => action !== false);
   return (
     <ModalOverlay alignment="flex-end" onDismiss={hideActionMenu}>
-      <View role="dialog" aria-label={title ?? commonText('more')} style={styles.menu}>
+      <View role="dialog" aria-label={title ?? commonText('more')}>
         <ListGroup>
           {title ? (
             <Text role="heading" variant="cardTitle" style={styles.title}>
@@ -32,26 +30,15 @@ export function ActionMenu({ title, actions }: ActionMenuOptions): ReactElement 
               }}
             />
           ))}
-        </ListGroup>
-        <View style={styles.cancelSurface}>
           <Button label={commonText('cancel')} variant="text" onPress={hideActionMenu} />
-        </View>
+        </ListGroup>
       </View>
     </ModalOverlay>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  menu: {
-    gap: spacing.sm,
-  },
+const styles = StyleSheet.create({
   title: {
     paddingVertical: spacing.md + spacing.xs,
   },
-  cancelSurface: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-}));
+});

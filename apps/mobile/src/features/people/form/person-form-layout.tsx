@@ -94,11 +94,7 @@ export function PersonFormLayout({
 
   const footer = (
     <>
-      {saveError ? (
-        <SaveErrorBanner error={saveError} />
-      ) : (
-        <OfflineNotice message={formText('offline')} />
-      )}
+      {saveError ? <SaveErrorBanner error={saveError} /> : null}
       <Button
         label={commonText('save')}
         isBusy={isSubmitting}
@@ -114,6 +110,7 @@ export function PersonFormLayout({
       scrollRef={scrollRef}
       contentStyle={styles.content}
     >
+      <OfflineNotice message={formText('offline')} />
       <PhotoField
         person={{
           id: personId,

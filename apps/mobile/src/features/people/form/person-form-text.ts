@@ -64,7 +64,7 @@ export const formText = createTranslator({
     soundsLike: 'Name sounds like',
     soundsLikeHint: 'For a name that isn’t said as it’s spelled, such as “Shivawn” for Siobhán.',
     language: 'Speaks',
-    languageTitle: 'Language they tell stories in',
+    languageTitle: 'Spoken language',
     automatic: 'Automatic',
   },
   manage: {
