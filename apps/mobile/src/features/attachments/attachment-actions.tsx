@@ -3,12 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { IconButton, navigateBack } from '../../shared/components';
-import { showConfirmation, showErrorToast } from '../../shared/feedback';
+import { FormSheet, showConfirmation, showErrorToast } from '../../shared/feedback';
 import { commonText, getErrorMessage } from '../../shared/i18n';
 import { AttachmentDetailsForm } from './attachment-details-form';
 import { useDeleteAttachmentMutation, useUpdateAttachmentMutation } from './attachment-queries';
 import { t } from './attachment-text';
-import { DetailsSheet } from './details-sheet';
 import { useAttachmentDownload } from './use-attachment-download';
 
 /** The viewer's header buttons. */
@@ -72,7 +71,7 @@ function EditSheet({ attachment, onClose }: EditSheetProps): ReactElement {
   const updateMutation = useUpdateAttachmentMutation(attachment);
 
   return (
-    <DetailsSheet title={t('editTitle')} isDirty={isDirty} onClose={onClose}>
+    <FormSheet title={t('editTitle')} isDirty={isDirty} onClose={onClose}>
       <AttachmentDetailsForm
         defaultValues={{ kind: attachment.kind, caption: attachment.caption }}
         submitLabel={commonText('save')}
@@ -81,6 +80,6 @@ function EditSheet({ attachment, onClose }: EditSheetProps): ReactElement {
         onDirtyChange={setIsDirty}
         onSubmit={(details) => updateMutation.mutate(details, { onSuccess: onClose })}
       />
-    </DetailsSheet>
+    </FormSheet>
   );
 }

@@ -10,12 +10,14 @@ import { commonText, formatFileSize } from '../../shared/i18n';
 import { t } from './attachment-text';
 import { useAttachmentDownload } from './use-attachment-download';
 import { useImageSource } from './use-image-source';
+import type { StepDirection } from './zoom-transform';
 import { ZoomableImage } from './zoomable-image';
 
 interface AttachmentContentProps {
   attachment: Attachment;
   /** Fetches newly signed URLs. */
   onRefresh: () => Promise<unknown>;
+  onSwipe: (direction: StepDirection) => void;
 }
 
 export function AttachmentContent(props: AttachmentContentProps): ReactElement {
@@ -39,7 +41,7 @@ function MessageArea({ children }: PropsWithChildren): ReactElement {
   return <ScrollView contentContainerStyle={styles.messageArea}>{children}</ScrollView>;
 }
 
-function ImageContent({ attachment, onRefresh }: AttachmentContentProps): ReactElement {
+function ImageContent({ attachment, onRefresh, onSwipe }: AttachmentContentProps): ReactElement {
   const source = useImageSource(attachment.file);
   const placeholder = useImageSource(attachment.thumbnail);
   const [failedUri, setFailedUri] = useState<string>();
@@ -51,6 +53,7 @@ function ImageContent({ attachment, onRefresh }: AttachmentContentProps): ReactE
         placeholder={placeholder}
         label={attachment.caption || t(`kind.${attachment.kind}`)}
         onError={() => setFailedUri(source.uri)}
+        onSwipe={onSwipe}
       />
     );
   }

@@ -15,7 +15,7 @@ interface AttachmentDetailsFormProps {
   submitLabel: string;
   isBusy: boolean;
   errorMessage: string | null;
-  onDirtyChange: (isDirty: boolean) => void;
+  onDirtyChange?: (isDirty: boolean) => void;
   onSubmit: (details: AttachmentDetails) => void;
 }
 
@@ -35,7 +35,7 @@ export function AttachmentDetailsForm({
   const { isDirty } = formState;
   const submitForm = handleSubmit((details) => onSubmit(details));
 
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
   return (
     <>

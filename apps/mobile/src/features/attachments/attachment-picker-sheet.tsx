@@ -1,18 +1,17 @@
 import { type AttachmentDetails, MAX_ATTACHMENTS_PER_STORY } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PickedFile } from '../../infrastructure/platform/attachment-services';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { Banner } from '../../shared/components';
-import { showToast } from '../../shared/feedback';
+import { FormSheet, showToast } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
 import { AttachmentDetailsForm } from './attachment-details-form';
 import { AttachmentPreview } from './attachment-preview';
 import { useAttachmentsQuery, useQueuedAttachments } from './attachment-queries';
 import { AttachmentSourceGrid } from './attachment-source-grid';
 import { t } from './attachment-text';
-import { DetailsSheet } from './details-sheet';
 import { PhotoCameraModal } from './photo-camera-modal';
 import { isImageContentType } from './picked-file-rules';
 import { useAttachmentSources } from './use-attachment-sources';
@@ -35,8 +34,7 @@ export function AttachmentPickerSheet({
 
 function AttachmentPicker({ storyId, onClose }: AttachmentPickerProps): ReactElement {
   const { openSettings } = useServices();
-  const { selection, problem, isCameraOpen, openSource, finishCamera } = useAttachmentSources();
-  const [isDirty, setIsDirty] = useState(false);
+  const { selection, warning, isCameraOpen, openSource, finishCamera } = useAttachmentSources();
   const files = selection?.files ?? [];
   const enqueueMutation = useEnqueueAttachmentsMutation(storyId, files);
   const storedCount = useAttachmentsQuery(storyId).data?.length ?? 0;
@@ -70,7 +68,6 @@ function AttachmentPicker({ storyId, onClose }: AttachmentPickerProps): ReactEle
           submitLabel={t('attach', { count: files.length })}
           isBusy={enqueueMutation.isPending}
           errorMessage={enqueueMutation.isError ? t('saveFailed') : null}
-          onDirtyChange={setIsDirty}
           onSubmit={attachFiles}
         />
       </>
@@ -79,16 +76,17 @@ function AttachmentPicker({ storyId, onClose }: AttachmentPickerProps): ReactEle
 
   return (
     <>
-      <DetailsSheet title={t('pickerTitle')} isDirty={isDirty} onClose={onClose}>
-        {problem && (
+      {/* A camera photo or a scan exists only in this selection. */}
+      <FormSheet title={t('pickerTitle')} isDirty={selection !== null} onClose={onClose}>
+        {warning && (
           <Banner
             tone="warning"
-            message={problem.message}
-            action={problem.isPermissionDenied ? settingsAction : undefined}
+            message={warning.message}
+            action={warning.isPermissionDenied ? settingsAction : undefined}
           />
         )}
         {renderStep()}
-      </DetailsSheet>
+      </FormSheet>
       {isCameraOpen && <PhotoCameraModal onFinish={finishCamera} />}
     </>
   );

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   EmptyState,
-  ErrorState,
   IconButton,
   navigateBack,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -15,10 +15,12 @@ import {
   Text,
 } from '../../shared/components';
 import { commonText } from '../../shared/i18n';
+import { joinLabels } from '../story/story-labels';
 import { AttachmentActions } from './attachment-actions';
 import { AttachmentContent } from './attachment-content';
 import { useAttachmentsQuery } from './attachment-queries';
 import { t } from './attachment-text';
+import type { StepDirection } from './zoom-transform';
 
 const SKELETON_HEIGHT = 320;
 const MAX_CAPTION_HEIGHT = 150;
@@ -35,74 +37,75 @@ export function AttachmentScreen(): ReactElement {
 
   if (attachment) {
     return (
-      <Screen
-        isScrollable={false}
-        hasGutter={false}
-        header={<StackHeader actions={<AttachmentActions attachment={attachment} />} />}
-        footer={<AttachmentFooter attachment={attachment} attachments={attachments} />}
-      >
-        <AttachmentContent
-          key={attachment.id}
-          attachment={attachment}
-          onRefresh={attachmentsQuery.refetch}
-        />
-      </Screen>
+      <AttachmentViewer
+        attachment={attachment}
+        attachments={attachments}
+        onRefresh={attachmentsQuery.refetch}
+      />
     );
   }
-
-  function renderFallback(): ReactElement {
-    if (attachmentsQuery.isError) {
-      return <ErrorState error={attachmentsQuery.error} onRetry={attachmentsQuery.refetch} />;
-    }
-    if (attachmentsQuery.data) {
-      const action = { label: commonText('back'), onPress: navigateBack };
-      return (
+  return (
+    <Screen header={<StackHeader />}>
+      {attachmentsQuery.data ? (
         <EmptyState
           icon="photo"
           title={t('missingTitle')}
           message={t('missingMessage')}
-          action={action}
+          action={{ label: commonText('back'), onPress: navigateBack }}
         />
-      );
-    }
-    return (
-      <SkeletonGroup>
-        <Skeleton height={SKELETON_HEIGHT} radius={radius.card} />
-      </SkeletonGroup>
-    );
-  }
-
-  return <Screen header={<StackHeader />}>{renderFallback()}</Screen>;
+      ) : (
+        <QueryFallback query={attachmentsQuery} skeleton={<AttachmentSkeleton />} />
+      )}
+    </Screen>
+  );
 }
 
-interface AttachmentFooterProps {
+function AttachmentSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={SKELETON_HEIGHT} radius={radius.card} />
+    </SkeletonGroup>
+  );
+}
+
+interface AttachmentViewerProps {
   attachment: Attachment;
   attachments: Attachment[];
+  onRefresh: () => Promise<unknown>;
 }
 
-function AttachmentFooter({ attachment, attachments }: AttachmentFooterProps): ReactElement {
+function AttachmentViewer({
+  attachment,
+  attachments,
+  onRefresh,
+}: AttachmentViewerProps): ReactElement {
   const index = attachments.indexOf(attachment);
+  const siblings = { previous: attachments[index - 1], next: attachments[index + 1] };
   const hasSiblings = attachments.length > 1;
   const position = hasSiblings && t('position', { number: index + 1, total: attachments.length });
 
-  function renderStepButton(direction: 'previous' | 'next'): ReactElement {
-    const target = attachments[direction === 'next' ? index + 1 : index - 1];
+  function openSibling(direction: StepDirection): void {
+    const sibling = siblings[direction];
+    if (sibling) router.setParams({ attachmentId: sibling.id });
+  }
+
+  function renderStepButton(direction: StepDirection): ReactElement {
     return (
       <IconButton
         icon={direction === 'next' ? 'chevronRight' : 'chevronLeft'}
         label={t(direction)}
-        isDisabled={!target}
-        onPress={() => router.setParams({ attachmentId: target?.id })}
+        isDisabled={!siblings[direction]}
+        onPress={() => openSibling(direction)}
       />
     );
   }
 
-  return (
+  const footer = (
     <View style={[styles.footer, hasSiblings && styles.footerWithButtons]}>
       {hasSiblings && renderStepButton('previous')}
       <ScrollView style={styles.caption}>
         <Text variant="eyebrow" align="center">
-          {[t(`kind.${attachment.kind}`), position].filter(Boolean).join(' · ')}
+          {joinLabels([t(`kind.${attachment.kind}`), position])}
         </Text>
         {attachment.caption !== '' && (
           <Text variant="cardTitle" align="center">
@@ -112,6 +115,22 @@ function AttachmentFooter({ attachment, attachments }: AttachmentFooterProps): R
       </ScrollView>
       {hasSiblings && renderStepButton('next')}
     </View>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      hasGutter={false}
+      header={<StackHeader actions={<AttachmentActions attachment={attachment} />} />}
+      footer={footer}
+    >
+      <AttachmentContent
+        key={attachment.id}
+        attachment={attachment}
+        onRefresh={onRefresh}
+        onSwipe={openSibling}
+      />
+    </Screen>
   );
 }
 

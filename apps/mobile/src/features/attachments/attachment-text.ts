@@ -18,7 +18,7 @@ export const t = createTranslator({
   libraryDenied: 'Oftentold can’t see your photos. Allow it in Settings, or choose a file instead.',
   cameraDenied: 'Oftentold can’t use the camera. Allow it in Settings, or choose a file instead.',
   pickFailed: 'That didn’t work. Try again, or pick another way to add it.',
-  refusal: {
+  rejection: {
     too_large: '“%{name}” is too large. A file can be up to 25 MB.',
     empty: '“%{name}” is empty.',
     unsupported: '“%{name}” isn’t a picture or a PDF.',
@@ -44,7 +44,7 @@ export const t = createTranslator({
   share: 'Share',
   deleteTitle: 'Delete this for good?',
   deleteMessage: 'It will be removed from the story for the whole family.',
-  unreadableMessage: 'The file may be damaged. Delete it, and add it again as a picture or a PDF.',
+  unreadableMessage: 'The file may be damaged. Delete it, then add it again.',
   imageFailedTitle: 'The picture didn’t load',
   imageFailedMessage: 'Check your connection and try again.',
   missingTitle: 'No longer here',

@@ -108,7 +108,7 @@ describe('the picker', () => {
       { name: 'notes.zip', contentType: 'application/zip' },
       '“notes.zip” isn’t a picture or a PDF.',
     ],
-  ])('refuses a file with %o before any upload', async (fields, expectedMessage) => {
+  ])('rejects a file with %o before any upload', async (fields, expectedMessage) => {
     const app = createStoryApp();
     const { filePickers, createPickedFile } = app.services;
     filePickers.pickDocuments.mockResolvedValue([createPickedFile(fields)]);
@@ -120,7 +120,7 @@ describe('the picker', () => {
     expect(screen.queryByLabelText('Caption')).toBeNull();
   });
 
-  it('refuses a caption over MAX_CAPTION_LENGTH', async () => {
+  it('rejects a caption over MAX_CAPTION_LENGTH', async () => {
     await openPicker(createStoryApp());
     await pressButton('Photo library');
 
@@ -139,6 +139,16 @@ describe('the picker', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('On the quay');
+  });
+
+  it('asks before it discards a scan', async () => {
+    await openPicker(createStoryApp());
+    await pressButton('Scan a document');
+    await screen.findByLabelText('Caption');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
   it('attaches each file once when a failed save is repeated', async () => {
@@ -160,6 +170,20 @@ describe('the picker', () => {
 
     await waitForStoredAttachments(app, [{ status: 'ready' }, { status: 'ready' }]);
     await waitFor(async () => expect(await fileStore.list(`uploads/${app.user.id}`)).toEqual([]));
+  });
+
+  it('stores a queued file with the extension of its contentType', async () => {
+    const app = createStoryApp();
+    await openPicker(app);
+    await app.setOnline(false);
+    await pressButton('Photo library');
+
+    await pressButton('Add to story');
+
+    await screen.findByRole('button', { name: /Photo, Uploading when/ });
+    expect(await app.services.fileStore.list('attachments')).toEqual([
+      expect.stringMatching(/\.jpeg$/),
+    ]);
   });
 
   it('uploads an attachment that was added offline after a restart', async () => {
@@ -188,7 +212,7 @@ describe('the viewer', () => {
     expect(await screen.findByRole('img', { name: 'On the quay' })).toBeOnTheScreen();
   });
 
-  it('steps to the next attachment', async () => {
+  it('opens the next attachment', async () => {
     const app = createStoryApp();
     addAttachment(app.state, app.familyId, { storyId: app.storyId, caption: 'Older' });
     await openViewer(app, { caption: 'Newer' });
@@ -198,7 +222,7 @@ describe('the viewer', () => {
     expect(await screen.findByRole('img', { name: 'Older' })).toBeOnTheScreen();
   });
 
-  it('hands a downloaded PDF to the system', async () => {
+  it('passes the downloaded path to openPdf', async () => {
     const app = createStoryApp();
     await openViewer(app, { contentType: 'application/pdf' });
     await screen.findByRole('button', { name: 'Open PDF', busy: false });

@@ -1,5 +1,6 @@
 import { sizes, spacing } from '@oftentold/tokens';
 import { useMutation } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +36,7 @@ export function PhotoCameraModal({ onFinish }: PhotoCameraModalProps): ReactElem
       onRequestClose={() => onFinish(null)}
     >
       <ThemeScope scheme="dark">
+        <StatusBar style="light" />
         <Screen
           isScrollable={false}
           hasGutter={false}

@@ -5,10 +5,14 @@ import type { PickedFile } from '../../infrastructure/platform/attachment-servic
 import { useServices } from '../../infrastructure/platform/services-context';
 import { useFamilyId } from '../../infrastructure/session/family-context';
 import { useUploadQueue } from '../uploads/upload-hooks';
+import { getFileExtension } from './picked-file-rules';
 
-const FILE_DIRECTORY = 'attachments';
+/** The iOS share sheet derives a file's type from its extension. */
+function getFilePath(id: string, contentType: string): string {
+  return `attachments/${id}${getFileExtension(contentType)}`;
+}
 
-/** Moves `files` into durable storage and queues them. After a failure it continues where it stopped. */
+/** Moves `files` into durable storage and queues them. A retry skips the files already queued. */
 export function useEnqueueAttachmentsMutation(
   storyId: string,
   files: PickedFile[],
@@ -19,11 +23,11 @@ export function useEnqueueAttachmentsMutation(
   const idsByUriRef = useRef(new Map<string, string>());
   const queuedUrisRef = useRef(new Set<string>());
 
-  async function importFile({ uri }: PickedFile): Promise<string> {
+  async function importFile({ uri, contentType }: PickedFile): Promise<string> {
     const importedId = idsByUriRef.current.get(uri);
     if (importedId) return importedId;
     const id = createId();
-    await fileStore.importFile(uri, `${FILE_DIRECTORY}/${id}`);
+    await fileStore.importFile(uri, getFilePath(id, contentType));
     idsByUriRef.current.set(uri, id);
     return id;
   }
@@ -38,7 +42,7 @@ export function useEnqueueAttachmentsMutation(
           id,
           familyId,
           target: { kind: 'attachment', storyId, attachmentKind: kind, caption },
-          files: [{ id, path: `${FILE_DIRECTORY}/${id}`, contentType, sizeBytes }],
+          files: [{ id, path: getFilePath(id, contentType), contentType, sizeBytes }],
         });
         queuedUrisRef.current.add(file.uri);
       }

@@ -1,4 +1,10 @@
-import { constrainTransform, fitSize, MAX_SCALE, zoomAroundPoint } from './zoom-transform';
+import {
+  constrainTransform,
+  fitSize,
+  getSwipeDirection,
+  MAX_SCALE,
+  zoomAroundPoint,
+} from './zoom-transform';
 
 const viewport = { width: 400, height: 800 };
 
@@ -22,4 +28,14 @@ it('stops a pan at the edge of the image, and centers an axis that the image doe
   const transform = constrainTransform({ scale: 2, x: 500, y: 90 }, content, viewport);
 
   expect(transform).toEqual({ scale: 2, x: 200, y: 0 });
+});
+
+it.each([
+  [1, { x: -100, y: 10 }, 'next'],
+  [1, { x: 100, y: 10 }, 'previous'],
+  [1, { x: 30, y: 0 }, null],
+  [1, { x: 100, y: 200 }, null],
+  [2, { x: -100, y: 0 }, null],
+])('maps a drag at scale %i by %o to direction %s', (scale, translation, expectedDirection) => {
+  expect(getSwipeDirection(scale, translation)).toBe(expectedDirection);
 });

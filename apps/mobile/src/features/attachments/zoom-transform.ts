@@ -1,6 +1,10 @@
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 6;
 
+const MIN_SWIPE_DISTANCE = 64;
+
+export type StepDirection = 'previous' | 'next';
+
 export interface Size {
   width: number;
   height: number;
@@ -54,4 +58,12 @@ export function zoomAroundPoint(
     x: focus.x - (focus.x - transform.x) * ratio,
     y: focus.y - (focus.y - transform.y) * ratio,
   };
+}
+
+/** Returns null when the drag pans a zoomed image, is short, or is mostly vertical. */
+export function getSwipeDirection(scale: number, translation: Point): StepDirection | null {
+  'worklet';
+  const minDistance = Math.max(MIN_SWIPE_DISTANCE, Math.abs(translation.y));
+  if (scale > MIN_SCALE || Math.abs(translation.x) < minDistance) return null;
+  return translation.x < 0 ? 'next' : 'previous';
 }

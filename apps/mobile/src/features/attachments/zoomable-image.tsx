@@ -4,14 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../../shared/components';
 import { t } from './attachment-text';
 import {
   constrainTransform,
   fitSize,
+  getSwipeDirection,
   MIN_SCALE,
   type Point,
   type Size,
+  type StepDirection,
   zoomAroundPoint,
   type ZoomTransform,
 } from './zoom-transform';
@@ -26,6 +29,7 @@ interface ZoomableImageProps {
   placeholder: ImageSource | null;
   label: string;
   onError: () => void;
+  onSwipe: (direction: StepDirection) => void;
 }
 
 export function ZoomableImage({
@@ -33,6 +37,7 @@ export function ZoomableImage({
   placeholder,
   label,
   onError,
+  onSwipe,
 }: ZoomableImageProps): ReactElement {
   const [viewport, setViewport] = useState(INITIAL_SIZE);
   const [imageSize, setImageSize] = useState(INITIAL_SIZE);
@@ -72,6 +77,13 @@ export function ZoomableImage({
       .onChange(({ changeX, changeY }) =>
         applyTransform({ scale: scale.get(), x: x.get() + changeX, y: y.get() + changeY }, false),
       ),
+    // A separate one-finger gesture, so that the end of a pinch never counts as a swipe.
+    Gesture.Pan()
+      .maxPointers(1)
+      .onEnd(({ translationX, translationY }, isSuccess) => {
+        const direction = getSwipeDirection(scale.get(), { x: translationX, y: translationY });
+        if (isSuccess && direction) scheduleOnRN(onSwipe, direction);
+      }),
     Gesture.Tap()
       .numberOfTaps(2)
       .onEnd((tap) => zoomTo(scale.get() > MIN_SCALE ? MIN_SCALE : DOUBLE_TAP_SCALE, tap, true)),
@@ -90,7 +102,7 @@ export function ZoomableImage({
           onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
           style={styles.container}
         >
-          <Animated.View aria-hidden style={[styles.fill, imageStyle]}>
+          <Animated.View aria-hidden style={[styles.content, imageStyle]}>
             <Image
               source={source}
               placeholder={placeholder}
@@ -126,6 +138,11 @@ const styles = StyleSheet.create({
   container: {
     flex: 1,
     overflow: 'hidden',
+  },
+  // The parent handles every gesture.
+  content: {
+    flex: 1,
+    pointerEvents: 'none',
   },
   fill: {
     flex: 1,
