@@ -20,7 +20,7 @@ test('print', async ({ page, phone, backend, demoFamily, capture }) => {
   await capture('print/processing');
 
   await updateExport.set({ status: 'failed' }).execute();
-  await expect(page.getByText('The book could not be made')).toBeVisible();
+  await expect(page.getByText('The book couldn’t be made')).toBeVisible();
   await capture('print/failed');
 
   await backend.startWorker();

@@ -25,8 +25,7 @@ export const t = createTranslator({
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message:
-      'Your stories stay with your family. Any recording that hasn’t been sent stays on this phone until you sign in again.',
+    message: 'Your stories stay with your family. Sign in again as %{email} to see them.',
     unsentMessage: {
       one: '1 recording hasn’t been sent yet. It stays on this phone and is sent when you sign in again as %{email}.',
       other:

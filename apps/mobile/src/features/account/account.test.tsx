@@ -1,5 +1,8 @@
+import { ApiError } from '@oftentold/contracts';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import {
+  addFamily,
   addMembership,
   addPerson,
   addStory,
@@ -8,12 +11,20 @@ import {
 } from '../../../test/in-memory-server/seed';
 import { pressButton, typeText } from '../../../test/interactions';
 import { createSignedInApp, createTestApp, type SignedInApp } from '../../../test/render-app';
+import { createUploadManifest, createUploadManifestStore } from '../uploads/upload-manifest';
 
 async function launchWithUsage(usedSec: number) {
   const app = createSignedInApp();
   grantPlan(app.state, app.user.id, 'keepsake', usedSec);
   await app.launch('/me');
   return app;
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+  await screen.findByLabelText('Your e-mail');
 }
 
 describe('Me', () => {
@@ -55,21 +66,6 @@ describe('Me', () => {
 });
 
 describe('sign-out', () => {
-  async function signOut() {
-    await pressButton('Sign out');
-    await screen.findByText('Sign out?');
-    await pressButton('Sign out');
-    await screen.findByLabelText('Your e-mail');
-  }
-
-  it('says that unsent recordings stay on the phone', async () => {
-    await createSignedInApp().launch('/me');
-
-    await pressButton('Sign out');
-
-    expect(await screen.findByText(/hasn’t been sent stays on this phone/)).toBeOnTheScreen();
-  });
-
   it('revokes the session on the server', async () => {
     const app = createSignedInApp();
     await app.launch('/me');
@@ -79,7 +75,7 @@ describe('sign-out', () => {
     expect(app.state.userIdsByToken.size).toBe(0);
   });
 
-  it('erases the stored token while offline', async () => {
+  it('removes the stored token while offline', async () => {
     const app = await launchWithUsage(0);
     await screen.findByText('Keepsake plan');
     await app.setOnline(false);
@@ -136,7 +132,7 @@ describe('Delete account', () => {
     );
   });
 
-  it('deletes the stories when that is chosen', async () => {
+  it('deletes the stories when storyDisposition is delete', async () => {
     const app = await launchWithStories(createSignedInApp({ role: 'member' }));
 
     await pressButton(/Delete them/, 'radio');
@@ -170,6 +166,96 @@ describe('Delete account', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Download everything first' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('unsent recordings', () => {
+  /** The server rejects every recording, so each stays in the upload queue. */
+  function createAppWithoutQuota() {
+    const app = createSignedInApp();
+    app.server.handlers.saveRecording = () => {
+      throw new ApiError('quota_exceeded', 'Simulated failure');
+    };
+    return { ...app, tellerPersonId: addPerson(app.state, app.familyId).id };
+  }
+
+  async function queueRecording(
+    { services: { fileStore }, user, tellerPersonId }: ReturnType<typeof createAppWithoutQuota>,
+    familyId: string,
+  ) {
+    const id = randomUUID();
+    const path = `recordings/${id}.aac`;
+    const labels = { title: null, promptId: null, promptText: null };
+    await fileStore.writeText(path, 'audio');
+    await createUploadManifestStore(fileStore, user.id).writeManifest(
+      createUploadManifest({
+        id,
+        familyId,
+        target: {
+          kind: 'recording',
+          tellerPersonId,
+          mediaType: 'audio',
+          durationSec: 60,
+          ...labels,
+        },
+        files: [{ id, path, contentType: 'audio/aac', sizeBytes: 5 }],
+      }),
+    );
+    return path;
+  }
+
+  it('are counted in the sign-out confirmation', async () => {
+    const app = createAppWithoutQuota();
+    await queueRecording(app, app.familyId);
+    await queueRecording(app, app.familyId);
+    await app.launch('/me');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^2 recordings haven’t been sent yet/)).toBeOnTheScreen();
+  });
+
+  it('stay in the file store after sign-out', async () => {
+    const app = createAppWithoutQuota();
+    const path = await queueRecording(app, app.familyId);
+    await app.launch('/me');
+
+    await signOut();
+
+    expect(await app.services.fileStore.readText(path)).toBe('audio');
+  });
+
+  it('are counted on Delete account', async () => {
+    const app = createAppWithoutQuota();
+    await queueRecording(app, app.familyId);
+
+    await app.launch('/delete-account');
+
+    expect(
+      await screen.findByRole('alert', { name: /^1 recording is still only on this phone/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be opened from Delete account', async () => {
+    const app = createAppWithoutQuota();
+    await queueRecording(app, app.familyId);
+    await app.launch('/delete-account');
+
+    await pressButton('Open Uploads');
+
+    expect(app.getPathname()).toBe('/unsent');
+  });
+
+  it('are counted on the export screen for the active family only', async () => {
+    const app = createAppWithoutQuota();
+    await queueRecording(app, app.familyId);
+    await queueRecording(app, addFamily(app.state, app.user.id, 'The Silvas').id);
+
+    await app.launch('/export');
+
+    expect(
+      await screen.findByRole('alert', { name: /^1 recording on this phone hasn’t been sent/ }),
     ).toBeOnTheScreen();
   });
 });

@@ -17,7 +17,7 @@ import { showConfirmation, showErrorToast, showToast } from '../../shared/feedba
 import { useEntitlementQuery } from '../billing/billing-queries';
 import { t } from './account-text';
 import { useDeleteAccountMutation, useDeletionPreviewQuery } from './deletion-queries';
-import { countErasedStories, listSuccessors, listTransferableStoryCounts } from './deletion-rules';
+import { countDeletedStories, listSuccessors, listTransferableStoryCounts } from './deletion-rules';
 import { DispositionSection, SoleMemberSection, SuccessorSection } from './deletion-sections';
 import { useUnsentRecordingCount } from './use-unsent-recording-count';
 
@@ -25,12 +25,13 @@ function confirmDeletion(
   families: FamilyDeletionPreview[],
   storyDisposition: StoryDisposition,
 ): Promise<boolean> {
-  const erasedCount = countErasedStories(families, storyDisposition);
+  const deletedCount = countDeletedStories(families, storyDisposition);
   const hasStories = listTransferableStoryCounts(families).length > 0;
   const losslessMessage = t(hasStories ? 'deletion.confirmKept' : 'deletion.confirmNoStories');
   return showConfirmation({
     title: t('deletion.confirmTitle'),
-    message: erasedCount > 0 ? t('deletion.confirmLoss', { count: erasedCount }) : losslessMessage,
+    message:
+      deletedCount > 0 ? t('deletion.confirmLoss', { count: deletedCount }) : losslessMessage,
     confirmLabel: t('deletion.confirm'),
     isDestructive: true,
   });
@@ -42,7 +43,7 @@ function DeletionNotices(): ReactElement {
   const hasOwnPlan = entitlement && entitlement.plan !== 'none' && !entitlement.seatOf;
   return (
     <>
-      <Text color="textSecondary">
+      <Text color="textSecondary" style={styles.summary}>
         {t('deletion.summary')} {hasOwnPlan && t('deletion.subscription')}
       </Text>
       {unsentCount > 0 && (
@@ -135,6 +136,9 @@ export function DeleteAccountScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  summary: {
+    marginBottom: spacing.xs,
+  },
   submit: {
     marginTop: 'auto',
     paddingTop: spacing.md,

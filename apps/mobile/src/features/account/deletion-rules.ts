@@ -13,7 +13,7 @@ export function listTransferableStoryCounts(families: FamilyDeletionPreview[]): 
     .flatMap(({ storyCounts }) => storyCounts);
 }
 
-export function countErasedStories(
+export function countDeletedStories(
   families: FamilyDeletionPreview[],
   storyDisposition: StoryDisposition,
 ): number {

@@ -12,7 +12,8 @@ export function useSignOut(): { confirmSignOut: () => Promise<void>; isSigningOu
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await showConfirmation({
       title: t('signOut.title'),
-      message: count > 0 ? t('signOut.unsentMessage', { count, email }) : t('signOut.message'),
+      message:
+        count > 0 ? t('signOut.unsentMessage', { count, email }) : t('signOut.message', { email }),
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) signOutMutation.mutate();

@@ -17,14 +17,14 @@ const CONTENT_ROWS = [
 const COVER_WIDTH = 96;
 const SIDE_COVER_WIDTH = 80;
 
-/** Shows the three longest books, the longest in front. */
+/** Shows the three longest books, the longest in the center. Two covers would be asymmetric. */
 function CoverGroup({ persons }: { persons: Person[] }): ReactElement {
-  const [front, ...sides] = [...persons]
+  const [centerPerson, ...sidePersons] = [...persons]
     .sort((left, right) => right.storyCount - left.storyCount)
-    .slice(0, 3);
+    .slice(0, persons.length >= 3 ? 3 : 1);
   return (
     <View style={styles.covers}>
-      {sides.map(({ id, displayName }, index) => (
+      {sidePersons.map(({ id, displayName }, index) => (
         <BookCover
           key={id}
           id={id}
@@ -33,7 +33,14 @@ function CoverGroup({ persons }: { persons: Person[] }): ReactElement {
           style={index === 0 ? styles.leftCover : styles.rightCover}
         />
       ))}
-      {front && <BookCover hasName id={front.id} name={front.displayName} width={COVER_WIDTH} />}
+      {centerPerson && (
+        <BookCover
+          hasName
+          id={centerPerson.id}
+          name={centerPerson.displayName}
+          width={COVER_WIDTH}
+        />
+      )}
     </View>
   );
 }

@@ -48,7 +48,7 @@ it('shows the running export after a restart', async () => {
   expect(await screen.findByText('40%')).toBeOnTheScreen();
 });
 
-it('starts again after a failure', async () => {
+it('retries a failed export', async () => {
   const app = await startArchive();
   finishExports(app.state, 'failed');
 
@@ -81,7 +81,7 @@ it('loads on retry after an error', async () => {
   const app = createAppWithStory();
   const { listExports } = app.server.handlers;
   app.server.handlers.listExports = () => {
-    throw new ApiError('internal_error', 'Refused by the test');
+    throw new ApiError('internal_error', 'Simulated failure');
   };
   await app.launch('/export');
   await screen.findByRole('button', { name: 'Try again' });

@@ -2,13 +2,13 @@ import type { FamilyExport, Person } from '@oftentold/contracts';
 import { radius } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFamily } from '../../infrastructure/session/family-context';
+import { useFamily, useFamilyId } from '../../infrastructure/session/family-context';
 import {
   Banner,
   Button,
   EmptyState,
-  ErrorState,
   OfflineNotice,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -26,13 +26,16 @@ import { useCreateArchiveExportMutation, useExportQuery } from './export-queries
 interface LoadedArchiveProps {
   persons: Person[];
   familyExport: FamilyExport | null;
+  onRefresh: () => unknown;
 }
 
-const header = <StackHeader title={archiveText('title')} />;
+function ArchiveHeader(): ReactElement {
+  return <StackHeader eyebrow={useFamily().name} title={archiveText('title')} />;
+}
 
 function UnsentRecordingsNotice(): ReactElement | null {
-  const count = useUnsentRecordingCount();
-  if (!count) return null;
+  const count = useUnsentRecordingCount(useFamilyId());
+  if (count === 0) return null;
   return (
     <Banner
       tone="warning"
@@ -42,7 +45,7 @@ function UnsentRecordingsNotice(): ReactElement | null {
   );
 }
 
-function LoadedArchive({ persons, familyExport }: LoadedArchiveProps): ReactElement {
+function LoadedArchive({ persons, familyExport, onRefresh }: LoadedArchiveProps): ReactElement {
   const { name: familyName } = useFamily();
   const isOnline = useIsOnline();
   const createMutation = useCreateArchiveExportMutation();
@@ -56,7 +59,8 @@ function LoadedArchive({ persons, familyExport }: LoadedArchiveProps): ReactElem
     <Screen
       // A new key scrolls back to the card when an export starts or is deleted.
       key={familyExport?.id}
-      header={header}
+      header={<ArchiveHeader />}
+      onRefresh={onRefresh}
       footer={
         !familyExport && <Button icon="archive" label={archiveText('prepare')} {...buttonProps} />
       }
@@ -110,21 +114,24 @@ export function ArchiveScreen(): ReactElement {
   const treeQuery = useTreeQuery();
   const exportQuery = useExportQuery(null);
   const persons = treeQuery.data?.persons;
-  const failedQueries = [treeQuery, exportQuery].filter((query) => query.isError);
+  const error = treeQuery.error ?? exportQuery.error;
 
-  function renderPlaceholder(): ReactElement {
-    if (persons?.length === 0) return <EmptyArchive />;
-    if (failedQueries.length === 0) return <ArchiveSkeleton />;
-    return (
-      <ErrorState
-        error={failedQueries[0]?.error}
-        onRetry={() => Promise.all(failedQueries.map((query) => query.refetch()))}
-      />
-    );
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([treeQuery.refetch(), exportQuery.refetch()]);
   }
 
   if (persons?.length && exportQuery.data !== undefined) {
-    return <LoadedArchive persons={persons} familyExport={exportQuery.data} />;
+    return (
+      <LoadedArchive persons={persons} familyExport={exportQuery.data} onRefresh={refetchQueries} />
+    );
   }
-  return <Screen header={header}>{renderPlaceholder()}</Screen>;
+  return (
+    <Screen header={<ArchiveHeader />}>
+      {persons?.length === 0 ? (
+        <EmptyArchive />
+      ) : (
+        <QueryFallback query={{ error, refetch: refetchQueries }} skeleton={<ArchiveSkeleton />} />
+      )}
+    </Screen>
+  );
 }

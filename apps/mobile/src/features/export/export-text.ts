@@ -25,14 +25,14 @@ export const exportText = createTranslator({
   delete: 'Delete this copy',
   downloading: 'Downloading %{received} of %{size}',
   failedTitle: {
-    book: 'The book could not be made',
-    archive: 'The download could not be made',
+    book: 'The book couldn’t be made',
+    archive: 'The download couldn’t be made',
   },
   failedMessage: 'Nothing was lost. Every story is still safe here.',
   errors: {
     tooManyExports: 'You can prepare %{count} things at a time. Wait for one to finish.',
     bookWithoutStories: 'This book has no finished stories yet.',
-    insufficientStorage: 'This phone does not have enough free space. Free some and try again.',
+    insufficientStorage: 'This phone doesn’t have enough free space. Free some and try again.',
   },
 });
 

@@ -14,7 +14,7 @@ import { exportText, showExportError } from './export-text';
 
 const FILE_EXTENSIONS = { book: 'pdf', archive: 'zip' } as const;
 
-export interface ExportSharing {
+interface ExportSharing {
   /** Downloads the file unless it is on the phone already, then opens the share sheet. */
   shareFile(): void;
   cancelDownload(): void;

@@ -24,9 +24,15 @@ interface PrintContentProps {
   person: Person;
   summary: PrintSummary;
   bookExport: FamilyExport | null;
+  onRefresh: () => unknown;
 }
 
-export function PrintContent({ person, summary, bookExport }: PrintContentProps): ReactElement {
+export function PrintContent({
+  person,
+  summary,
+  bookExport,
+  onRefresh,
+}: PrintContentProps): ReactElement {
   const { storyCount, unfinishedStoryCount, roughDrafts, revocableQrLinkCount } = summary;
   const createMutation = useCreateBookExportMutation(person.id);
   const recordStory = useRecordStory(person);
@@ -59,7 +65,12 @@ export function PrintContent({ person, summary, bookExport }: PrintContentProps)
   );
 
   return (
-    <Screen header={<StackHeader />} footer={hasOptions && createButton} scrollRef={scrollRef}>
+    <Screen
+      header={<StackHeader />}
+      footer={hasOptions && createButton}
+      scrollRef={scrollRef}
+      onRefresh={onRefresh}
+    >
       <PrintHeading person={person} storyCount={storyCount} />
       <OfflineNotice message={t('offline')} />
       {bookExport && !(isReady && isReplacing) && (

@@ -62,7 +62,7 @@ it('opens a rough draft from the expanded list', async () => {
   expect(app.getPathname()).toBe(`/story/${app.stories[3].id}`);
 });
 
-it('says that an unfinished story is left out', async () => {
+it('reports that an unfinished story is omitted', async () => {
   await openPrintScreen([{}, { status: 'processing' }]);
 
   expect(await screen.findByText(/1 story is still being written down/)).toBeOnTheScreen();
@@ -101,14 +101,14 @@ it('shares a downloaded PDF again while offline', async () => {
   await waitFor(() => expect(app.services.sharing.shareFile).toHaveBeenCalledTimes(2));
 });
 
-it('says when the phone has no room for the file', async () => {
+it('reports that sizeBytes exceeds the free storage', async () => {
   const app = await openPrintScreen();
   app.services.fileStore.getFreeBytes = async () => 1;
   await createBook(app);
 
   await pressButton('Save or share');
 
-  expect(await screen.findByText(/does not have enough free space/)).toBeOnTheScreen();
+  expect(await screen.findByText(/doesn’t have enough free space/)).toBeOnTheScreen();
 });
 
 it('cancels a book that is processing', async () => {
@@ -121,7 +121,7 @@ it('cancels a book that is processing', async () => {
   expect(getExports(app.state)).toEqual([]);
 });
 
-it('starts again after a failure', async () => {
+it('retries a failed export', async () => {
   const app = await openPrintScreen();
   await createBook(app, 'failed');
 

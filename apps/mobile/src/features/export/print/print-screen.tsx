@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  ErrorState,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -46,22 +46,26 @@ export function PrintScreen(): ReactElement {
     if (isReady) void refetchSummary();
   }, [isReady, refetchSummary]);
 
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([refetchSummary(), exportQuery.refetch()]);
+  }
+
   if (!person) return <PersonScreenFallback title={t('title')} />;
   if (summary && exportQuery.data !== undefined) {
-    return <PrintContent person={person} summary={summary} bookExport={exportQuery.data} />;
+    return (
+      <PrintContent
+        person={person}
+        summary={summary}
+        bookExport={exportQuery.data}
+        onRefresh={refetchQueries}
+      />
+    );
   }
 
   const error = summaryError ?? exportQuery.error;
   return (
     <Screen header={<StackHeader />}>
-      {error ? (
-        <ErrorState
-          error={error}
-          onRetry={() => Promise.all([refetchSummary(), exportQuery.refetch()])}
-        />
-      ) : (
-        <PrintSkeleton />
-      )}
+      <QueryFallback query={{ error, refetch: refetchQueries }} skeleton={<PrintSkeleton />} />
     </Screen>
   );
 }

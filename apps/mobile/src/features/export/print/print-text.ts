@@ -4,7 +4,7 @@ export const t = createTranslator({
   title: 'Print the book',
   eyebrow: 'A book to print',
   create: 'Make the PDF',
-  offline: 'You are offline. Connect to make or download the book.',
+  offline: 'You’re offline. Connect to make or download the book.',
   createAgain: 'Make it again',
   keepPrevious: 'Keep the one I have',
   printingHint: 'Any print shop can print and bind this file. Ask for both sides, at actual size.',
@@ -16,8 +16,8 @@ export const t = createTranslator({
     '6x9Detail': 'Usual in the US and Canada',
   },
   unfinished: {
-    one: '1 story is still being written down, and will not be in the book yet.',
-    other: '%{count} stories are still being written down, and will not be in the book yet.',
+    one: '1 story is still being written down, so it won’t be in the book yet.',
+    other: '%{count} stories are still being written down, so they won’t be in the book yet.',
   },
   roughDrafts: {
     title: { one: '1 rough draft', other: '%{count} rough drafts' },
