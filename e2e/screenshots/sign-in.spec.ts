@@ -35,6 +35,13 @@ test('Welcome', async ({ page, phone, capture }) => {
   await capture('account/about-credits');
 });
 
+test('Welcome from an invite link', async ({ page, capture }) => {
+  await page.goto('/join?code=ABCD2345');
+
+  await expect(page.getByText('Sign in to accept your invitation.')).toBeVisible();
+  await capture('sign-in/welcome-invited', { isMainScreen: true });
+});
+
 test('code entry', async ({ page, backend, capture }) => {
   const email = 'clara@example.com';
   const codeField = page.getByLabel('Sign-in code');

@@ -9,6 +9,7 @@ export const t = createTranslator({
     headline: 'They tell the story.',
     subheadline: 'It becomes their book.',
     coverNames: { left: 'Ben', center: 'Ada', right: 'Rosa' },
+    invited: 'Sign in to accept your invitation.',
     emailLabel: 'Your e-mail',
     emailPlaceholder: 'name@example.com',
     emailError: 'Enter your e-mail address, like name@example.com.',

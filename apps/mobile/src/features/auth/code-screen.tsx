@@ -14,7 +14,7 @@ import { useCountdown } from './use-countdown';
 
 const RESEND_DELAY_SEC = 30;
 
-function isRefusedCode(error: Error): boolean {
+function isCodeRejection(error: Error): boolean {
   return hasErrorCode(error, 'code_invalid') || hasErrorCode(error, 'code_expired');
 }
 
@@ -34,7 +34,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
 
   function handleVerifyError(error: Error): void {
     // After a network failure the code stays, so the same one can be sent again.
-    if (!isRefusedCode(error)) return setRequestError(error);
+    if (!isCodeRejection(error)) return setRequestError(error);
     setCode('');
     setCodeError(getSignInErrorMessage(error));
   }

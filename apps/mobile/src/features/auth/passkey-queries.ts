@@ -10,7 +10,7 @@ import { useApi } from '../../infrastructure/api/api-context';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { useSessionActions } from '../../infrastructure/session/session-context';
 
-export type CeremonyStatus = 'completed' | 'cancelled';
+type CeremonyStatus = 'completed' | 'cancelled';
 
 const passkeysQueryKey = ['passkeys'] as const;
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addInvite } from '../../../test/in-memory-server/invite-handlers';
 import { addFamily, addUser } from '../../../test/in-memory-server/seed';
 import { pressButton, typeText } from '../../../test/interactions';
@@ -42,7 +42,28 @@ describe('Welcome', () => {
     expect(await screen.findByRole('alert', { name: /can’t reach Oftentold/ })).toBeOnTheScreen();
   });
 
-  it('points to the e-mail code when the passkey prompt is cancelled', async () => {
+  it('explains the sign-in to a user who opened an invite link', async () => {
+    await createTestApp().launch('/join?code=ABCD2345');
+
+    expect(await screen.findByText('Sign in to accept your invitation.')).toBeOnTheScreen();
+  });
+
+  it('ignores the submit key while a code request is pending', async () => {
+    const app = createTestApp();
+    const requestSignInCode = jest
+      .spyOn(app.server.handlers, 'requestSignInCode')
+      .mockReturnValue(new Promise(() => {}));
+    await app.launch();
+    await typeText('Your e-mail', EMAIL);
+    await pressButton('Send me a code');
+    await screen.findByRole('button', { name: 'Send me a code', busy: true });
+
+    await act(async () => fireEvent(screen.getByLabelText('Your e-mail'), 'submitEditing'));
+
+    expect(requestSignInCode).toHaveBeenCalledTimes(1);
+  });
+
+  it('suggests the e-mail code when the passkey prompt is cancelled', async () => {
     const app = createTestApp();
     jest.spyOn(app.services.passkeys, 'getCredential').mockResolvedValue(null);
     await app.launch();
@@ -89,7 +110,7 @@ describe('code entry', () => {
     expect(await screen.findByRole('alert', { name: /That code has expired/ })).toBeOnTheScreen();
   });
 
-  it('names the end of the lock after five wrong codes', async () => {
+  it('shows the end time of the lock after five wrong codes', async () => {
     await openCodeScreen();
 
     for (let attempt = 0; attempt < 5; attempt++) {
@@ -121,7 +142,7 @@ describe('code entry', () => {
 });
 
 describe('passkey offer', () => {
-  it('leads a new user to Create family', async () => {
+  it('opens Create family for a new user', async () => {
     const app = await openCodeScreen();
     await enterSentCode(app);
 

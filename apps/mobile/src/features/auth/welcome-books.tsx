@@ -37,7 +37,7 @@ export function WelcomeBooks(): ReactElement {
   }
 
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       {renderSideCover('left')}
       {renderSideCover('right')}
       <BookCover
@@ -51,7 +51,7 @@ export function WelcomeBooks(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../infrastructure/platform/services-context';
+import { useSessionState } from '../../infrastructure/session/session-context';
 import { Banner, Button, FormTextField, IconButton, Screen, Text } from '../../shared/components';
 import { useRequestCodeMutation } from './auth-queries';
 import { getPasskeyErrorMessage, getSignInErrorMessage, t } from './auth-text';
@@ -26,6 +27,8 @@ function SignInForm(): ReactElement {
   });
 
   const requestCode = handleSubmit(({ email }) => {
+    // The keyboard's submit key stays enabled, and a second request would invalidate the first code.
+    if (requestMutation.isPending) return;
     passkeyMutation.reset();
     requestMutation.mutate(email, {
       onSuccess: () => router.push({ pathname: '/code', params: { email } }),
@@ -82,11 +85,12 @@ function SignInForm(): ReactElement {
 export function WelcomeScreen(): ReactElement {
   const { WelcomeFooter } = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isInvited = useSessionState((state) => state.pendingHref?.startsWith('/join') ?? false);
   const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
 
   return (
     <Screen>
-      <View style={styles.masthead}>
+      <View style={styles.header}>
         <Text variant="eyebrow">{t('welcome.appName')}</Text>
         <IconButton
           icon="info"
@@ -103,6 +107,7 @@ export function WelcomeScreen(): ReactElement {
           {t('welcome.subheadline')}
         </Text>
       </Text>
+      {isInvited && <Banner icon="mail" message={t('welcome.invited')} />}
       <SignInForm />
       {WelcomeFooter && <WelcomeFooter />}
     </Screen>
@@ -110,7 +115,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  masthead: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
