@@ -7,7 +7,7 @@ export const END_PERIOD_PATH = '/dev/billing/end-period';
 const FIELD_SEPARATOR = '|';
 const tokenFieldsSchema = z.tuple([z.literal('fake'), z.string(), planIdSchema, timestampSchema]);
 
-export interface FakePurchase {
+interface FakePurchase {
   purchaseId: string;
   planId: z.infer<typeof planIdSchema>;
   purchasedAt: Date;

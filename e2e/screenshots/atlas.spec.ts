@@ -49,12 +49,12 @@ test('Atlas with several places', async ({ page, phone, backend, capture }) => {
   await capture('atlas/decade');
 
   await page.getByRole('button', { name: /^Lisbon/ }).click();
-  await expect(page.getByRole('button', { name: 'Change years lived here' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Edit years lived here' })).toBeInViewport();
   await capture('atlas/place-stories', { isMainScreen: true });
-  await page.getByRole('button', { name: 'Change years lived here' }).click();
+  await page.getByRole('button', { name: 'Edit years lived here' }).click();
   await page.getByLabel('Until').fill('1960');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText(/can’t be the earlier year/)).toBeVisible();
+  await expect(page.getByText('Enter a later year.')).toBeVisible();
   await capture('atlas/years-invalid', { isMainScreen: true });
 
   await phone.setOffline(true);

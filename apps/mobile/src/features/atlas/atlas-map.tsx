@@ -11,8 +11,6 @@ import { createThemedStyles, getFloatingShadow, useTheme } from '../../shared/th
 import { t } from './atlas-text';
 import { getMapColors } from './map-colors';
 
-const CONTROL_SIZE = 44;
-
 interface AtlasMapProps {
   pins: MapPin[];
   /** The map fits these positions when it opens and whenever they change. */
@@ -82,22 +80,11 @@ export function AtlasMap({
         />
         {children}
         <View style={styles.controls}>
-          <IconButton
-            icon="minus"
-            size={CONTROL_SIZE}
-            label={t('map.zoomOut')}
-            onPress={() => zoomMap(-1)}
-          />
-          <IconButton
-            icon="add"
-            size={CONTROL_SIZE}
-            label={t('map.zoomIn')}
-            onPress={() => zoomMap(1)}
-          />
+          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => zoomMap(-1)} />
+          <IconButton icon="add" label={t('map.zoomIn')} onPress={() => zoomMap(1)} />
           {pins.length > 0 && (
             <IconButton
               icon="fit"
-              size={CONTROL_SIZE}
               label={t('map.fit')}
               onPress={() => mapRef.current?.postMessage(fitMessage)}
             />
@@ -132,7 +119,6 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.sm,
     bottom: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.xs,
     borderWidth: 1,
     borderColor: colors.primaryContainerBorder,
     borderRadius: radius.pill,

@@ -24,7 +24,7 @@ function listRangeDecades({ yearFrom, yearTo }: YearRange): number[] {
 }
 
 /** A place that was only visited belongs to the decades of its stories, not to those in between. */
-export function listPlaceDecades(place: AtlasPlace): number[] {
+function listPlaceDecades(place: AtlasPlace): number[] {
   const storyRanges = place.stories.map(({ yearStart, yearEnd }) => ({
     yearFrom: yearStart,
     yearTo: yearEnd,
@@ -36,7 +36,7 @@ export function listAtlasDecades(places: AtlasPlace[]): number[] {
   return [...new Set(places.flatMap(listPlaceDecades))].sort((left, right) => left - right);
 }
 
-/** A null `decade` stands for all years. */
+/** A null `decade` matches every place. */
 export function isInDecade(place: AtlasPlace, decade: number | null): boolean {
   return decade === null || listPlaceDecades(place).includes(decade);
 }

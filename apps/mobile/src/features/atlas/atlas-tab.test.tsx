@@ -47,8 +47,16 @@ function createAtlasApp() {
   };
 }
 
+async function reopenAtlasOffline() {
+  const app = createAtlasApp();
+  await app.openAtlas();
+  await screen.findByLabelText('Map');
+  await app.setOnline(false);
+  await app.openAtlas();
+}
+
 describe('Atlas', () => {
-  it('lists the places in the order of the life', async () => {
+  it('lists the places in chronological order', async () => {
     await createAtlasApp().openAtlas();
 
     const rows = await screen.findAllByRole('button', { name: /^(Lisbon|Porto),/ });
@@ -119,7 +127,7 @@ describe('Atlas', () => {
     expect(screen.getByRole('heading', { name: '2 places' })).toBeOnTheScreen();
   });
 
-  it('dims the pins outside the chosen decade', async () => {
+  it('dims the pins outside the selected decade', async () => {
     const app = createAtlasApp();
     await app.openAtlas();
 
@@ -142,16 +150,17 @@ describe('Atlas', () => {
   });
 
   it('opens on the cached list when offline', async () => {
-    const app = createAtlasApp();
-    await app.openAtlas();
-    await screen.findByLabelText('Map');
-    await app.setOnline(false);
-
-    await app.openAtlas();
+    await reopenAtlasOffline();
 
     expect(await screen.findByRole('button', { name: /^Lisbon/ })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Map')).toBeNull();
+  });
+
+  it('shows the bundled map on request when offline', async () => {
+    await reopenAtlasOffline();
+
     await pressButton('Show the map');
+
     expect(screen.getByLabelText('Map')).toBeOnTheScreen();
   });
 
@@ -201,16 +210,16 @@ describe('years of residence', () => {
     expect(await screen.findByText('Lived here from 1958')).toBeOnTheScreen();
   });
 
-  it('refuses a two-digit year', async () => {
+  it('rejects a two-digit year', async () => {
     await submitYears('58', '');
 
-    expect(await screen.findByText('Write a year like 1958.')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a year like 1958.')).toBeOnTheScreen();
   });
 
-  it('refuses an end before the start', async () => {
+  it('rejects an end before the start', async () => {
     await submitYears('1958', '1950');
 
-    expect(await screen.findByText(/can’t be the earlier year/)).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a later year.')).toBeOnTheScreen();
   });
 });
 

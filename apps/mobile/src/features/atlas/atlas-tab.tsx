@@ -7,8 +7,8 @@ import {
   Chip,
   ChipRow,
   EmptyState,
-  ErrorState,
   OfflineNotice,
+  QueryFallback,
   Skeleton,
   SkeletonGroup,
   useIsOnline,
@@ -25,13 +25,14 @@ import { PlaceSheet } from './place-sheet';
 import { PlaceTimeline } from './place-timeline';
 
 const MAX_MAP_HEIGHT = 360;
-/** The map takes every drag, so part of the screen must stay free for scrolling the page. */
+/** The map captures every drag, so the page needs an area outside it for scrolling. */
 const MAX_MAP_HEIGHT_RATIO = 0.55;
 
 export function AtlasTab({ personId }: { personId: string }): ReactElement {
-  const { data: atlas, error, refetch } = useAtlasQuery(personId);
+  const atlasQuery = useAtlasQuery(personId);
+  const atlas = atlasQuery.data;
 
-  if (!atlas) return error ? <ErrorState error={error} onRetry={refetch} /> : <AtlasSkeleton />;
+  if (!atlas) return <QueryFallback query={atlasQuery} skeleton={<AtlasSkeleton />} />;
   if (atlas.places.length === 0) return <EmptyAtlas personId={personId} />;
   return <AtlasContent personId={personId} places={atlas.places} />;
 }
@@ -46,17 +47,17 @@ function AtlasContent({
   // Only the state at opening counts, so that the layout does not jump when the connection changes.
   const [isMapOpen, setIsMapOpen] = useState(useIsOnline());
   const { height: windowHeight } = useWindowDimensions();
-  const [chosenDecade, setChosenDecade] = useState<number | null>(null);
+  const [selectedDecade, setSelectedDecade] = useState<number | null>(null);
   const [selectedPlaceIds, setSelectedPlaceIds] = useState<string[]>([]);
 
   const decades = listAtlasDecades(places);
-  const decade = decades.find((option) => option === chosenDecade) ?? null;
+  const decade = decades.find((option) => option === selectedDecade) ?? null;
   const decadePlaces = places.filter((place) => isInDecade(place, decade));
   const allPositions = listPositions(places);
   const decadePositions = listPositions(decadePlaces);
 
-  function chooseDecade(option: number | null): void {
-    setChosenDecade(option);
+  function selectDecade(option: number | null): void {
+    setSelectedDecade(option);
     announceMessage(
       t('placeCount', { count: places.filter((place) => isInDecade(place, option)).length }),
     );
@@ -88,7 +89,7 @@ function AtlasContent({
               key={option}
               label={option === null ? t('allYears') : formatDecade(option)}
               isSelected={option === decade}
-              onPress={() => chooseDecade(option)}
+              onPress={() => selectDecade(option)}
             />
           ))}
         </ChipRow>
@@ -105,7 +106,7 @@ function AtlasContent({
 
 function EmptyAtlas({ personId }: { personId: string }): ReactElement {
   const answerPrompt = useAnswerPrompt();
-  const canTell = usePerson(personId)?.isDeceased === false;
+  const canBeRecorded = usePerson(personId)?.isDeceased === false;
   const request = {
     promptId: null,
     text: t('empty.question'),
@@ -119,7 +120,7 @@ function EmptyAtlas({ personId }: { personId: string }): ReactElement {
       title={t('empty.title')}
       message={t('empty.message')}
       action={
-        canTell
+        canBeRecorded
           ? { label: t('empty.record'), icon: 'microphone', onPress: () => answerPrompt(request) }
           : undefined
       }

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import {
   Banner,
   Button,
-  ErrorState,
   IconButton,
   navigateBack,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -38,14 +38,16 @@ export function PlacePositionScreen(): ReactElement {
     : error;
   return (
     <Screen header={<StackHeader backIcon="close" />}>
-      {loadError ? (
-        <ErrorState error={loadError} onRetry={refetch} />
-      ) : (
-        <SkeletonGroup>
-          <Skeleton height={420} radius={radius.card} />
-        </SkeletonGroup>
-      )}
+      <QueryFallback query={{ error: loadError, refetch }} skeleton={<PositionSkeleton />} />
     </Screen>
+  );
+}
+
+function PositionSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={420} radius={radius.card} />
+    </SkeletonGroup>
   );
 }
 
@@ -81,6 +83,7 @@ function PositionEditor({
       contentStyle={styles.content}
       header={
         <StackHeader
+          eyebrow={t('position.eyebrow')}
           title={t('position.title', { name: place.name })}
           backIcon="close"
           actions={

@@ -4,8 +4,8 @@ import { spacing } from '@oftentold/tokens';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, FormTextField, Sheet, Text } from '../../shared/components';
-import { announceMessage, confirmDiscardChanges } from '../../shared/feedback';
+import { Banner, Button, FormTextField, Text } from '../../shared/components';
+import { announceMessage, FormSheet } from '../../shared/feedback';
 import { commonText, getErrorMessage } from '../../shared/i18n';
 import { useIsLargeText } from '../../shared/theme';
 import { useUpdateResidenceMutation } from './atlas-queries';
@@ -41,16 +41,11 @@ export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps
     });
   }
 
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={t('residence.title', { name: place.name })}
-      isDismissible={!isDirty}
-      onClose={handleClose}
+      isDirty={isDirty}
+      onClose={onClose}
     >
       <View style={[styles.fields, !isLargeText && styles.row]}>
         {YEAR_FIELD_NAMES.map((name) => (
@@ -83,7 +78,7 @@ export function ResidenceSheet({ personId, place, onClose }: ResidenceSheetProps
           onPress={() => saveResidence({ yearFrom: null, yearTo: null })}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -14,9 +14,11 @@ interface TownSearchSheetProps {
 export function TownSearchSheet({ onSelect, onClose }: TownSearchSheetProps): ReactElement {
   const [text, setText] = useState('');
   const { data: suggestions, error } = usePlaceSuggestionsQuery(text);
-  const towns = suggestions?.flatMap(({ location, description }) =>
-    listPositions([location]).map((position) => ({ location, description, position })),
-  );
+  const towns = suggestions
+    ?.filter(({ location }) => location.kind === 'town')
+    .flatMap(({ location, description }) =>
+      listPositions([location]).map((position) => ({ location, description, position })),
+    );
 
   return (
     <Sheet isOpen size="tall" title={t('position.search')} onClose={onClose}>

@@ -53,7 +53,7 @@ export function AskQuestionScreen(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title={t('ask.title')} backIcon="close" />}
+      header={<StackHeader eyebrow={t('title')} title={t('ask.title')} backIcon="close" />}
       contentStyle={styles.form}
       footer={
         <>

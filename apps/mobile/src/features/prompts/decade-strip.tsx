@@ -8,7 +8,7 @@ import { t } from './prompt-text';
 
 const LABEL_WIDTH = 32;
 
-/** One bar per decade: filled when told, dashed when not. Narrow bars skip some labels. */
+/** One bar per decade: filled when storyCount is positive, otherwise dashed. Narrow bars skip some labels. */
 export function DecadeStrip({ decades }: { decades: LifeDecade[] }): ReactElement {
   const styles = useStyles();
   const stripWidth = useWindowDimensions().width - 2 * (spacing.gutter + spacing.lg);
@@ -24,7 +24,7 @@ export function DecadeStrip({ decades }: { decades: LifeDecade[] }): ReactElemen
           aria-label={t('gaps.spokenDecade', { decade, count: storyCount })}
           style={styles.decade}
         >
-          <View style={[styles.bar, storyCount > 0 ? styles.toldBar : styles.untoldBar]}>
+          <View style={[styles.bar, storyCount > 0 ? styles.coveredBar : styles.gapBar]}>
             {storyCount > 0 && (
               <Text variant="mono" color="onPrimary" maxFontSizeMultiplier={1}>
                 {storyCount}
@@ -64,11 +64,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: 6,
   },
-  toldBar: {
+  coveredBar: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,
   },
-  untoldBar: {
+  gapBar: {
     borderStyle: 'dashed',
     borderColor: colors.controlOutline,
   },

@@ -27,7 +27,13 @@ export function GapCard({
           {question}
         </Text>
       </View>
-      <IconButton icon="microphone" variant="tonal" label={accessibilityLabel} onPress={onAnswer} />
+      <IconButton
+        icon="microphone"
+        variant="tonal"
+        label={accessibilityLabel}
+        onPress={onAnswer}
+        style={isLargeText && styles.stackedButton}
+      />
     </Card>
   );
 }
@@ -41,6 +47,9 @@ const styles = StyleSheet.create({
   },
   content: {
     gap: spacing.sm,
+  },
+  stackedButton: {
+    alignSelf: 'flex-end',
   },
   flexible: {
     flex: 1,

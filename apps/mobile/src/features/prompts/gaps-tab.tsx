@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
-  ErrorState,
   HeroCard,
   LabelledRule,
   OfflineNotice,
+  QueryFallback,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -23,9 +23,10 @@ import { t } from './prompt-text';
 import { useAnswerPrompt } from './use-answer-prompt';
 
 export function GapsTab({ personId }: { personId: string }): ReactElement {
-  const { data: gaps, error, refetch } = useGapsQuery(personId);
+  const gapsQuery = useGapsQuery(personId);
+  const gaps = gapsQuery.data;
 
-  if (!gaps) return error ? <ErrorState error={error} onRetry={refetch} /> : <GapsSkeleton />;
+  if (!gaps) return <QueryFallback query={gapsQuery} skeleton={<GapsSkeleton />} />;
   return (
     <View style={styles.tab}>
       <OfflineNotice />
@@ -69,13 +70,15 @@ interface DecadeGapsProps {
 function DecadeGaps({ personId, gaps: { decades, isRemembrance } }: DecadeGapsProps): ReactElement {
   const answerPrompt = useAnswerPrompt();
   const person = usePerson(personId);
-  const toldCount = decades.filter(({ storyCount }) => storyCount > 0).length;
+  const coveredCount = decades.filter(({ storyCount }) => storyCount > 0).length;
 
   return (
     <>
       <HeroCard>
-        <Text variant="eyebrow">{t('gaps.toldCount', { toldCount, count: decades.length })}</Text>
-        {toldCount > 0 && toldCount === decades.length && (
+        <Text variant="eyebrow">
+          {t('gaps.coveredCount', { coveredCount, count: decades.length })}
+        </Text>
+        {coveredCount > 0 && coveredCount === decades.length && (
           <Text variant="section">{t('gaps.complete')}</Text>
         )}
         <DecadeStrip decades={decades} />

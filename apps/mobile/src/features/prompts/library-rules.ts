@@ -7,10 +7,10 @@ import {
 
 export const EMPTY_PROGRESS: LibraryProgress = { dismissedPromptIds: [], answers: [] };
 
-/** Shares no factor with the library's size, so consecutive days visit different life stages. */
+/** Coprime with LIBRARY_PROMPTS.length, so the daily index covers every prompt before it repeats. */
 const DAILY_STRIDE = 101;
 
-export interface LibraryEntry extends LibraryPrompt {
+interface LibraryEntry extends LibraryPrompt {
   tellerPersonIds: string[];
 }
 

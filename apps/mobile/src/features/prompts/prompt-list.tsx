@@ -15,7 +15,7 @@ interface PromptListProps {
   onOpen: (item: PromptItem) => void;
 }
 
-/** Shows the first rows only, so that the library stays within reach. */
+/** Shows the first rows only, so that the library below needs little scrolling. */
 export function PromptList({ title, items, onOpen }: PromptListProps): ReactElement | null {
   const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);

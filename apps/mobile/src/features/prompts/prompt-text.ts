@@ -20,7 +20,7 @@ export const t = createTranslator({
   loadFailed: 'We couldn’t load your family’s questions.',
   asked: 'You asked',
   waitingFor: 'Waiting for %{name}',
-  waitingForRecorder: 'Waiting for someone to record you',
+  waitingForRecorder: 'Waiting to be recorded',
   eyebrow: {
     decade: '%{name} · the %{decade}s',
     mention: 'For %{name}',
@@ -67,9 +67,9 @@ export const t = createTranslator({
     tooMany: 'You have a lot of questions waiting. Withdraw one to ask another.',
   },
   gaps: {
-    toldCount: {
-      one: '%{toldCount} of 1 decade told',
-      other: '%{toldCount} of %{count} decades told',
+    coveredCount: {
+      one: '%{coveredCount} of 1 decade told',
+      other: '%{coveredCount} of %{count} decades told',
     },
     shortDecade: '%{digits}s',
     spokenDecade: {

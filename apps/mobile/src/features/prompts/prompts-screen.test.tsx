@@ -28,7 +28,7 @@ function failRequest(): never {
 }
 
 describe('Prompts', () => {
-  it('shows the number of waiting prompts on the tab', async () => {
+  it('shows the number of open prompts on the tab', async () => {
     const app = createAppWithAda();
     addMentionOfBen(app);
     await app.launch('/prompts');
@@ -62,7 +62,7 @@ describe('Prompts', () => {
     });
   });
 
-  it('brings a dismissed prompt back on undo', async () => {
+  it('restores a dismissed prompt on undo', async () => {
     await createAppWithAda().launch('/prompts');
     await screen.findByText(SCHOOL_QUESTION);
     await pressButton('Dismiss');
@@ -105,7 +105,7 @@ describe('Prompts', () => {
     expect(screen.getByText(/You were ten in 2000/)).toBeOnTheScreen();
   });
 
-  it('offers a library question when nothing is waiting', async () => {
+  it('offers a library question when the inbox is empty', async () => {
     await createSignedInApp().launch('/prompts');
 
     expect(await screen.findByText('Today’s question')).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('Prompts', () => {
     expect(screen.getByRole('button', { name: `Answer: ${COOKING_QUESTION}` })).toBeOnTheScreen();
   });
 
-  it('lists the questions of the chosen life stage', async () => {
+  it('lists the questions of the selected life stage', async () => {
     await createAppWithAda().launch('/prompts');
 
     await pressButton('Work');
@@ -129,7 +129,7 @@ describe('Prompts', () => {
     expect(screen.queryByText(COOKING_QUESTION)).toBeNull();
   });
 
-  it('names who answered a library question', async () => {
+  it('shows the teller who answered a library question', async () => {
     const app = createAppWithAda();
     addStory(app.state, app.familyId, { tellerPersonId: app.ada.id, promptText: COOKING_QUESTION });
     await app.launch('/prompts');
@@ -137,7 +137,7 @@ describe('Prompts', () => {
     expect(await screen.findByText('Answered by Ada')).toBeOnTheScreen();
   });
 
-  it('brings back dismissed library questions', async () => {
+  it('restores dismissed library questions', async () => {
     const app = createAppWithAda();
     getPromptStore(app.state).libraryDismissals.push({
       userId: app.user.id,
@@ -188,7 +188,7 @@ describe('Ask a question', () => {
     expect(await screen.findByText('Clara asks Ada')).toBeOnTheScreen();
   });
 
-  it('names both missing fields', async () => {
+  it('shows an error for each empty field', async () => {
     await createAppWithAda().launch('/prompts-ask');
 
     await pressButton('Send question');
@@ -210,7 +210,7 @@ describe('Ask a question', () => {
 });
 
 describe('Gaps', () => {
-  it('marks told and untold decades', async () => {
+  it('labels covered decades and gaps', async () => {
     const app = createAppWithAda();
     addStory(app.state, app.familyId, { tellerPersonId: app.ada.id, yearStart: 1962 });
     await app.launch(`/book/${app.ada.id}?tab=gaps`);
@@ -260,7 +260,7 @@ describe('Gaps', () => {
     expect(app.getPathname()).toBe(`/person/${app.ada.id}/edit`);
   });
 
-  it('says when no gap is left', async () => {
+  it('shows a message when no gap remains', async () => {
     const app = createAppWithAda();
     app.ada.birthYear = 2020;
     addStory(app.state, app.familyId, { tellerPersonId: app.ada.id, yearStart: 2025 });

@@ -4,7 +4,7 @@ import { EMPTY_PROGRESS, listLibrarySuggestions } from './library-rules';
 import { createFamilyItem, createLibraryItem } from './prompt-item';
 import { useLibraryProgressQuery, usePersonPromptsQuery } from './prompt-queries';
 
-export interface SuggestedPrompt {
+interface SuggestedPrompt {
   id: string;
   text: string;
   label: string;
