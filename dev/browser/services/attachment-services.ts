@@ -13,7 +13,7 @@ import { BrowserPhotoCamera } from './attachment-photo-camera';
 function createSimulatedPermission(storageKey: string): Permission {
   const getStatus = async (): Promise<PermissionStatus> =>
     localStorage.getItem(storageKey) === 'denied' ? 'denied' : 'granted';
-  return { getStatus, request: getStatus };
+  return { getStatus, requestAccess: getStatus };
 }
 
 function convertFile(file: File): PickedFile {

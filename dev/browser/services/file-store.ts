@@ -55,7 +55,7 @@ async function removeEntry(path: string): Promise<void> {
 export const browserFileStore: FileStore = {
   getUri: async (path) => URL.createObjectURL(await readFile(path)),
   getSize: async (path) => (await ignoreMissing(readFile(path)))?.size ?? null,
-  list: async (directoryPath) => (await ignoreMissing(listDirectory(directoryPath))) ?? [],
+  listEntries: async (directoryPath) => (await ignoreMissing(listDirectory(directoryPath))) ?? [],
   readText: (path) => ignoreMissing(readFile(path).then((file) => file.text())),
   writeText: writeFile,
 
@@ -73,13 +73,13 @@ export const browserFileStore: FileStore = {
     await writeFile(path, await fetchBlob(sourceUri));
   },
 
-  async download(url, path, { onProgress, signal } = {}) {
+  async downloadFile(url, path, { onProgress, signal } = {}) {
     const blob = await fetchBlob(url, signal);
     await writeFile(path, blob);
     onProgress?.(blob.size);
   },
 
-  async remove(path) {
+  async removePath(path) {
     await ignoreMissing(removeEntry(path));
   },
 

@@ -52,25 +52,25 @@ function createBrowserMediaPlayer(
   }
 
   return {
-    load: ({ uri }) =>
+    loadSource: ({ uri }) =>
       new Promise((resolve, reject) => {
         pendingLoad = { resolve, reject };
         element.src = uri;
       }),
-    play() {
+    startPlayback() {
       element.play().catch((error: Error) => {
         // A pause or a new source aborts a pending play request.
         if (error.name !== 'AbortError') listener.onError(error);
       });
     },
-    pause: () => element.pause(),
-    async seek(positionMs) {
+    pausePlayback: () => element.pause(),
+    async seekTo(positionMs) {
       element.currentTime = positionMs / 1000;
     },
     setRate(rate) {
       element.playbackRate = rate;
     },
-    release() {
+    releasePlayer() {
       listenerController.abort();
       element.removeAttribute('src');
       element.load();

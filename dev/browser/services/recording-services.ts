@@ -14,7 +14,7 @@ function createDevicePermission(name: 'microphone' | 'camera'): Permission {
 
   return {
     getStatus,
-    async request() {
+    async requestAccess() {
       const status = await getStatus();
       if (status !== 'undetermined') return status;
       const constraints = name === 'camera' ? { video: true } : { audio: true };

@@ -53,10 +53,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   );
 
   useEffect(() => {
-    void store.getState().actions.restore();
+    void store.getState().actions.restoreSession();
     return store.subscribe((state, previousState) => {
       if (!previousState.session || state.session) return;
-      void services.fileStore.remove(getUserCacheDirectory(previousState.session.user.id));
+      void services.fileStore.removePath(getUserCacheDirectory(previousState.session.user.id));
     });
   }, [services, store]);
 

@@ -22,7 +22,7 @@ export function createFakeFileStore(fetchBytes: (url: string) => Promise<Uint8Ar
     getSize: async (path: string) => files.get(path)?.length ?? null,
     getFreeBytes: async () => fileStore.freeBytes,
 
-    async list(directoryPath: string) {
+    async listEntries(directoryPath: string) {
       const prefix = `${directoryPath}/`;
       const paths = [...files.keys()].filter((path) => path.startsWith(prefix));
       return [...new Set(paths.map((path) => path.slice(prefix.length).split('/')[0]))];
@@ -47,10 +47,10 @@ export function createFakeFileStore(fetchBytes: (url: string) => Promise<Uint8Ar
       collection.delete(sourceKey);
       files.set(path, bytes);
     },
-    async download(url: string, path: string) {
+    async downloadFile(url: string, path: string) {
       files.set(path, await fetchBytes(url));
     },
-    async remove(removedPath: string) {
+    async removePath(removedPath: string) {
       for (const path of files.keys()) {
         if (path === removedPath || path.startsWith(`${removedPath}/`)) files.delete(path);
       }

@@ -5,7 +5,7 @@ export function createFakePermission(status: PermissionStatus = 'granted') {
   const permission = {
     status,
     getStatus: async () => permission.status,
-    request: async () => permission.status,
+    requestAccess: async () => permission.status,
   };
   return permission;
 }

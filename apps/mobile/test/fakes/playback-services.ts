@@ -21,7 +21,7 @@ class FakeMediaPlayer implements MediaPlayer {
     private readonly services: FakePlaybackServices,
   ) {}
 
-  async load(source: MediaSource): Promise<LoadedMedia> {
+  async loadSource(source: MediaSource): Promise<LoadedMedia> {
     this.isPlaying = false;
     if (this.services.isUnplayableUri(source.uri)) throw new Error(`Cannot load ${source.uri}`);
     this.source = source;
@@ -29,15 +29,15 @@ class FakeMediaPlayer implements MediaPlayer {
     return { durationMs: this.services.mediaDurationsMs.get(source.uri) ?? null };
   }
 
-  play(): void {
+  startPlayback(): void {
     this.isPlaying = true;
   }
 
-  pause(): void {
+  pausePlayback(): void {
     this.isPlaying = false;
   }
 
-  async seek(positionMs: number): Promise<void> {
+  async seekTo(positionMs: number): Promise<void> {
     this.positionMs = positionMs;
   }
 
@@ -45,7 +45,7 @@ class FakeMediaPlayer implements MediaPlayer {
     this.rate = rate;
   }
 
-  release(): void {
+  releasePlayer(): void {
     this.isPlaying = false;
     this.isReleased = true;
   }

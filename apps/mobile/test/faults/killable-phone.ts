@@ -44,10 +44,10 @@ export function createKillablePhone({ baseUrl, adapter, userId, token }: PhoneOp
 
     const fileStore = {
       ...disk,
-      remove: (path: string) => runEffect(() => disk.remove(path)),
+      removePath: (path: string) => runEffect(() => disk.removePath(path)),
       // The native store also deletes the old file before it moves the new one in.
       async writeText(path: string, text: string) {
-        await runEffect(() => disk.remove(path));
+        await runEffect(() => disk.removePath(path));
         await runEffect(() => disk.writeText(path, text));
       },
     };

@@ -169,7 +169,9 @@ describe('the picker', () => {
     await pressButton('Add 2 to story');
 
     await waitForStoredAttachments(app, [{ status: 'ready' }, { status: 'ready' }]);
-    await waitFor(async () => expect(await fileStore.list(`uploads/${app.user.id}`)).toEqual([]));
+    await waitFor(async () =>
+      expect(await fileStore.listEntries(`uploads/${app.user.id}`)).toEqual([]),
+    );
   });
 
   it('stores a queued file with the extension of its contentType', async () => {
@@ -181,7 +183,7 @@ describe('the picker', () => {
     await pressButton('Add to story');
 
     await screen.findByRole('button', { name: /Photo, Uploading when/ });
-    expect(await app.services.fileStore.list('attachments')).toEqual([
+    expect(await app.services.fileStore.listEntries('attachments')).toEqual([
       expect.stringMatching(/\.jpeg$/),
     ]);
   });

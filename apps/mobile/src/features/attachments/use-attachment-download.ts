@@ -16,7 +16,7 @@ export function useAttachmentDownload(): (file: SignedMedia) => Promise<string> 
     const path = `${getUserCacheDirectory(userId)}/attachments/${file.id}.${extension}`;
     if ((await fileStore.getSize(path)) === file.sizeBytes) return path;
     try {
-      await fileStore.download(resolveMediaUrl(file.url), path);
+      await fileStore.downloadFile(resolveMediaUrl(file.url), path);
     } catch (error) {
       throw new UnreachableError(`Download of media file ${file.id} failed`, { cause: error });
     }

@@ -56,14 +56,14 @@ export function useAttachmentSources(): AttachmentSources {
   }
 
   async function pickPhotos(): Promise<void> {
-    if ((await filePickers.photoLibraryPermission.request()) !== 'granted') {
+    if ((await filePickers.photoLibraryPermission.requestAccess()) !== 'granted') {
       return setWarning({ message: t('libraryDenied'), isPermissionDenied: true });
     }
     acceptFiles(await filePickers.pickPhotos({ maxCount: MAX_FILES_PER_PICK }), 'photo');
   }
 
   async function openCameraSource(source: 'camera' | 'scanner'): Promise<void> {
-    if ((await filePickers.cameraPermission.request()) !== 'granted') {
+    if ((await filePickers.cameraPermission.requestAccess()) !== 'granted') {
       return setWarning({ message: t('cameraDenied'), isPermissionDenied: true });
     }
     if (source === 'camera') return setIsCameraOpen(true);

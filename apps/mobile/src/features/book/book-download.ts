@@ -53,14 +53,14 @@ export async function downloadBookAudio(input: BookDownloadInput): Promise<void>
       if (file.sizeBytes + RESERVED_BYTES > freeBytes) {
         throw new InsufficientStorageError(file.sizeBytes, freeBytes);
       }
-      await fileStore.download(input.resolveMediaUrl(file.url), path, { signal });
+      await fileStore.downloadFile(input.resolveMediaUrl(file.url), path, { signal });
     }
     downloadedIds.add(storyId);
     const index = { version: 1, storyIds: storyIds.filter((id) => downloadedIds.has(id)) };
     await fileStore.writeText(`${outputDirectory}/${INDEX_FILE_NAME}`, JSON.stringify(index));
   }
 
-  for (const fileName of await fileStore.list(outputDirectory)) {
-    if (!usedFileNames.has(fileName)) await fileStore.remove(`${outputDirectory}/${fileName}`);
+  for (const fileName of await fileStore.listEntries(outputDirectory)) {
+    if (!usedFileNames.has(fileName)) await fileStore.removePath(`${outputDirectory}/${fileName}`);
   }
 }

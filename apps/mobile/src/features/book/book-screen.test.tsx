@@ -157,7 +157,9 @@ describe('BookScreen', () => {
     addBookStory({ title: 'The bakery', sentences: createSentences(['It smelled of bread.']) });
     await openBook();
     await waitFor(async () =>
-      expect(await app.services.fileStore.list(`cache/${app.user.id}/books`)).toHaveLength(1),
+      expect(await app.services.fileStore.listEntries(`cache/${app.user.id}/books`)).toHaveLength(
+        1,
+      ),
     );
 
     await app.setOnline(false);

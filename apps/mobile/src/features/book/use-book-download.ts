@@ -84,7 +84,7 @@ export function useBookDownload(personId: string, book: Book | undefined): BookD
   });
 
   const removeMutation = useMutation({
-    mutationFn: () => fileStore.remove(outputDirectory),
+    mutationFn: () => fileStore.removePath(outputDirectory),
     onSuccess: () => showToast({ message: t('download.removed') }),
     onError: (error) => showErrorToast(error),
     onSettled: () => queryClient.invalidateQueries({ queryKey }),

@@ -50,13 +50,13 @@ export function useExportSharing(
   async function downloadFile(signal: AbortSignal): Promise<void> {
     const url = await fetchFileUrl();
     // The receiving app can read a file after the share sheet closes, so it is removed only now.
-    await fileStore.remove(exportsDirectory);
+    await fileStore.removePath(exportsDirectory);
     const freeBytes = await fileStore.getFreeBytes();
     if (file.sizeBytes > freeBytes) throw new InsufficientStorageError(file.sizeBytes, freeBytes);
 
     setReceivedBytes(0);
     try {
-      await fileStore.download(url, path, { signal, onProgress: setReceivedBytes });
+      await fileStore.downloadFile(url, path, { signal, onProgress: setReceivedBytes });
     } catch (error) {
       if (signal.aborted) return;
       throw new UnreachableError(`Download of exportId ${exportId} failed`, { cause: error });
@@ -82,7 +82,7 @@ export function useExportSharing(
     shareFile: () => mutation.mutate(),
     cancelDownload: () => controllerRef.current?.abort(),
     removeDownload: () =>
-      void fileStore.remove(`${exportsDirectory}/${exportId}`).catch(showExportError),
+      void fileStore.removePath(`${exportsDirectory}/${exportId}`).catch(showExportError),
     isPending: mutation.isPending,
     receivedBytes,
   };

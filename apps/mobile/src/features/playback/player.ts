@@ -56,7 +56,7 @@ export class Player {
   }
 
   pausePlayback(): void {
-    this.sequence?.mediaPlayer.pause();
+    this.sequence?.mediaPlayer.pausePlayback();
     this.store.setState({ isPlaying: false });
     this.saveCurrentPosition();
   }
@@ -93,7 +93,7 @@ export class Player {
     this.pendingSeek?.abort();
     this.pendingSeek = null;
     this.store.setState(IDLE_STATE);
-    this.sequence?.mediaPlayer.release();
+    this.sequence?.mediaPlayer.releasePlayer();
     this.sequence = null;
     this.media = null;
   }
@@ -123,7 +123,7 @@ export class Player {
       this.pendingSeek = null;
       this.store.setState({ isLoading: false });
       sequence.mediaPlayer.setRate(this.state.rate);
-      if (this.state.isPlaying) sequence.mediaPlayer.play();
+      if (this.state.isPlaying) sequence.mediaPlayer.startPlayback();
     } catch (error) {
       if (!signal.aborted) this.handleError(error);
     }
@@ -131,7 +131,7 @@ export class Player {
 
   private getSequencePlayer(mediaType: MediaType): SequencePlayer {
     if (this.sequence?.mediaType === mediaType) return this.sequence;
-    this.sequence?.mediaPlayer.release();
+    this.sequence?.mediaPlayer.releasePlayer();
     this.sequence = new SequencePlayer(this.services, mediaType, {
       onProgress: (progress) => this.handleProgress(progress),
       onFileEnded: (positionMs) => this.handleFileEnded(positionMs),

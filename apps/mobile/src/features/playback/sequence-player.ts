@@ -53,7 +53,7 @@ export class SequencePlayer {
         await this.loadFile(fileIndex, file, signal);
         if (signal.aborted) return;
         this.loadedFileStartMs = fileStartMs;
-        return this.mediaPlayer.seek(positionMs - fileStartMs);
+        return this.mediaPlayer.seekTo(positionMs - fileStartMs);
       }
       fileStartMs = fileEndMs;
     }
@@ -63,7 +63,7 @@ export class SequencePlayer {
   private async loadFile(fileIndex: number, file: TrackFile, signal: AbortSignal): Promise<void> {
     if (this.loadedFileIndex === fileIndex) return;
     this.loadedFileIndex = null;
-    const { durationMs } = await this.mediaPlayer.load({ uri: file.uri, ...this.metadata });
+    const { durationMs } = await this.mediaPlayer.loadSource({ uri: file.uri, ...this.metadata });
     if (signal.aborted) return;
     this.loadedFileIndex = fileIndex;
     file.durationMs ??= durationMs ?? undefined;

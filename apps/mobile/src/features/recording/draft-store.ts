@@ -125,7 +125,7 @@ export class DraftStore {
     const draft = await this.drafts.readManifest(id);
     // A save that failed halfway can have written one copy of the upload's manifest.
     await this.uploads.removeManifest(id);
-    for (const segment of draft?.segments ?? []) await this.fileStore.remove(segment.path);
+    for (const segment of draft?.segments ?? []) await this.fileStore.removePath(segment.path);
     await this.drafts.removeManifest(id);
   }
 

@@ -78,6 +78,6 @@ export async function importRecording(
   try {
     return await importStagedFile(context);
   } finally {
-    await context.fileStore.remove(STAGING_PATH);
+    await context.fileStore.removePath(STAGING_PATH);
   }
 }

@@ -197,7 +197,7 @@ export class RecordingSession {
       segment.durationMs = measured.durationMs;
     } else {
       this.closedSegments.pop();
-      await fileStore.remove(segment.path);
+      await fileStore.removePath(segment.path);
     }
     const durationMs = sumDurationMs(this.closedSegments);
     this.store.setState({ durationMs, levelDb: null, isSilent: false, isWriteStalled: false });

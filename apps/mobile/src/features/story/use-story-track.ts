@@ -43,7 +43,7 @@ export function useStoryTrackFactory(tellerPersonId: string): (story: StorySumma
 
   async function loadMedia(storyId: string): Promise<TrackMedia> {
     const { files, startMs, endMs } = await fetchStoryMedia(storyId);
-    const downloadedNames = await fileStore.list(downloadDirectory);
+    const downloadedNames = await fileStore.listEntries(downloadDirectory);
     const fileNames = files.map(getDownloadFileName);
 
     if (fileNames.every((name) => downloadedNames.includes(name))) {

@@ -32,6 +32,6 @@ export async function readGedcomFile(
   } catch (error) {
     throw new UnreadableFileError('Reading the picked file failed', { cause: error });
   } finally {
-    await fileStore.remove(STAGING_PATH);
+    await fileStore.removePath(STAGING_PATH);
   }
 }

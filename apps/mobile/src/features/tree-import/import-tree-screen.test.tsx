@@ -140,7 +140,7 @@ it('leaves no copy of the file on the phone', async () => {
   await chooseFile(app, FAMILY_GEDCOM);
   await screen.findByRole('heading', { name: '3 people' });
 
-  expect(await app.services.fileStore.list('tree-import')).toEqual([]);
+  expect(await app.services.fileStore.listEntries('tree-import')).toEqual([]);
 });
 
 it('disables the picker while offline', async () => {

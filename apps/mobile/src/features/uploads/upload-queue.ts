@@ -182,7 +182,7 @@ export class UploadQueue {
 
   /** The manifest goes last, so a crash in between leaves no file that nothing refers to. */
   private async deleteLocalCopy(manifest: UploadManifest): Promise<void> {
-    for (const file of manifest.files) await this.dependencies.fileStore.remove(file.path);
+    for (const file of manifest.files) await this.dependencies.fileStore.removePath(file.path);
     await this.manifestStore.removeManifest(manifest.id);
   }
 

@@ -23,7 +23,7 @@ export interface FileStore {
   /** Returns the size in bytes, or null when no file exists at `path`. */
   getSize(path: string): Promise<number | null>;
   /** Returns the names of the files and subdirectories, or [] when the directory is missing. */
-  list(directoryPath: string): Promise<string[]>;
+  listEntries(directoryPath: string): Promise<string[]>;
   /** Returns null when no file exists at `path`. */
   readText(path: string): Promise<string | null>;
   /** An interrupted write never leaves partial text at `path`. */
@@ -35,9 +35,9 @@ export interface FileStore {
   /** Moves a temporary file, such as a picker's or the camera's output, to `path`. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** The file appears at `path` only after the whole response has arrived. */
-  download(url: string, path: string, options?: DownloadOptions): Promise<void>;
+  downloadFile(url: string, path: string, options?: DownloadOptions): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
-  remove(path: string): Promise<void>;
+  removePath(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;
 }
 

@@ -6,13 +6,13 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export interface Permission {
   getStatus(): Promise<PermissionStatus>;
   /** Shows the system dialog when the system still allows it. */
-  request(): Promise<PermissionStatus>;
+  requestAccess(): Promise<PermissionStatus>;
 }
 
 interface PermissionState {
   status: PermissionStatus;
   /** Resolves to true when the permission is granted. */
-  request(): Promise<boolean>;
+  requestAccess(): Promise<boolean>;
   openSettings(): Promise<void>;
 }
 
@@ -28,11 +28,11 @@ export function usePermission(permission: Permission): PermissionState {
     });
   }, [appState, permission]);
 
-  const request = useCallback(async () => {
-    const requestedStatus = await permission.request();
+  const requestAccess = useCallback(async () => {
+    const requestedStatus = await permission.requestAccess();
     setStatus(requestedStatus);
     return requestedStatus === 'granted';
   }, [permission]);
 
-  return { status, request, openSettings };
+  return { status, requestAccess, openSettings };
 }

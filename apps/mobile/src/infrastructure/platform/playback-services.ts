@@ -17,7 +17,7 @@ export interface MediaProgress {
   isBuffering: boolean;
 }
 
-/** Receives the events of the loaded file. A failure during `load` rejects `load` instead. */
+/** Receives the events of the loaded file. A failure while loading rejects `loadSource` instead. */
 export interface MediaPlayerListener {
   onProgress(progress: MediaProgress): void;
   onEnded(): void;
@@ -37,13 +37,13 @@ export interface PendingMediaLoad {
 /** Plays one file at a time. */
 export interface MediaPlayer {
   /** Replaces the file and leaves it paused. A call that a later one supersedes never settles. */
-  load(source: MediaSource): Promise<LoadedMedia>;
-  play(): void;
-  pause(): void;
+  loadSource(source: MediaSource): Promise<LoadedMedia>;
+  startPlayback(): void;
+  pausePlayback(): void;
   /** Can leave the player paused. */
-  seek(positionMs: number): Promise<void>;
+  seekTo(positionMs: number): Promise<void>;
   setRate(rate: number): void;
-  release(): void;
+  releasePlayer(): void;
   /** Fills its parent with the picture. Null for an audio player. */
   videoSurface: ReactElement | null;
 }

@@ -20,7 +20,7 @@ export interface ActiveSession {
 
 export interface SessionActions {
   /** Reads the stored session. It runs once, at launch. */
-  restore(): Promise<void>;
+  restoreSession(): Promise<void>;
   signIn(session: ActiveSession): Promise<void>;
   /** Forgets the session on this phone. Unsent recordings stay. */
   signOut(): Promise<void>;
@@ -50,7 +50,7 @@ export function createSessionStore(secureStorage: KeyValueStorage): SessionStore
     activeFamilyId: null,
     pendingHref: null,
     actions: {
-      async restore() {
+      async restoreSession() {
         // Android's keystore rejects a value after a restore from backup. That means signed out.
         const text = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
         const stored = parseStoredJson(storedSessionSchema, text);

@@ -33,7 +33,7 @@ export function createManifestStore<Manifest extends { id: string }>(
     readManifest,
 
     async listManifests() {
-      const ids = await fileStore.list(directoryPath);
+      const ids = await fileStore.listEntries(directoryPath);
       const manifests = await Promise.all(ids.map(readManifest));
       return manifests.filter((manifest) => manifest !== null);
     },
@@ -46,7 +46,7 @@ export function createManifestStore<Manifest extends { id: string }>(
     },
 
     removeManifest(id) {
-      return fileStore.remove(`${directoryPath}/${id}`);
+      return fileStore.removePath(`${directoryPath}/${id}`);
     },
   };
 }

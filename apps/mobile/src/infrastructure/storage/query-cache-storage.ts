@@ -17,6 +17,6 @@ export function createQueryCacheStorage(fileStore: FileStore, userId: string): K
     getItem: (key) => fileStore.readText(getPath(key)),
     // A full disk must not fail a request that succeeded. The query only loses its offline copy.
     setItem: (key, value) => fileStore.writeText(getPath(key), value).catch(() => undefined),
-    removeItem: (key) => fileStore.remove(getPath(key)),
+    removeItem: (key) => fileStore.removePath(getPath(key)),
   };
 }

@@ -28,7 +28,7 @@ export function PhotoField({ person, value, onChange }: PhotoFieldProps): ReactE
   const storedPhoto = value.kind === 'unchanged' ? person.photo : null;
   const hasPhoto = value.kind === 'picked' || storedPhoto !== null;
 
-  useEffect(() => () => void fileStore.remove(PHOTO_DRAFT_DIRECTORY), [fileStore]);
+  useEffect(() => () => void fileStore.removePath(PHOTO_DRAFT_DIRECTORY), [fileStore]);
 
   async function importPhoto(pickFiles: () => Promise<PickedFile[]>): Promise<void> {
     setError(undefined);

@@ -49,7 +49,7 @@ describe('Review', () => {
     await pressControl('Discard');
 
     expect(app.getPathname()).toBe('/record');
-    expect(await app.services.fileStore.list('captures')).toEqual([]);
+    expect(await app.services.fileStore.listEntries('captures')).toEqual([]);
     expect(app.state.entitlementsByUserId.get(app.user.id).usedSec).toBe(0);
   });
 
@@ -70,7 +70,7 @@ describe('Review', () => {
     await pressControl('Keep');
 
     expect(await screen.findByText(/it’s still here/)).toBeOnTheScreen();
-    expect(await app.services.fileStore.list('captures')).toHaveLength(1);
+    expect(await app.services.fileStore.listEntries('captures')).toHaveLength(1);
   });
 
   it('warns about a video without an audio track', async () => {
@@ -134,7 +134,7 @@ describe('Uploads', () => {
     await pressControl('Delete New story');
     await pressControl('Delete');
 
-    expect(await app.services.fileStore.list('captures')).toEqual([]);
+    expect(await app.services.fileStore.listEntries('captures')).toEqual([]);
   });
 
   it('waits for Wi-Fi while the switch is on', async () => {

@@ -26,6 +26,7 @@ export function useCapturePermissions(mediaType: MediaType): CapturePermissions 
     deniedDevice: findDeniedDevice(),
     canPreviewCamera: microphone.status === 'granted' && camera.status === 'granted',
     requestPermissions: async (requestedType) =>
-      (await microphone.request()) && (requestedType === 'audio' || (await camera.request())),
+      (await microphone.requestAccess()) &&
+      (requestedType === 'audio' || (await camera.requestAccess())),
   };
 }

@@ -37,10 +37,10 @@ export function useStorySharing(story: Story): StorySharing {
         { timeoutMs: CLIP_TIMEOUT_MS },
       );
       // The receiving app can read the file after the share sheet closes, so it is removed next time.
-      await fileStore.remove(outputDirectory);
+      await fileStore.removePath(outputDirectory);
       const fileName = createFileName(getStoryTitle(story), getFileExtension(clip));
       const path = `${outputDirectory}/${fileName}`;
-      await fileStore.download(resolveMediaUrl(clip.url), path);
+      await fileStore.downloadFile(resolveMediaUrl(clip.url), path);
       await sharing.shareFile(path, clip.contentType);
     },
     onError: showStoryErrorToast,

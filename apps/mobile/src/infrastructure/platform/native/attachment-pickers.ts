@@ -17,13 +17,13 @@ const SCAN_JPEG_QUALITY = 90;
 
 const iosPhotoPermission: Permission = {
   getStatus: async () => (await getMediaLibraryPermissionsAsync()).status,
-  request: async () => (await requestMediaLibraryPermissionsAsync()).status,
+  requestAccess: async () => (await requestMediaLibraryPermissionsAsync()).status,
 };
 
 // Android's picker grants access to each chosen photo, so app.json blocks the storage permissions.
 const androidPhotoPermission: Permission = {
   getStatus: async () => 'granted',
-  request: async () => 'granted',
+  requestAccess: async () => 'granted',
 };
 
 /** The size is read from the file, because the pickers omit it for some providers. */

@@ -21,7 +21,7 @@ it('replaces a file in a directory that it has created', async () => {
 it('returns null and an empty list for a missing path', async () => {
   expect(await nativeFileStore.readText('missing')).toBeNull();
   expect(await nativeFileStore.getSize('missing')).toBeNull();
-  expect(await nativeFileStore.list('missing')).toEqual([]);
+  expect(await nativeFileStore.listEntries('missing')).toEqual([]);
 });
 
 it('reads a byte range', async () => {
@@ -46,14 +46,14 @@ it('moves an imported file out of the cache directory', async () => {
 
   await nativeFileStore.importFile(source.uri, 'imported/photo');
 
-  expect(await nativeFileStore.list('imported')).toEqual(['photo']);
+  expect(await nativeFileStore.listEntries('imported')).toEqual(['photo']);
   expect(new File(Paths.cache, 'picked.jpg').exists).toBe(false);
 });
 
 it('removes a directory with its contents', async () => {
   await nativeFileStore.writeText('removed/nested/a.json', '{}');
 
-  await nativeFileStore.remove('removed');
+  await nativeFileStore.removePath('removed');
 
   expect(new Directory(Paths.document, 'removed').exists).toBe(false);
 });
@@ -70,7 +70,7 @@ it('leaves no file at the path when a download is cut', async () => {
     throw new Error('Connection lost');
   });
 
-  await expect(nativeFileStore.download('https://api.example/f', 'cut.m4a')).rejects.toThrow();
+  await expect(nativeFileStore.downloadFile('https://api.example/f', 'cut.m4a')).rejects.toThrow();
 
   expect(await nativeFileStore.getSize('cut.m4a')).toBeNull();
 });

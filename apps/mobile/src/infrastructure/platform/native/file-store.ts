@@ -37,7 +37,7 @@ export const nativeFileStore: FileStore = {
     return file.exists ? file.size : null;
   },
 
-  async list(directoryPath) {
+  async listEntries(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
@@ -73,7 +73,7 @@ export const nativeFileStore: FileStore = {
     return moveIntoStore(new File(sourceUri), path);
   },
 
-  download(url, path, { onProgress, signal } = {}) {
+  downloadFile(url, path, { onProgress, signal } = {}) {
     return writeThroughTemporaryFile(path, (file) =>
       File.downloadFileAsync(url, file, {
         signal,
@@ -82,7 +82,7 @@ export const nativeFileStore: FileStore = {
     );
   },
 
-  async remove(path) {
+  async removePath(path) {
     const file = getFile(path);
     const entry = file.exists ? file : new Directory(Paths.document, path);
     if (entry.exists) entry.delete();

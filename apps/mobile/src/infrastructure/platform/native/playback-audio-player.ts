@@ -59,7 +59,7 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
   });
 
   return {
-    async load({ uri, title, artist }) {
+    async loadSource({ uri, title, artist }) {
       await setPlaybackAudioMode();
       sourceUri = uri;
       const loadResult = replaceFile(uri, 0);
@@ -71,9 +71,9 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
       );
       return loadResult;
     },
-    play: () => player.play(),
-    pause: () => player.pause(),
-    async seek(positionMs) {
+    startPlayback: () => player.play(),
+    pausePlayback: () => player.pause(),
+    async seekTo(positionMs) {
       const currentPositionMs = loadedStartMs + player.currentTime * 1000;
       if (Math.abs(positionMs - currentPositionMs) <= PROGRESS_INTERVAL_MS) return;
       if (isUnseekableFile(sourceUri)) {
@@ -85,7 +85,7 @@ export function createNativeAudioPlayer(listener: MediaPlayerListener): MediaPla
       }
     },
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
-    release() {
+    releasePlayer() {
       subscription.remove();
       player.pause();
       player.clearLockScreenControls();

@@ -36,13 +36,13 @@ async function startLoading(mediaType: 'audio' | 'video', uri = 'file:///a') {
   mockPlayer = createMockPlayer();
   const listener = { onProgress: jest.fn(), onEnded: jest.fn(), onError: jest.fn() };
   const mediaPlayer = createNativePlaybackServices().createMediaPlayer(mediaType, listener);
-  const loadResult = mediaPlayer.load({ uri, title: 'The trunk', artist: 'Ada' });
+  const loadResult = mediaPlayer.loadSource({ uri, title: 'The trunk', artist: 'Ada' });
   await new Promise((resolve) => setImmediate(resolve));
   return { listener, mediaPlayer, loadResult };
 }
 
 describe('native audio player', () => {
-  it('resolves load with the duration in milliseconds', async () => {
+  it('resolves loadSource with the duration in milliseconds', async () => {
     const { loadResult } = await startLoading('audio');
 
     mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
@@ -50,7 +50,7 @@ describe('native audio player', () => {
     await expect(loadResult).resolves.toEqual({ durationMs: 12_000 });
   });
 
-  it('rejects load on a status error', async () => {
+  it('rejects loadSource on a status error', async () => {
     const { loadResult } = await startLoading('audio');
 
     mockPlayer.emit('playbackStatusUpdate', { error: 'Source error' });
@@ -71,7 +71,7 @@ describe('native audio player', () => {
   it('seeks with zero tolerance', async () => {
     const { mediaPlayer } = await startLoading('audio');
 
-    await mediaPlayer.seek(1_500);
+    await mediaPlayer.seekTo(1_500);
 
     expect(mockPlayer.seekTo).toHaveBeenCalledWith(1.5, 0, 0);
   });
@@ -80,7 +80,7 @@ describe('native audio player', () => {
     const { mediaPlayer } = await startLoading('audio');
     mockPlayer.currentTime = 42.1;
 
-    await mediaPlayer.seek(42_000);
+    await mediaPlayer.seekTo(42_000);
 
     expect(mockPlayer.seekTo).not.toHaveBeenCalled();
   });
@@ -115,7 +115,7 @@ describe('native audio player with an ADTS file on Android', () => {
     sourceFile.write(sourceBytes);
     const { listener, mediaPlayer } = await startLoading('audio', sourceFile.uri);
     mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
-    const seekResult = mediaPlayer.seek(positionMs);
+    const seekResult = mediaPlayer.seekTo(positionMs);
     mockPlayer.emit('playbackStatusUpdate', { isLoaded: true });
     await seekResult;
     const loadedBytes = await new File(mockPlayer.replace.mock.lastCall[0].uri).bytes();
@@ -146,7 +146,7 @@ describe('native audio player with an ADTS file on Android', () => {
 });
 
 describe('native video player', () => {
-  it('resolves load on sourceLoad', async () => {
+  it('resolves loadSource on sourceLoad', async () => {
     const { loadResult } = await startLoading('video');
 
     mockPlayer.emit('sourceLoad', { duration: 3 });
@@ -163,12 +163,12 @@ describe('native video player', () => {
     expect(listener.onError).toHaveBeenCalledWith(new Error('HTTP 403'));
   });
 
-  it('defers a rate change until play is called', async () => {
+  it('defers a rate change until startPlayback is called', async () => {
     const { mediaPlayer } = await startLoading('video');
 
     mediaPlayer.setRate(1.5);
     const pausedRate = mockPlayer.playbackRate;
-    mediaPlayer.play();
+    mediaPlayer.startPlayback();
 
     expect([pausedRate, mockPlayer.playbackRate]).toEqual([1, 1.5]);
   });

@@ -51,27 +51,27 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
     }),
   ];
 
-  function pausePlayer(): void {
+  function pausePlayback(): void {
     isPlayRequested = false;
     player.pause();
   }
 
   return {
-    async load({ uri, title, artist }) {
+    async loadSource({ uri, title, artist }) {
       await setPlaybackAudioMode();
       return new Promise((resolve, reject) => {
         pendingLoad = { resolve, reject };
-        pausePlayer();
+        pausePlayback();
         player.replaceAsync({ uri, metadata: { title, artist } }).catch(emitError);
       });
     },
-    play() {
+    startPlayback() {
       isPlayRequested = true;
       player.playbackRate = rate;
       player.play();
     },
-    pause: pausePlayer,
-    async seek(positionMs) {
+    pausePlayback,
+    async seekTo(positionMs) {
       player.currentTime = positionMs / 1000;
     },
     setRate(nextRate) {
@@ -79,9 +79,9 @@ export function createNativeVideoPlayer(listener: MediaPlayerListener): MediaPla
       // Assigning playbackRate starts a paused player on iOS.
       if (player.playing) player.playbackRate = rate;
     },
-    release() {
+    releasePlayer() {
       subscriptions.forEach((subscription) => subscription.remove());
-      pausePlayer();
+      pausePlayback();
       player.release();
     },
     // A SurfaceView ignores its parent's rounded corners and screen transitions on Android.

@@ -19,7 +19,7 @@ export const microphonePermission: Permission = {
     return (await getRecordingPermissionsAsync()).status;
   },
 
-  async request() {
+  async requestAccess() {
     const { status, granted } = await requestRecordingPermissionsAsync();
     // Android records with the screen off only behind a notification. A refusal is not an error.
     if (granted && Platform.OS === 'android') await requestNotificationPermissionsAsync();
@@ -32,7 +32,7 @@ export const cameraPermission: Permission = {
     return CAMERA_STATUSES[VisionCamera.cameraPermissionStatus];
   },
 
-  async request() {
+  async requestAccess() {
     return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
   },
 };

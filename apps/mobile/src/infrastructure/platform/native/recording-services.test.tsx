@@ -246,11 +246,11 @@ describe('video recorder', () => {
 
 describe('permissions', () => {
   it('grants the microphone when notifications are refused', async () => {
-    expect(await services.microphonePermission.request()).toBe('granted');
+    expect(await services.microphonePermission.requestAccess()).toBe('granted');
   });
 
   it('asks for notifications on Android only', async () => {
-    await services.microphonePermission.request();
+    await services.microphonePermission.requestAccess();
 
     expect(requestNotificationPermissionsAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
   });
