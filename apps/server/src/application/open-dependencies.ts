@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import type pg from 'pg';
-import { loadGazetteer } from '../features/gazetteer/gazetteer-loader';
+import { loadGazetteer, updatePlaceNames } from '../features/gazetteer/gazetteer-loader';
 import { isStorageHoldingMedia } from '../features/media/media-verification';
 import { systemClock } from '../infrastructure/clock';
 import {
@@ -67,6 +67,7 @@ export async function openDependencies(configuration: Configuration): Promise<Op
     );
   }
   await loadGazetteer(database);
+  await updatePlaceNames(database);
   return {
     pool,
     database,

@@ -1,5 +1,6 @@
 import type { PurchaseVerifier } from '../features/billing/purchase-verifier';
 import { StartupError } from '../infrastructure/startup-error';
+import { startTemporaryDirectoryCleanup } from '../infrastructure/temporary-directory';
 import type { Configuration } from './configuration';
 import { createServer } from './create-server';
 import { openDependencies } from './open-dependencies';
@@ -13,6 +14,7 @@ export async function runApi(
   purchaseVerifier: PurchaseVerifier,
 ): Promise<void> {
   const dependencies = await openDependencies(configuration);
+  startTemporaryDirectoryCleanup(dependencies.logger);
   const app = await createServer({ ...dependencies, purchaseVerifier });
   await app.ready();
 

@@ -1,3 +1,4 @@
+import { startTemporaryDirectoryCleanup } from '../infrastructure/temporary-directory';
 import { createRuleExtractor } from '../pipeline/extraction/rule-extractor';
 import { createGazetteerGeocoder } from '../pipeline/geocoding/gazetteer-geocoder';
 import type { Transcriber } from '../pipeline/transcription/transcriber';
@@ -11,6 +12,7 @@ export async function runWorker(
   transcriber: Transcriber,
 ): Promise<void> {
   const dependencies = await openDependencies(configuration);
+  startTemporaryDirectoryCleanup(dependencies.logger);
   const worker = createWorker({
     ...dependencies,
     transcriber,
