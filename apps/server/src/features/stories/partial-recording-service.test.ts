@@ -2,6 +2,7 @@ import { routes } from '@oftentold/contracts';
 import { describe, expect, it } from 'vitest';
 import { addMember, addPerson, createFamily } from '../../../test/account-fixtures';
 import { getEntitlement } from '../../../test/billing-fixtures';
+import { createFakeTranscriber } from '../../../test/fake-transcriber';
 import { readFixture } from '../../../test/media-fixtures';
 import {
   createRecordingInput,
@@ -37,12 +38,12 @@ async function startUpload(sentSec: 0 | 2 | 6) {
     await client.sendChunk(id, 0, TWO_SECONDS);
   }
 
-  async function resumeUpload() {
+  async function resumeUpload(overrides = {}) {
     const { completedSegmentIds } = await saveRecording();
     for (const { id } of body.segments) {
       if (!completedSegmentIds.includes(id)) await uploadFile(server, member, id, SEGMENT);
     }
-    await server.runJobs();
+    await server.runJobs(overrides);
   }
   const getStory = () => owner.callRoute(routes.getStory, { params });
   return { owner, member, params, getStory, resumeUpload };
@@ -155,6 +156,19 @@ describe('an abandoned upload that the phone resumes', () => {
     await resumeUpload();
 
     expect((await getStory()).title).toBe('The ferry');
+  });
+
+  it('appends the rest of the story to a corrected transcript', async () => {
+    const { owner, params, getStory, resumeUpload } = await startUpload(2);
+    await runJobsAfterDays(11);
+    const sentences = [{ text: 'Corrected.', startMs: 0, endMs: 2_000, isExcluded: false }];
+    const body = { baseRevisionId: (await getStory()).revisionId, sentences };
+    await owner.callRoute(routes.updateTranscript, { params, body });
+
+    await resumeUpload({ transcriber: createFakeTranscriber('One. Two. Three. Four.') });
+
+    const texts = (await getStory()).sentences.map((sentence) => sentence.text);
+    expect(texts).toEqual(['Corrected.', 'Two.', 'Three.', 'Four.']);
   });
 
   it('extends the last part of a partial story that was split', async () => {

@@ -9,6 +9,9 @@ import {
   type StoredRevision,
 } from './transcript-repository';
 
+/** Two runs on the same audio end within this time of each other. */
+const END_TOLERANCE_MS = 1_000;
+
 type EngineOutput = Pick<NewTranscriptRevision, 'engine' | 'isRoughDraft' | 'sentences'>;
 
 /** Name corrections and exclusions change no time, so the times identify the draft's origin. */
@@ -23,9 +26,20 @@ function findOriginalSentences(revisions: StoredRevision[], draft: StoredRevisio
   return (original ?? draft).sentences;
 }
 
+/** Lists the sentences of audio that no revision covers, which a resumed upload has added. */
+function listAddedSentences(revisions: StoredRevision[], sentences: Sentence[]): Sentence[] {
+  const coveredUntilMs = revisions
+    .flatMap((revision) => revision.sentences)
+    .reduce((maxEndMs, { endMs }) => Math.max(maxEndMs, endMs), 0);
+  return sentences
+    .filter(({ endMs }) => endMs > coveredUntilMs + END_TOLERANCE_MS)
+    .map((sentence) => ({ ...sentence, startMs: Math.max(sentence.startMs, coveredUntilMs) }));
+}
+
 /**
- * Stores the output as a revision. A transcript that a user rewrote or restored stays current. Accurate
- * output replaces a rough draft and inherits its edits. `story` must be locked.
+ * Stores the output as a revision. A transcript that a user retyped or restored stays current, and
+ * is only extended. Accurate output replaces a rough draft and inherits its edits. `story` must be
+ * locked.
  */
 export async function saveEngineOutput(
   transaction: Database,
@@ -33,29 +47,32 @@ export async function saveEngineOutput(
   output: EngineOutput,
 ): Promise<void> {
   const revisions = await listRevisions(transaction, story.id);
-  const [newestRevision] = revisions;
-  const isRestored = newestRevision !== undefined && newestRevision.id !== story.revisionId;
-  const isEdited = newestRevision?.source === 'user';
-  const isSupersededDraft = isEdited && newestRevision.isRoughDraft && !output.isRoughDraft;
-  const isCurrent = !isRestored && (!isEdited || isSupersededDraft);
+  const current = revisions.find((revision) => revision.id === story.revisionId);
+  const isRestored = current !== revisions[0];
+  const isEdited = current?.source === 'user';
+  const isReplaced = !isRestored && (!isEdited || (current.isRoughDraft && !output.isRoughDraft));
 
-  const revision = { ...output, storyId: story.id };
   await insertTranscriptRevision(
     transaction,
-    { ...revision, source: 'ai', createdBy: null },
-    { isCurrent },
+    { ...output, storyId: story.id, source: 'ai', createdBy: null },
+    { isCurrent: isReplaced },
   );
-  if (!isCurrent || !isSupersededDraft) return;
+  if (!current || (isReplaced && !isEdited)) return;
 
-  const sentences = applyDraftEdits(output.sentences, {
-    originalSentences: findOriginalSentences(revisions, newestRevision),
-    editedSentences: newestRevision.sentences,
-  });
-  if (isDeepStrictEqual(sentences, output.sentences)) return;
+  const base = isReplaced ? output : current;
+  const sentences = isReplaced
+    ? applyDraftEdits(output.sentences, {
+        originalSentences: findOriginalSentences(revisions, current),
+        editedSentences: current.sentences,
+      })
+    : [...current.sentences, ...listAddedSentences(revisions, output.sentences)];
+  if (isDeepStrictEqual(sentences, base.sentences)) return;
   await insertTranscriptRevision(transaction, {
-    ...revision,
-    sentences,
+    storyId: story.id,
     source: 'user',
-    createdBy: newestRevision.createdBy,
+    engine: base.engine,
+    isRoughDraft: base.isRoughDraft,
+    sentences,
+    createdBy: current.createdBy,
   });
 }
