@@ -1,6 +1,6 @@
 import type { LinkedStory, StorySummary } from '@oftentold/contracts';
-import { sql } from 'kysely';
-import type { Database } from '../../infrastructure/database/database';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../../infrastructure/database/database';
 import { convertToStorySummary, selectStorySummaries } from './story-summaries';
 
 export interface PersonKey {
@@ -48,17 +48,23 @@ export async function listToldStories(
   return rows.map(convertToStorySummary);
 }
 
-export async function listMentioningStories(
+export function selectMentioningStoryIds(
   database: Database,
-  { familyId, personId }: PersonKey,
-): Promise<StorySummary[]> {
-  const mentions = database
+  personId: string,
+): SelectQueryBuilder<Tables, 'storyPersons', { storyId: string }> {
+  return database
     .selectFrom('storyPersons')
     .select('storyId')
     .where('personId', '=', personId)
     .where('isRemoved', '=', false);
+}
+
+export async function listMentioningStories(
+  database: Database,
+  { familyId, personId }: PersonKey,
+): Promise<StorySummary[]> {
   const rows = await selectBookStories(database, familyId)
-    .where('stories.id', 'in', mentions)
+    .where('stories.id', 'in', selectMentioningStoryIds(database, personId))
     .where('stories.tellerPersonId', '<>', personId)
     .execute();
   return rows.map(convertToStorySummary);

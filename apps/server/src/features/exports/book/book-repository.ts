@@ -6,7 +6,7 @@ import {
 } from '@oftentold/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../infrastructure/database/database';
-import type { PersonKey } from '../../stories/book-repository';
+import { type PersonKey, selectMentioningStoryIds } from '../../stories/book-repository';
 
 const MAX_NOTES_PER_STORY = 3;
 
@@ -46,19 +46,24 @@ export function listStoryTexts(database: Database, storyIds: string[]): Promise<
     .execute();
 }
 
-export async function listRoughDraftIds(
+/** Lists the stories that the person told or is mentioned in, without their summaries. */
+export function listBookStoryStates(
   database: Database,
-  storyIds: string[],
-): Promise<Set<string>> {
-  const rows = await database
+  { familyId, personId }: PersonKey,
+): Promise<(Pick<StorySummary, 'id' | 'status'> & { hasRoughText: boolean })[]> {
+  const toldStoryIds = database
     .selectFrom('stories')
-    .innerJoin('transcriptRevisions', 'transcriptRevisions.id', 'stories.revisionId')
-    .select('stories.id')
-    .where(sql<boolean>`stories.id = any(${storyIds}::uuid[])`)
-    .where('isRoughDraft', '=', true)
-    .where('transcript', '<>', '')
+    .select('id as storyId')
+    .where('tellerPersonId', '=', personId);
+  return database
+    .selectFrom('stories')
+    .leftJoin('transcriptRevisions', 'transcriptRevisions.id', 'stories.revisionId')
+    .select(['stories.id', 'status'])
+    .select(sql<boolean>`is_rough_draft is true and transcript <> ''`.as('hasRoughText'))
+    .where('familyId', '=', familyId)
+    .where('deletedAt', 'is', null)
+    .where('stories.id', 'in', toldStoryIds.unionAll(selectMentioningStoryIds(database, personId)))
     .execute();
-  return new Set(rows.map((row) => row.id));
 }
 
 export function listPrintableAttachments(

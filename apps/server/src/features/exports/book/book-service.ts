@@ -10,33 +10,30 @@ import type { MemberActor } from '../../../infrastructure/http/authorization';
 import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
 import {
   listMentioningStories,
+  listStorySummaries,
   listToldStories,
   type PersonKey,
 } from '../../stories/book-repository';
 import { requirePerson } from '../../stories/book-service';
 import { startExport } from '../export-service';
 import { countRevocableQrLinks } from '../qr-links/qr-link-service';
-import { listRoughDraftIds } from './book-repository';
+import { listBookStoryStates } from './book-repository';
 
-interface PrintableStories {
-  /** The stories that the person told, then those that mention them, each in order of `yearStart`. */
-  stories: StorySummary[];
-  unfinishedStoryCount: number;
+/** A failed story can still have a title, attachments and typed text. */
+function isPrintable({ status }: Pick<StorySummary, 'status'>): boolean {
+  return status === 'ready' || status === 'failed';
 }
 
+/** The stories that the person told, then those that mention them, each in order of `yearStart`. */
 export async function listPrintableStories(
   database: Database,
   personKey: PersonKey,
-): Promise<PrintableStories> {
-  await requirePerson(database, personKey);
+): Promise<StorySummary[]> {
   const storyLists = await Promise.all([
     listToldStories(database, personKey),
     listMentioningStories(database, personKey),
   ]);
-  const allStories = storyLists.flat();
-  // A failed story can still have a title, attachments and typed text.
-  const stories = allStories.filter(({ status }) => status === 'ready' || status === 'failed');
-  return { stories, unfinishedStoryCount: allStories.length - stories.length };
+  return storyLists.flat().filter(isPrintable);
 }
 
 export async function getPrintSummary(
@@ -44,19 +41,17 @@ export async function getPrintSummary(
   actor: MemberActor,
   personId: string,
 ): Promise<PrintSummary> {
-  const { stories, unfinishedStoryCount } = await listPrintableStories(database, {
-    familyId: actor.familyId,
-    personId,
-  });
-  const roughDraftIds = await listRoughDraftIds(
-    database,
-    stories.map(({ id }) => id),
-  );
+  const { familyId } = actor;
+  // This also rejects a missing person.
+  const revocableQrLinkCount = await countRevocableQrLinks(database, actor, personId);
+  const stories = await listBookStoryStates(database, { familyId, personId });
+  const printableStories = stories.filter(isPrintable);
+  const roughDraftIds = printableStories.filter((story) => story.hasRoughText).map(({ id }) => id);
   return {
-    storyCount: stories.length,
-    unfinishedStoryCount,
-    roughDrafts: stories.filter(({ id }) => roughDraftIds.has(id)),
-    revocableQrLinkCount: await countRevocableQrLinks(database, actor, personId),
+    storyCount: printableStories.length,
+    unfinishedStoryCount: stories.length - printableStories.length,
+    roughDrafts: await listStorySummaries(database, familyId, roughDraftIds),
+    revocableQrLinkCount,
   };
 }
 
@@ -67,8 +62,9 @@ export async function startBookExport(
   bookOptions: BookOptions,
 ): Promise<FamilyExport> {
   const personKey = { familyId: actor.familyId, personId };
-  const { stories } = await listPrintableStories(dependencies.database, personKey);
-  if (stories.length === 0) {
+  await requirePerson(dependencies.database, personKey);
+  const stories = await listBookStoryStates(dependencies.database, personKey);
+  if (!stories.some(isPrintable)) {
     throw new ApiError('book_without_stories', `personId ${personId} has no finished story`);
   }
   return startExport(dependencies, actor, { kind: 'book', personId, bookOptions });

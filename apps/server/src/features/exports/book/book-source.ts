@@ -47,7 +47,7 @@ export async function loadBookSource(
   const { database, clock } = dependencies;
   const { familyId } = run;
   const personKey = { familyId, personId };
-  const { stories } = await listPrintableStories(database, personKey);
+  const stories = await listPrintableStories(database, personKey);
   const storyIds = stories.map(({ id }) => id);
 
   const texts = await listStoryTexts(database, storyIds);

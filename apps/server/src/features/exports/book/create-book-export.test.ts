@@ -210,3 +210,17 @@ it('lists rough drafts in the print summary', async () => {
 
   expect(summary.roughDrafts).toMatchObject([{ title: 'Rough' }]);
 });
+
+it('counts told, mentioning and unfinished stories in the print summary', async () => {
+  const tellerPersonId = await addPerson(server, family, { displayName: 'Ben' });
+  await addToldStory();
+  await addToldStory({ status: 'processing' });
+  await addToldStory({ deletedAt: new Date() });
+  await addToldStory({ tellerPersonId, mentionedPersonIds: [personId] });
+  await addToldStory({ tellerPersonId });
+  const params = { familyId: family.familyId, personId };
+
+  const summary = await family.owner.callRoute(routes.getPrintSummary, { params });
+
+  expect(summary).toMatchObject({ storyCount: 2, unfinishedStoryCount: 1 });
+});
