@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const APP_FILES = ['apps/mobile/**', 'dev/phone/**', 'dev/browser/**'];
+const APP_FILES = ['apps/mobile/**', 'dev/app/**', 'dev/phone/**', 'dev/browser/**'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 // ESLint accepts only one instance of a plugin, so the server shares the one in Expo's preset.
