@@ -33,7 +33,7 @@ async function createDirectory(name: string, ageMinutes: number) {
 }
 
 it('removes a directory that has had no heartbeat for 15 minutes', async () => {
-  await createDirectory('oftentold-a1B2c3', 16);
+  await createDirectory('oftentold-temporary-a1B2c3', 16);
 
   await removeOrphanedDirectories(logger);
 
@@ -41,19 +41,19 @@ it('removes a directory that has had no heartbeat for 15 minutes', async () => {
 });
 
 it('keeps a directory with a recent heartbeat', async () => {
-  await createDirectory('oftentold-a1B2c3', 14);
+  await createDirectory('oftentold-temporary-a1B2c3', 14);
 
   await removeOrphanedDirectories(logger);
 
-  expect(await readdir(rootDirectory)).toEqual(['oftentold-a1B2c3']);
+  expect(await readdir(rootDirectory)).toEqual(['oftentold-temporary-a1B2c3']);
 });
 
 it('keeps an old directory with another name', async () => {
-  await createDirectory('oftentold-storage', 60);
+  await createDirectory('oftentold-backup', 60);
 
   await removeOrphanedDirectories(logger);
 
-  expect(await readdir(rootDirectory)).toEqual(['oftentold-storage']);
+  expect(await readdir(rootDirectory)).toEqual(['oftentold-backup']);
 });
 
 it('renews the modification time of a directory that is in use', async () => {

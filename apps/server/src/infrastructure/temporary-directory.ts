@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Logger } from './logger';
 
-const NAME_PREFIX = 'oftentold-';
+/** Specific enough that the cleanup never matches an operator's directory, such as `oftentold-backup`. */
+const NAME_PREFIX = 'oftentold-temporary-';
 /** `mkdtemp` appends six characters. */
 const NAME_PATTERN = new RegExp(`^${NAME_PREFIX}[A-Za-z0-9]{6}$`);
 
