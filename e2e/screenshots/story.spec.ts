@@ -2,6 +2,7 @@ import { routes } from '@oftentold/contracts';
 import { readFixture } from '../../apps/server/test/media-fixtures';
 import { addStory, LISBON, type StoryFixture } from '../../apps/server/test/story-fixtures';
 import { uploadRecording } from '../../apps/server/test/upload-fixtures';
+import { createPhotoFile, pickFile } from '../support/attachments';
 import {
   createBookFixture,
   pressButton,
@@ -40,6 +41,20 @@ test('an audio story and its links', async ({ page, phone, backend, capture }) =
   await page.goto(`/story/${storyId}/links`);
   await expect(page.getByRole('heading', { name: 'Also in Lisbon' })).toBeVisible();
   await capture('story/related');
+});
+
+test('a photo that is attached to a long story', async ({ page, phone, backend, capture }) => {
+  const sentenceTexts = Array.from({ length: 20 }, () => TRUNK_SENTENCES).flat();
+  const { family, storyId } = await createBookFixture(backend, { sentenceTexts });
+  await phone.signIn(family.owner, `/story/${storyId}`);
+  await pressButton(page, 'Attach a photo or letter');
+  await pickFile(page, 'Photo library', await createPhotoFile());
+  await pressButton(page, 'Add to story');
+
+  await expect(page.getByRole('button', { name: 'Photo', exact: true })).toBeInViewport({
+    ratio: 0.9,
+  });
+  await capture('story/attached');
 });
 
 test('a video story', async ({ page, phone, backend, capture }) => {

@@ -1,4 +1,4 @@
-import type { BookStory, Person } from '@oftentold/contracts';
+import type { BookStory, Person, StorySummary } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -14,8 +14,10 @@ import {
   useIsScrolled,
   useRefreshControl,
 } from '../../shared/components';
+import { showToast } from '../../shared/feedback';
 import { AtlasTab } from '../atlas/atlas-tab';
 import { GapsTab } from '../prompts/gaps-tab';
+import { formatDecade } from '../story/story-labels';
 import { useInvalidateStoryQueries } from '../story/story-queries';
 import { useRefreshAfterProcessing } from '../story/use-refresh-after-processing';
 import { BookActions } from './book-actions';
@@ -36,6 +38,15 @@ const TABS = ['stories', 'atlas', 'gaps'] as const;
 const NO_STORIES: BookStory[] = [];
 const NO_ITEMS: BookItem[] = [];
 
+/** A ready story moves from the top of the list to its chapter, which can be off screen. */
+function showFiledToast({ chapterDecade }: StorySummary): void {
+  const message =
+    chapterDecade === null
+      ? t('filed.undated')
+      : t('filed.decade', { decade: formatDecade(chapterDecade) });
+  showToast({ message });
+}
+
 export function BookContent({ teller }: { teller: Person }): ReactElement {
   const router = useRouter();
   const params = useLocalSearchParams<{ tab?: string }>();
@@ -48,7 +59,7 @@ export function BookContent({ teller }: { teller: Person }): ReactElement {
   const download = useBookDownload(teller.id, book);
   const refreshControl = useRefreshControl(useInvalidateStoryQueries());
   const { isScrolled, onScroll } = useIsScrolled(TITLE_SCROLL_OFFSET);
-  useRefreshAfterProcessing(stories);
+  useRefreshAfterProcessing(stories, showFiledToast);
   useOfflineTranscripts(teller.id, book);
 
   const hasAnyStory = items.some(({ kind }) => kind !== 'heading' && kind !== 'gap');

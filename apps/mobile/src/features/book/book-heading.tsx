@@ -30,12 +30,12 @@ export function BookHeading({ teller, book }: BookHeadingProps): ReactElement {
   const stories = book?.stories.filter(isStoryPlayable) ?? [];
   const durationSec = stories.reduce((sum, story) => sum + story.durationSec, 0);
 
-  const summary = book && (
+  const summary = stories.length > 0 && (
     <View style={styles.summary}>
-      {stories.length > 0 && <ListenButton tellerPersonId={teller.id} stories={stories} />}
+      <ListenButton tellerPersonId={teller.id} stories={stories} />
       <View accessible>
         <Text variant="secondary">{formatStoryCount(stories.length)}</Text>
-        {durationSec > 0 && <Text variant="mono">{formatDuration(durationSec)}</Text>}
+        <Text variant="mono">{formatDuration(durationSec)}</Text>
       </View>
     </View>
   );

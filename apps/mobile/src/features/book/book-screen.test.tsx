@@ -100,6 +100,17 @@ describe('BookScreen', () => {
     expect(await screen.findByRole('button', { name: 'The bakery, 2 min' })).toBeVisible();
   });
 
+  it('names the chapter of a story that becomes ready', async () => {
+    const { addBookStory, openBook } = createFixture();
+    const story = addBookStory({ status: 'processing', progressPercent: 60 });
+    await openBook();
+    await screen.findByRole('button', { name: /Writing it down… 60%/ });
+
+    Object.assign(story, { status: 'ready', yearStart: 1994, yearEnd: 1994, chapterDecade: 1990 });
+
+    expect(await screen.findByText('Filed under the 1990s')).toBeOnTheScreen();
+  });
+
   it('retries a failed story from its card', async () => {
     const { addBookStory, openBook } = createFixture();
     addBookStory({ title: 'The bakery', status: 'failed', failureCode: 'transcription_failed' });

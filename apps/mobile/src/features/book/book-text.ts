@@ -29,6 +29,10 @@ export const t = createTranslator({
     noPlace: 'No place named',
     noPerson: 'No one else named',
   },
+  filed: {
+    decade: 'Filed under the %{decade}',
+    undated: 'Filed at the end of the book, without a date',
+  },
   recordDecade: 'Record a story about the %{decade}',
   empty: {
     title: 'Every book begins with one story',

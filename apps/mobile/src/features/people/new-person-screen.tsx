@@ -2,6 +2,7 @@ import type { Tree } from '@oftentold/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useServices } from '../../infrastructure/platform/services-context';
+import { useAccountQuery } from '../../infrastructure/session/account-queries';
 import { navigateBack } from '../../shared/components';
 import { announceMessage } from '../../shared/feedback';
 import { PersonFormLayout } from './form/person-form-layout';
@@ -44,10 +45,12 @@ function NewPersonForm({ title, tree, params }: NewPersonFormProps): ReactElemen
   const anchor = usePerson(params.relativeId);
   const createMutation = useCreatePersonMutation();
   const addPersonToStory = useAddPersonToStory(params);
+  const isSelf = params.isSelf === 'true';
+  const userName = useAccountQuery().data?.user.displayName;
   const personForm = usePersonForm(personId, tree, {
     ...EMPTY_FORM_VALUES,
-    displayName: params.displayName ?? '',
-    isSelf: params.isSelf === 'true',
+    displayName: (isSelf ? userName : params.displayName) ?? '',
+    isSelf,
   });
 
   async function createPerson(): Promise<void> {

@@ -4,8 +4,15 @@ import { announceMessage } from '../../shared/feedback';
 import { isStoryProcessing, useInvalidateStoryQueries } from './story-queries';
 import { t } from './story-text';
 
-/** When one of `stories` stops processing, announces it and refreshes what filing can change. */
-export function useRefreshAfterProcessing(stories: StorySummary[]): void {
+function announceReadyStory(): void {
+  announceMessage(t('status.ready'));
+}
+
+/** When one of `stories` stops processing, reports it and invalidates the family's queries. */
+export function useRefreshAfterProcessing(
+  stories: StorySummary[],
+  onReady: (story: StorySummary) => void = announceReadyStory,
+): void {
   const invalidateQueries = useInvalidateStoryQueries();
   const previousPendingIds = useRef(new Set<string>());
 
@@ -20,8 +27,8 @@ export function useRefreshAfterProcessing(stories: StorySummary[]): void {
     );
     previousPendingIds.current = pendingIds;
     if (!finishedStory) return;
-    if (finishedStory.status === 'ready') announceMessage(t('status.ready'));
+    if (finishedStory.status === 'ready') onReady(finishedStory);
     if (finishedStory.status === 'failed') announceMessage(t('notice.failedTitle'));
     void invalidateQueries();
-  }, [stories, invalidateQueries]);
+  }, [stories, onReady, invalidateQueries]);
 }

@@ -20,6 +20,15 @@ describe('Tree screen', () => {
     expect(await screen.findByRole('button', { name: 'Clara, No stories yet, you' })).toBeVisible();
   });
 
+  it("prefills the user's name when they add themselves", async () => {
+    const app = createSignedInApp();
+    await app.launch();
+
+    await pressButton('Add myself');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue(app.user.displayName);
+  });
+
   it('opens the book of a pressed node', async () => {
     const { app, ada } = createAppWithAda();
     addStory(app.state, app.familyId, { tellerPersonId: ada.id });

@@ -18,6 +18,7 @@ import { isStoryPlayable } from '../use-story-track';
 import { findParagraphIndex, groupIntoParagraphs } from './paragraphs';
 import { StoryHeading } from './story-heading';
 import { TranscriptParagraph } from './transcript-paragraph';
+import { useAttachmentAddedEffect } from './use-attachment-added-effect';
 import { useFollowPlayback } from './use-follow-playback';
 import { useTranscriptPlayback } from './use-transcript-playback';
 
@@ -42,6 +43,8 @@ export function StoryReader({ story, onEdit, onAttach, onScroll }: StoryReaderPr
   const highlightedIndex = spokenSentenceIndex ?? searchedSentenceIndex;
   const follow = useFollowPlayback(findParagraphIndex(paragraphs, highlightedIndex));
   const canFollow = !follow.isFollowing && spokenSentenceIndex !== null && paragraphs.length > 1;
+
+  useAttachmentAddedEffect(story.id, follow.scrollToEnd);
 
   return (
     <View style={styles.reader}>

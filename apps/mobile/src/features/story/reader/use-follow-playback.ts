@@ -9,6 +9,8 @@ const VIEW_POSITION = 0.3;
 interface FollowPlayback {
   isFollowing: boolean;
   startFollowing(): void;
+  /** Also stops following, so that playback does not scroll back. */
+  scrollToEnd(): void;
   listProps: Pick<
     FlashListProps<Paragraph>,
     'keyExtractor' | 'initialScrollIndex' | 'onScrollBeginDrag'
@@ -42,6 +44,10 @@ export function useFollowPlayback(paragraphIndex: number | null): FollowPlayback
   return {
     isFollowing,
     startFollowing: () => setIsFollowing(true),
+    scrollToEnd() {
+      setIsFollowing(false);
+      listRef.current?.scrollToEnd({ animated });
+    },
     listProps: {
       ref: listRef,
       keyExtractor: getParagraphKey,
