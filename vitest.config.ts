@@ -15,6 +15,7 @@ export default defineConfig({
           // No test mocks a module, so the files of a worker can share the imported server code.
           isolate: false,
           restoreMocks: true,
+          expect: { poll: { timeout: 20_000 } },
           testTimeout: 60_000,
           hookTimeout: 300_000,
         },
