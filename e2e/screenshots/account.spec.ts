@@ -11,6 +11,7 @@ import {
 import { addStory } from '../../apps/server/test/story-fixtures';
 import type { Backend } from '../support/backend';
 import { expect, test } from '../support/fixtures';
+import { createRecordingFamily, recordStory } from '../support/recording';
 import { addVirtualAuthenticator } from '../support/sign-in';
 
 const FAMILY_NAME = 'The Costas';
@@ -209,8 +210,8 @@ test('Invite with all seats taken', async ({ page, phone, backend, capture }) =>
   await expect(page.getByText('Invite for Ben')).toBeVisible();
   await capture('account/invite-pending-expired-used');
 
-  await page.getByText('All seats are taken').scrollIntoViewIfNeeded();
-  await capture('account/seats-full', { isMainScreen: true });
+  const subject = page.getByText('Take a seat back');
+  await capture('account/seats-full', { isMainScreen: true, subject });
 
   await clickButton(page, 'Options for Miguel');
   await capture('account/member-options');
@@ -244,6 +245,32 @@ test('Delete account as a sole member', async ({ page, phone, backend, capture }
   await phone.signIn(family.owner, '/delete-account');
   await expect(page.getByText('The Costas will be deleted')).toBeVisible();
   await capture('account/delete-sole-member');
+});
+
+test('warnings about an unsent recording', async ({ page, phone, backend, capture }) => {
+  const { owner, familyId } = await createRecordingFamily(backend, 'keepsake');
+  await page.route(
+    backend.baseUrl + routes.saveRecording.path.replace(':familyId', familyId),
+    (request) => request.abort(),
+  );
+  await phone.signIn(owner, '/record');
+  await recordStory(page);
+  await clickButton(page, 'Keep');
+  await page.waitForURL('**/book/**');
+
+  await page.goto('/me');
+  await clickButton(page, 'Sign out');
+  await expect(page.getByText('1 recording hasn’t been sent yet')).toBeVisible();
+  await capture('account/sign-out-unsent');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, 'Delete account');
+  await expect(page.getByText('1 recording is still only on this phone')).toBeVisible();
+  await capture('account/delete-unsent');
+
+  await clickButton(page, 'Download everything first');
+  await expect(page.getByText('so it won’t be included')).toBeVisible();
+  await capture('archive/unsent');
 });
 
 for (const [screenName, route] of [

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addInvite } from '../../../test/in-memory-server/invite-handlers';
 import { addFamily, addMembership, addPerson, addUser } from '../../../test/in-memory-server/seed';
 import { pressButton, typeText } from '../../../test/interactions';
@@ -51,7 +51,7 @@ describe('Create family', () => {
 });
 
 describe('Join', () => {
-  it('names the inviting family before joining', async () => {
+  it('shows the inviting family before joining', async () => {
     const app = createAppWithoutFamily();
     const { code } = addInvite(app.state, app.otherFamilyId);
 
@@ -69,6 +69,21 @@ describe('Join', () => {
     await pressButton('Join family');
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  it('ignores the submit key while a redemption is pending', async () => {
+    const app = createAppWithoutFamily();
+    const { code } = addInvite(app.state, app.otherFamilyId);
+    const redeemInvite = jest
+      .spyOn(app.server.handlers, 'redeemInvite')
+      .mockReturnValue(new Promise(() => {}));
+    await app.launch(`/join?code=${code}`);
+    await pressButton('Join family');
+    await screen.findByRole('button', { name: 'Join family', busy: true });
+
+    await act(async () => fireEvent(screen.getByLabelText('Invite code'), 'submitEditing'));
+
+    expect(redeemInvite).toHaveBeenCalledTimes(1);
   });
 
   it.each([
@@ -209,7 +224,7 @@ describe('Your families', () => {
     expect(await screen.findByRole('heading', { name: 'The Costa Silvas' })).toBeOnTheScreen();
   });
 
-  it('sends a member who leaves their only family to Create family', async () => {
+  it('redirects a member who leaves their only family to Create family', async () => {
     await createSignedInApp({ role: 'member' }).launch('/families');
 
     await pressButton('Leave family');

@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
   },
   action: {
     flexGrow: 1,
+    paddingHorizontal: spacing.md,
   },
 });

@@ -10,7 +10,7 @@ import {
 import { useApi } from '../../infrastructure/api/api-context';
 import { useFamily, useFamilyId } from '../../infrastructure/session/family-context';
 
-export const inviteKeys = {
+const inviteKeys = {
   list: (familyId: string) => ['families', familyId, 'invites'] as const,
   preview: (code: string | undefined) => ['invite-preview', code] as const,
 };

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useFamily } from '../../infrastructure/session/family-context';
 import {
   Banner,
-  ErrorState,
   ListGroup,
   OfflineNotice,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -17,7 +17,7 @@ import { useInvitesQuery } from './invite-queries';
 import { InviteRow } from './invite-row';
 import { type MembersWithSeats, useMembersWithSeatsQuery } from './member-queries';
 import { MemberRow } from './member-row';
-import { NoSeatsCard, SeatsCard } from './seats-card';
+import { SeatsSection } from './seats-section';
 
 function InviteSection({ invites }: { invites: Invite[] }): ReactElement {
   return (
@@ -50,9 +50,18 @@ function MembersSection({
           <MemberRow key={member.userId} member={member} seats={seats} />
         ))}
       </ListGroup>
-      {seats.seatCount > 0 && <SeatsCard seats={seats} isOwner={isOwner} />}
-      {seats.seatCount === 0 && isOwner && <NoSeatsCard />}
+      <SeatsSection seats={seats} isOwner={isOwner} />
     </>
+  );
+}
+
+function InviteSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={200} />
+      <Skeleton width={120} height={16} />
+      <Skeleton height={150} />
+    </SkeletonGroup>
   );
 }
 
@@ -68,26 +77,6 @@ export function InviteScreen(): ReactElement {
     return Promise.all([membersQuery.refetch(), isOwner && invitesQuery.refetch()]);
   }
 
-  function renderContent(): ReactElement {
-    if (membersQuery.data && invites) {
-      return (
-        <>
-          <OfflineNotice />
-          {isOwner && <InviteSection invites={invites} />}
-          <MembersSection membersWithSeats={membersQuery.data} isOwner={isOwner} />
-        </>
-      );
-    }
-    if (error) return <ErrorState error={error} onRetry={refetchQueries} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={200} />
-        <Skeleton width={120} height={16} />
-        <Skeleton height={150} />
-      </SkeletonGroup>
-    );
-  }
-
   return (
     <Screen
       header={
@@ -98,7 +87,15 @@ export function InviteScreen(): ReactElement {
       }
       onRefresh={refetchQueries}
     >
-      {renderContent()}
+      {membersQuery.data && invites ? (
+        <>
+          <OfflineNotice />
+          {isOwner && <InviteSection invites={invites} />}
+          <MembersSection membersWithSeats={membersQuery.data} isOwner={isOwner} />
+        </>
+      ) : (
+        <QueryFallback query={{ error, refetch: refetchQueries }} skeleton={<InviteSkeleton />} />
+      )}
     </Screen>
   );
 }

@@ -54,7 +54,9 @@ function JoinForm({
   });
   const previewQuery = useInvitePreviewQuery(useWatch({ control, name: 'code' }));
 
-  const joinFamily = handleSubmit((values) =>
+  const joinFamily = handleSubmit((values) => {
+    // The keyboard's submit key stays enabled while the request is pending.
+    if (joinMutation.isPending) return;
     joinMutation.mutate(values, {
       onError: (error) =>
         setError('code', { type: 'server', message: getFamilyErrorMessage(error) }),
@@ -62,8 +64,8 @@ function JoinForm({
         showToast({ message: t('join.joined', { familyName: family.name }) });
         router.dismissTo('/');
       },
-    }),
-  );
+    });
+  });
 
   return (
     <>

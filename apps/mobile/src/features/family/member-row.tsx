@@ -69,16 +69,15 @@ function MemberMenuButton({ member, seats }: { member: Member; seats: Seats }): 
 }
 
 export function MemberRow({ member, seats }: { member: Member; seats: Seats }): ReactElement {
-  const { userId, personId, displayName: name } = member;
+  const { userId, personId, role, displayName: name } = member;
   const isSelf = useUser().id === userId;
   const canManage = useFamily().role === 'owner' && !isSelf;
-  const role = t(`roles.${member.role}`);
 
   return (
     <ListRow
       leading={<Avatar id={personId ?? userId} name={name} size={44} />}
       title={isSelf ? t('members.self', { name }) : name}
-      subtitle={seats.holderUserIds.includes(userId) ? t('seats.holder', { role }) : role}
+      subtitle={t(seats.holderUserIds.includes(userId) ? `seats.holder.${role}` : `roles.${role}`)}
       trailing={canManage && <MemberMenuButton member={member} seats={seats} />}
     />
   );

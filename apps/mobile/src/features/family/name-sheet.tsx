@@ -4,8 +4,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormTextField, Sheet } from '../../shared/components';
-import { confirmDiscardChanges } from '../../shared/feedback';
+import { Button, FormTextField } from '../../shared/components';
+import { FormSheet } from '../../shared/feedback';
 import { commonText } from '../../shared/i18n';
 import { getFamilyErrorMessage, t } from './family-text';
 
@@ -31,7 +31,6 @@ export function NameSheet({
     resolver: zodResolver(FORM_SCHEMAS[field]),
     defaultValues: { name: currentName },
   });
-  const { isDirty } = formState;
 
   const saveName = handleSubmit(({ name }) =>
     renameMutation.mutate(name, {
@@ -41,17 +40,8 @@ export function NameSheet({
     }),
   );
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
-      title={t(`${field}.change`)}
-      isDismissible={!isDirty}
-      onClose={() => void closeSheet()}
-    >
+    <FormSheet title={t(`${field}.change`)} isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -67,6 +57,6 @@ export function NameSheet({
         isBusy={renameMutation.isPending}
         onPress={() => void saveName()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

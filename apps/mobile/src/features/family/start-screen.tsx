@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   section: {
-    marginTop: spacing.lg,
+    marginTop: spacing.sm,
   },
 });

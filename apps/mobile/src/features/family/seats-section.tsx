@@ -3,11 +3,28 @@ import { radius, spacing } from '@oftentold/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Icon, Text } from '../../shared/components';
+import { Button, Card, Icon, LabelledRule, Text } from '../../shared/components';
 import { createThemedStyles } from '../../shared/theme';
 import { t } from './family-text';
 
-export function NoSeatsCard(): ReactElement {
+interface SeatsProps {
+  seats: Seats;
+  isOwner: boolean;
+}
+
+/** Renders nothing for a member whose family has no family plan. */
+export function SeatsSection({ seats, isOwner }: SeatsProps): ReactElement | null {
+  const styles = useStyles();
+  if (seats.seatCount === 0 && !isOwner) return null;
+  return (
+    <View style={styles.section}>
+      <LabelledRule label={t('seats.title')} />
+      {seats.seatCount > 0 ? <SeatsCard seats={seats} isOwner={isOwner} /> : <NoSeatsCard />}
+    </View>
+  );
+}
+
+function NoSeatsCard(): ReactElement {
   return (
     <Card variant="dashed">
       <Text variant="cardTitle">{t('seats.noPlanTitle')}</Text>
@@ -17,7 +34,7 @@ export function NoSeatsCard(): ReactElement {
   );
 }
 
-export function SeatsCard({ seats, isOwner }: { seats: Seats; isOwner: boolean }): ReactElement {
+function SeatsCard({ seats, isOwner }: SeatsProps): ReactElement {
   const styles = useStyles();
   const { seatCount, assignedSeatCount } = seats;
   const isFull = assignedSeatCount >= seatCount;
@@ -46,6 +63,10 @@ export function SeatsCard({ seats, isOwner }: { seats: Seats; isOwner: boolean }
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  section: {
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
   seats: {
     flexDirection: 'row',
     gap: spacing.xs + 2,
