@@ -29,7 +29,7 @@ test('Welcome', async ({ page, phone, capture }) => {
   await capture('sign-in/welcome-unreachable');
 
   await page.getByRole('button', { name: 'About and privacy' }).click();
-  await expect(page.getByText('Only your family can see it')).toBeVisible();
+  await expect(page.getByText('For your family only')).toBeVisible();
   await capture('account/about', { isMainScreen: true });
   await page.getByText('SCOWL').scrollIntoViewIfNeeded();
   await capture('account/about-credits');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { BookCover, ListGroup, ListRow, Screen, StackHeader, Text } from '../../shared/components';
 import { showErrorToast } from '../../shared/feedback';
+import { useIsLargeText } from '../../shared/theme';
 import { aboutText } from './about-text';
 
 const PRIVACY_TOPICS = [
@@ -28,6 +29,7 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { appVersion, apiBaseUrl } = useServices();
+  const isLargeText = useIsLargeText();
   const { host } = new URL(apiBaseUrl);
 
   return (
@@ -48,7 +50,8 @@ export function AboutScreen(): ReactElement {
         {PRIVACY_TOPICS.map(({ key, icon }) => (
           <ListRow
             key={key}
-            icon={icon}
+            icon={isLargeText ? undefined : icon}
+            titleVariant="bodyStrong"
             title={aboutText(`privacy.${key}.title`)}
             subtitle={aboutText(`privacy.${key}.detail`, { host })}
           />

@@ -2,12 +2,12 @@ import { createTranslator } from '../../shared/i18n';
 
 export const aboutText = createTranslator({
   appName: 'Oftentold',
-  tagline: 'They tell the story. It becomes their book.',
+  tagline: 'They tell the story.\nIt becomes their book.',
   version: 'Version %{version}',
   privacyTitle: 'Privacy',
   privacy: {
     family: {
-      title: 'Only your family can see it',
+      title: 'For your family only',
       detail:
         'Your tree, stories and photos open only for the people your family’s owner invites. The QR codes in a printed book play its stories for whoever holds it.',
     },
@@ -22,7 +22,7 @@ export const aboutText = createTranslator({
     },
     control: {
       title: 'Yours to take or erase',
-      detail: 'You can download everything, or delete your account, from the Me tab.',
+      detail: 'You can download everything, or delete your account, under Me.',
     },
   },
   creditsTitle: 'Licences and credits',

@@ -51,7 +51,8 @@ export const t = createTranslator({
   errors: {
     code_invalid: 'That code isn’t right. Use the one in our newest message.',
     code_expired: 'That code has expired. Send a new one below.',
-    sign_in_locked: 'Too many wrong codes. You can try again at %{time}, or use a passkey.',
+    sign_in_locked:
+      'Too many wrong codes. You can try again at %{time}, or go back and use a passkey.',
     mail_delivery_failed: 'We couldn’t send the e-mail. Check the address and try again.',
     passkey_invalid: 'That passkey didn’t work. Please try again.',
     passkey_unknown: 'That passkey was removed from its account. Get a code by e-mail instead.',

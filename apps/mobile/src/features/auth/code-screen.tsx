@@ -18,6 +18,29 @@ function isCodeRejection(error: Error): boolean {
   return hasErrorCode(error, 'code_invalid') || hasErrorCode(error, 'code_expired');
 }
 
+interface ResendSectionProps {
+  remainingSec: number;
+  isBusy: boolean;
+  onResend: () => void;
+}
+
+function ResendSection({ remainingSec, isBusy, onResend }: ResendSectionProps): ReactElement {
+  return (
+    <>
+      {remainingSec > 0 ? (
+        <Text variant="secondary" align="center" style={styles.countdown}>
+          {t('code.resendCountdown', { time: formatTimer(remainingSec) })}
+        </Text>
+      ) : (
+        <Button variant="text" label={t('code.resend')} isBusy={isBusy} onPress={onResend} />
+      )}
+      <Text variant="secondary" align="center">
+        {t('code.hint')}
+      </Text>
+    </>
+  );
+}
+
 function CodeForm({ email }: { email: string }): ReactElement {
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
@@ -78,21 +101,13 @@ function CodeForm({ email }: { email: string }): ReactElement {
         isBusy={verifyMutation.isPending}
         onPress={() => submitCode(code)}
       />
-      {remainingSec > 0 ? (
-        <Text variant="secondary" align="center" style={styles.countdown}>
-          {t('code.resendCountdown', { time: formatTimer(remainingSec) })}
-        </Text>
-      ) : (
-        <Button
-          variant="text"
-          label={t('code.resend')}
+      {!hasErrorCode(requestError, 'sign_in_locked') && (
+        <ResendSection
+          remainingSec={remainingSec}
           isBusy={resendMutation.isPending}
-          onPress={resendCode}
+          onResend={resendCode}
         />
       )}
-      <Text variant="secondary" align="center">
-        {t('code.hint')}
-      </Text>
     </Screen>
   );
 }

@@ -19,6 +19,13 @@ function enterSentCode(app: TestApp) {
   return typeText('Sign-in code', app.state.sentSignInCodes.get(EMAIL)!);
 }
 
+async function enterFiveWrongCodes() {
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await typeText('Sign-in code', WRONG_CODE);
+    await screen.findByRole('alert');
+  }
+}
+
 describe('Welcome', () => {
   it('shows an error for a malformed address', async () => {
     await createTestApp().launch();
@@ -113,12 +120,17 @@ describe('code entry', () => {
   it('shows the end time of the lock after five wrong codes', async () => {
     await openCodeScreen();
 
-    for (let attempt = 0; attempt < 5; attempt++) {
-      await typeText('Sign-in code', WRONG_CODE);
-      await screen.findByRole('alert');
-    }
+    await enterFiveWrongCodes();
 
     expect(screen.getByRole('alert', { name: /Too many wrong codes.*\d:\d\d/ })).toBeOnTheScreen();
+  });
+
+  it('offers no new code during the lock', async () => {
+    await openCodeScreen();
+
+    await enterFiveWrongCodes();
+
+    expect(screen.queryByText(/a new code/)).toBeNull();
   });
 
   it('keeps the code when the server is unreachable', async () => {

@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../infrastructure/platform/services-context';
 import { useSessionState } from '../../infrastructure/session/session-context';
 import { Banner, Button, FormTextField, IconButton, Screen, Text } from '../../shared/components';
+import { useIsHeightLimited } from '../../shared/theme';
 import { useRequestCodeMutation } from './auth-queries';
 import { getPasskeyErrorMessage, getSignInErrorMessage, t } from './auth-text';
 import { usePasskeySignInMutation } from './passkey-queries';
@@ -87,6 +88,8 @@ export function WelcomeScreen(): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isInvited = useSessionState((state) => state.pendingHref?.startsWith('/join') ?? false);
   const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
+  const isHeightLimited = useIsHeightLimited();
+  const areBooksHidden = isKeyboardVisible || (isInvited && isHeightLimited);
 
   return (
     <Screen>
@@ -99,7 +102,7 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => router.push('/about')}
         />
       </View>
-      {!isKeyboardVisible && <WelcomeBooks />}
+      {!areBooksHidden && <WelcomeBooks />}
       <Text role="heading" variant={isNarrow ? 'section' : 'title'} style={styles.headline}>
         {t('welcome.headline')}
         {'\n'}
