@@ -25,7 +25,7 @@ function useAccountRefreshOnNotFound(): void {
   );
 }
 
-/** Provides the active family, or sends a user who has none to create or join one. */
+/** Provides the active family, or redirects a user who has none to /start. */
 export function FamilyGuard({ children }: PropsWithChildren): ReactElement {
   const accountQuery = useAccountQuery();
   const activeFamilyId = useSessionState((state) => state.activeFamilyId);

@@ -38,7 +38,7 @@ function listCachePaths(app: SignedInApp) {
 }
 
 describe('route guards', () => {
-  it('sends a signed-out user to Welcome', async () => {
+  it('redirects a signed-out user to Welcome', async () => {
     const app = createTestApp();
 
     await app.launch('/me');
@@ -46,7 +46,7 @@ describe('route guards', () => {
     await waitFor(() => expect(app.getPathname()).toBe('/welcome'));
   });
 
-  it('sends a user without a family to Start', async () => {
+  it('redirects a user without a family to Start', async () => {
     const app = createTestApp();
     app.storeSession(addUser(app.state));
 
@@ -93,7 +93,7 @@ describe('route guards', () => {
     expect(await screen.findByRole('tab', { name: 'Tree' })).toBeOnTheScreen();
   });
 
-  it('offers a way back from a link that matches no screen', async () => {
+  it('opens the Tree from a link that matches no route', async () => {
     const app = createSignedInApp();
     await app.launch('/no-such-screen');
 

@@ -3,10 +3,10 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect, useMemo } from 'react';
+import { UploadQueueProvider } from '../features/uploads/upload-queue-provider';
 import { ErrorBoundary } from '../infrastructure/monitoring/error-boundary';
 import { FeedbackProvider } from '../shared/feedback';
 import { useTheme } from '../shared/theme';
-import { UploadQueueProvider } from '../features/uploads/upload-queue-provider';
 import { AppStack } from './app-stack';
 import { SignedInScope } from './signed-in-scope';
 

@@ -6,12 +6,12 @@ import {
   useSessionActions,
 } from '../infrastructure/session/session-context';
 
-/** Sends a signed-out user to sign-in, and remembers the link that they tried to open. */
+/** Redirects a signed-out user to sign-in, and stores the requested link as `pendingHref`. */
 export function SessionGuard({ children }: PropsWithChildren): ReactElement {
   const session = useSession();
   const { setPendingHref } = useSessionActions();
   const currentHref = useUnstableGlobalHref();
-  // Null after a sign-out: the next user must not land on the previous user's screen.
+  // Null after a sign-out: the next user must not open the previous user's screen.
   const [requestedHref] = useState(session ? null : currentHref);
 
   useEffect(() => {

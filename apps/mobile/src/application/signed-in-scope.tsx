@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StorePurchaseSync } from '../features/billing/billing-queries';
+import { StorePurchaseSync } from '../features/billing/store-purchase-sync';
 import { UserContext, useSession } from '../infrastructure/session/session-context';
 
 /** Mounts the background work of the signed-in user, once and beside the navigator. */

@@ -38,12 +38,12 @@ export function usePlanOffersQuery(): UseQueryResult<PlanOffer[]> {
   });
 }
 
-function useRedeemPurchase(): (purchase: StorePurchase) => Promise<Entitlement> {
+export function useRedeemPurchase(): (purchase: StorePurchase) => Promise<Entitlement> {
   const { callRoute } = useApi();
   const queryClient = useQueryClient();
   return async ({ purchaseToken }) => {
     const entitlement = await callRoute(routes.redeemPurchase, { body: { purchaseToken } });
-    // An entitlement request that started earlier would overwrite this answer.
+    // An entitlement request that started earlier would overwrite this response.
     await queryClient.cancelQueries({ queryKey: billingKeys.entitlement });
     queryClient.setQueryData(billingKeys.entitlement, entitlement);
     void queryClient.invalidateQueries({ queryKey: ['families'] });
@@ -74,23 +74,4 @@ export function useRestoreMutation(): UseMutationResult<RestoreResult['status'],
       return plan === 'none' ? 'not_found' : 'restored';
     },
   });
-}
-
-/**
- * Sends the store's subscription to the server on launch, foreground and reconnect. That delivers
- * renewals, approved pending purchases, and a purchase whose first redemption failed.
- */
-export function StorePurchaseSync(): null {
-  const { billing } = useServices();
-  const redeemPurchase = useRedeemPurchase();
-  useQuery({
-    queryKey: billingKeys.storePurchase,
-    staleTime: 0,
-    meta: { isPersisted: false },
-    async queryFn() {
-      const purchase = await billing.currentEntitlement();
-      return purchase && redeemPurchase(purchase);
-    },
-  });
-  return null;
 }

@@ -69,7 +69,6 @@ export const t = createTranslator({
   },
   restore: {
     action: 'Restore purchases',
-    busy: 'Checking…',
     restored: 'Your plan is restored.',
     not_found: 'We found no plan to restore.',
     failed: 'The store didn’t answer. Please try again.',

@@ -95,7 +95,7 @@ describe('Plan', () => {
     expect(await screen.findByText('We found no plan to restore.')).toBeOnTheScreen();
   });
 
-  it('lets a free reader pass a question to the recorders', async () => {
+  it('sends the question of a free reader to requestRecording', async () => {
     const app = createSignedInApp({ role: 'member' });
     grantPlan(app.state, app.owner.id, 'keepsake');
     const requestRecording = jest.spyOn(app.server.handlers, 'requestRecording');

@@ -44,7 +44,7 @@ function PlanUsage({
         progress={remainingSec / (monthlyMinutes * 60)}
         label={t('usage.progressLabel')}
       />
-      <View style={styles.figures}>
+      <View style={styles.details}>
         <Text variant="secondary">{t('usage.used', { usedMinutes, monthlyMinutes })}</Text>
         <Text variant="secondary">{t('usage.resets', { date })}</Text>
       </View>
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   summary: {
     gap: spacing.sm,
   },
-  figures: {
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
