@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES } from '@oftentold/contracts';
 import { uploadAttachment } from '../../apps/server/test/attachment-fixtures';
 import {
@@ -89,4 +90,28 @@ test('a PDF and an unreadable file', async ({ page, phone, backend, capture }) =
   await page.getByRole('button', { name: 'Next' }).click();
   await expect(page.getByText(/may be damaged/)).toBeVisible();
   await capture('attachments/viewer-failed');
+});
+
+test('the viewer while loading, after an error and for a deleted attachment', async ({
+  page,
+  phone,
+  backend,
+  capture,
+}) => {
+  const { owner, storyId } = await createFamilyWithStory(backend);
+  const attachmentsPattern = '**/stories/*/attachments';
+  await page.route(attachmentsPattern, () => {});
+  await phone.signIn(owner, `/attachment/${randomUUID()}?storyId=${storyId}`);
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await capture('attachments/viewer-loading');
+
+  await page.route(attachmentsPattern, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('attachments/viewer-error');
+
+  await page.unroute(attachmentsPattern);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('No longer here')).toBeVisible();
+  await capture('attachments/viewer-deleted');
 });

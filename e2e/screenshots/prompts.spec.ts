@@ -32,8 +32,8 @@ test('Prompts with gap prompts', async ({ page, phone, backend, capture }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: 'School days' }).click();
-  await page.getByText('Which teacher can you still hear?').scrollIntoViewIfNeeded();
-  await capture('prompts/library', { isMainScreen: true });
+  const subject = page.getByText('Which teacher can you still hear?');
+  await capture('prompts/library', { isMainScreen: true, subject });
 
   await page.getByRole('button', { name: 'Dismiss' }).click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();

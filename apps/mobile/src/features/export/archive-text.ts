@@ -14,7 +14,7 @@ export const archiveText = createTranslator({
       one: '1 recording on this phone hasn’t been sent yet, so it won’t be included.',
       other: '%{count} recordings on this phone haven’t been sent yet, so they won’t be included.',
     },
-    action: 'See uploads',
+    action: 'Open Uploads',
   },
   contents: {
     title: 'What’s inside',

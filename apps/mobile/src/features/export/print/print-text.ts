@@ -10,8 +10,8 @@ export const t = createTranslator({
   printingHint: 'Any print shop can print and bind this file. Ask for both sides, at actual size.',
   pageSize: {
     title: 'Page size',
-    a5: 'A5 (148 × 210 mm)',
-    a5Detail: 'Usual in most countries',
+    a5: 'A5',
+    a5Detail: '148 × 210 mm, usual in most countries',
     '6x9': '6 × 9 inches',
     '6x9Detail': 'Usual in the US and Canada',
   },
