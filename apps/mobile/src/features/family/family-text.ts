@@ -5,7 +5,7 @@ export const t = createTranslator({
   userName: {
     label: 'Your name',
     change: 'Change your name',
-    hint: 'This is how your family sees you.',
+    hint: 'How your family sees you.',
     error: 'Enter your name.',
   },
   familyName: {
