@@ -11,7 +11,7 @@ export interface ChildProcess {
   getOutput(): string;
   getStandardOutput(): string;
   waitForOutput(text: string): Promise<void>;
-  stop(signal: NodeJS.Signals): Promise<number | null>;
+  stopProcess(signal: NodeJS.Signals): Promise<number | null>;
 }
 
 /** The process is killed when the calling test ends. It inherits only PATH from the environment. */
@@ -31,7 +31,7 @@ export function startProcess(
   child.stdout.on('data', (chunk) => (standardOutput += chunk));
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
 
-  function stop(signal: NodeJS.Signals) {
+  function stopProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     return exitCode;
   }
@@ -46,13 +46,13 @@ export function startProcess(
       throw new Error(`${command} exited without printing "${text}":\n${output}`);
   }
 
-  onTestFinished(async () => void (await stop('SIGKILL')));
+  onTestFinished(async () => void (await stopProcess('SIGKILL')));
   return {
     pid: child.pid!,
     exitCode,
     getOutput: () => output,
     getStandardOutput: () => standardOutput,
     waitForOutput,
-    stop,
+    stopProcess,
   };
 }

@@ -40,7 +40,7 @@ it('completes an upload after the API is killed in the middle of a chunk', async
   unfinishedRequest.on('error', () => {}).write(recording.content.subarray(0, 300_000));
   await waitUntil('bytes are stored', async () => (await stat(objectPath)).size > 0);
 
-  await api.stop('SIGKILL');
+  await api.stopProcess('SIGKILL');
   await resumeUpload(await deployment.startApi(), recording);
 
   expect(await waitForOutcome(deployment.database)).toEqual({
@@ -63,7 +63,7 @@ it('finishes every story after a worker is killed in each stage', async () => {
     stalledWorkers.push(worker);
   }
 
-  await Promise.all(stalledWorkers.map((worker) => worker.stop('SIGKILL')));
+  await Promise.all(stalledWorkers.map((worker) => worker.stopProcess('SIGKILL')));
   await deployment.startWorker();
 
   expect(await waitForOutcome(deployment.database)).toEqual({

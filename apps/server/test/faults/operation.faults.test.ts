@@ -62,7 +62,7 @@ describe('shutdown', () => {
     const api = await (await createDeployment()).startApi();
     await fetch(`${api.baseUrl}/ready`);
 
-    expect(await api.stop('SIGTERM')).toBe(0);
+    expect(await api.stopProcess('SIGTERM')).toBe(0);
   });
 
   it('requeues the story of a terminated worker', async () => {
@@ -74,7 +74,7 @@ describe('shutdown', () => {
     ]);
     await uploadSpokenStory(api, await createRecordingFamily(api));
 
-    const exitCode = await worker.stop('SIGTERM');
+    const exitCode = await worker.stopProcess('SIGTERM');
     await deployment.startWorker();
 
     expect([exitCode, await waitForOutcome(deployment.database)]).toEqual([

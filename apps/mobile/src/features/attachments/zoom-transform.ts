@@ -1,3 +1,5 @@
+import { clampValue } from '../../shared/clamp-value';
+
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 6;
 
@@ -20,11 +22,6 @@ export interface ZoomTransform extends Point {
   scale: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Returns the size of `image` when it is scaled to fit `viewport`. */
 export function fitSize(image: Size, viewport: Size): Size {
   'worklet';
@@ -41,7 +38,7 @@ export function constrainTransform(
   'worklet';
   const maxX = Math.max(0, (content.width * scale - viewport.width) / 2);
   const maxY = Math.max(0, (content.height * scale - viewport.height) / 2);
-  return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+  return { scale, x: clampValue(x, [-maxX, maxX]), y: clampValue(y, [-maxY, maxY]) };
 }
 
 /** Keeps the content under `focus`, measured from the viewport's center, in its position. */
@@ -51,7 +48,7 @@ export function zoomAroundPoint(
   focus: Point,
 ): ZoomTransform {
   'worklet';
-  const scale = clamp(requestedScale, MIN_SCALE, MAX_SCALE);
+  const scale = clampValue(requestedScale, [MIN_SCALE, MAX_SCALE]);
   const ratio = scale / transform.scale;
   return {
     scale,

@@ -1,5 +1,6 @@
 import { type Entitlement, isFamilyPlan, type PlanId, planIdSchema } from '@oftentold/contracts';
 import { spacing } from '@oftentold/tokens';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFamily } from '../../infrastructure/session/family-context';
@@ -14,6 +15,7 @@ const INDIVIDUAL_PLAN_IDS = planIdSchema.options.filter((planId) => !isFamilyPla
 const FAMILY_PLAN_IDS = planIdSchema.options.filter(isFamilyPlan);
 
 export function PlanOffers({ entitlement }: { entitlement: Entitlement }): ReactElement {
+  const { offers } = useLocalSearchParams<{ offers?: 'family' }>();
   const isOwner = useFamily().role === 'owner';
   const offersQuery = usePlanOffersQuery();
   const purchaseMutation = usePurchaseMutation();
@@ -50,8 +52,12 @@ export function PlanOffers({ entitlement }: { entitlement: Entitlement }): React
           action={{ label: commonText('retry'), onPress: () => void offersQuery.refetch() }}
         />
       )}
-      <LabelledRule label={t('offers.individual')} style={styles.section} />
-      {INDIVIDUAL_PLAN_IDS.map(renderPlanCard)}
+      {offers !== 'family' && (
+        <>
+          <LabelledRule label={t('offers.individual')} style={styles.section} />
+          {INDIVIDUAL_PLAN_IDS.map(renderPlanCard)}
+        </>
+      )}
       <LabelledRule label={t('offers.family')} style={styles.section} />
       {!isOwner && <Text variant="secondary">{t('offers.ownerOnly')}</Text>}
       {FAMILY_PLAN_IDS.map(renderPlanCard)}

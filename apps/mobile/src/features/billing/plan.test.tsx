@@ -11,6 +11,14 @@ describe('Plan', () => {
     expect(await screen.findByText('€7.99 a month')).toBeOnTheScreen();
   });
 
+  it('omits the individual plans when offers is family', async () => {
+    await createSignedInApp().launch('/plan?offers=family');
+
+    await screen.findByRole('button', { name: 'Choose Family Keepsake' });
+
+    expect(screen.queryByRole('button', { name: 'Choose Keepsake' })).toBeNull();
+  });
+
   it('shows the minutes of a purchased plan', async () => {
     await createSignedInApp().launch('/plan');
 

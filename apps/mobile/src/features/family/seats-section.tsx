@@ -29,7 +29,11 @@ function NoSeatsCard(): ReactElement {
     <Card variant="dashed">
       <Text variant="cardTitle">{t('seats.noPlanTitle')}</Text>
       <Text variant="secondary">{t('seats.noPlanMessage')}</Text>
-      <Button variant="tonal" label={t('seats.seePlans')} onPress={() => router.push('/plan')} />
+      <Button
+        variant="tonal"
+        label={t('seats.seePlans')}
+        onPress={() => router.push('/plan?offers=family')}
+      />
     </Card>
   );
 }

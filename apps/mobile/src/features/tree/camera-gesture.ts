@@ -7,7 +7,8 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
-import { type Camera, clampValue, getPanRange, MAX_SCALE, zoomCamera } from './camera';
+import { clampValue } from '../../shared/clamp-value';
+import { type Camera, getPanRange, MAX_SCALE, zoomCamera } from './camera';
 import type { Size } from './layout/geometry';
 
 const DOUBLE_TAP_ZOOM_FACTOR = 1.6;

@@ -1,3 +1,4 @@
+import { clampValue } from '../../shared/clamp-value';
 import type { Point, Rectangle, Size } from './layout/geometry';
 
 export const MIN_SCALE = 0.25;
@@ -12,11 +13,6 @@ const MOUNT_STEP = 200;
 /** A layout point `p` appears on screen at `p * scale + (x, y)`. */
 export interface Camera extends Point {
   scale: number;
-}
-
-export function clampValue(value: number, [min, max]: [number, number]): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
 }
 
 /** The range of one axis's offset in which the content still covers the viewport's center. */

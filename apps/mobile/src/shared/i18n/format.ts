@@ -13,8 +13,9 @@ export function formatDate(instant: DateInput): string {
   return formatInstant(instant, { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
+/** Uses no-break spaces, so that a line never ends between the day and the month. */
 export function formatDayMonth(instant: DateInput): string {
-  return formatInstant(instant, { day: 'numeric', month: 'long' });
+  return formatInstant(instant, { day: 'numeric', month: 'long' }).replaceAll(' ', '\u00A0');
 }
 
 export function formatTime(instant: DateInput): string {

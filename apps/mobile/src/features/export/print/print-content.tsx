@@ -1,4 +1,5 @@
 import type { BookOptions, FamilyExport, Person, PrintSummary } from '@oftentold/contracts';
+import { getLocales } from 'expo-localization';
 import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import {
@@ -18,7 +19,12 @@ import { PrintOptions } from './print-options';
 import { t } from './print-text';
 import { RevokeQrLinksRow } from './revoke-qr-links-row';
 
-const DEFAULT_OPTIONS: BookOptions = { pageSize: 'a5', hasRoughDraftText: true, hasQrCodes: false };
+const INCH_PAGE_REGION_CODES = ['US', 'CA'];
+
+function getDefaultOptions(): BookOptions {
+  const isInchRegion = INCH_PAGE_REGION_CODES.includes(getLocales()[0].regionCode ?? '');
+  return { pageSize: isInchRegion ? '6x9' : 'a5', hasRoughDraftText: true, hasQrCodes: false };
+}
 
 interface PrintContentProps {
   person: Person;
@@ -38,7 +44,7 @@ export function PrintContent({
   const recordStory = useRecordStory(person);
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
-  const [options, setOptions] = useState(bookExport?.bookOptions ?? DEFAULT_OPTIONS);
+  const [options, setOptions] = useState(bookExport?.bookOptions ?? getDefaultOptions());
   const [isReplacing, setIsReplacing] = useState(false);
 
   const isReady = bookExport?.status === 'ready';

@@ -1,5 +1,6 @@
 import { ApiError } from '@oftentold/contracts';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import {
   finishExports,
   getExports,
@@ -9,6 +10,14 @@ import { addPerson, addStory } from '../../../../test/in-memory-server/seed';
 import type { StoredStory } from '../../../../test/in-memory-server/state';
 import { pressButton } from '../../../../test/interactions';
 import { createSignedInApp } from '../../../../test/render-app';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+function setRegion(regionCode: string) {
+  jest.mocked(getLocales).mockReturnValue([{ regionCode }]);
+}
+
+beforeEach(() => setRegion('PT'));
 
 async function openPrintScreen(storyFields: Partial<StoredStory>[] = [{}]) {
   const app = createSignedInApp();
@@ -37,6 +46,14 @@ it('requests an A5 book without QR codes by default', async () => {
   expect(getExports(app.state)).toMatchObject([
     { bookOptions: { pageSize: 'a5', hasRoughDraftText: true, hasQrCodes: false } },
   ]);
+});
+
+it('selects 6 × 9 inches by default in the United States', async () => {
+  setRegion('US');
+
+  await openPrintScreen();
+
+  expect(await screen.findByRole('radio', { name: /6 × 9 inches/ })).toBeChecked();
 });
 
 it('requests the selected options', async () => {
