@@ -5,6 +5,7 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z, type ZodType } from 'zod';
 import { sendErrorResponse } from '../infrastructure/http/error-handler';
+import { SerializedJson } from '../infrastructure/http/serialized-json';
 import { type ApiDependencies, registerRoutes } from './register-routes';
 
 /** A socket that transfers nothing for this long is closed. */
@@ -28,6 +29,7 @@ function registerRequestLog(app: FastifyInstance): void {
 function createSerializer(schema: ZodType): (body: unknown) => string {
   let compiledSchema: ZodType | undefined;
   return (body) => {
+    if (body instanceof SerializedJson) return body.text;
     compiledSchema ??= z.compile(schema);
     return JSON.stringify(compiledSchema.parse(body));
   };

@@ -1,7 +1,7 @@
 import type { LinkedStory, StorySummary } from '@oftentold/contracts';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
-import { convertToStorySummary, selectStorySummaries } from './story-summaries';
+import { buildSummaryJson, selectStorySummaries, type SummaryQuery } from './story-summaries';
 
 export interface PersonKey {
   familyId: string;
@@ -13,10 +13,7 @@ export interface StoryLinkRow extends Omit<LinkedStory, 'story'> {
   totalCount: number;
 }
 
-function selectBookStories(
-  database: Database,
-  familyId: string,
-): ReturnType<typeof selectStorySummaries> {
+function selectBookStories(database: Database, familyId: string): SummaryQuery {
   return selectStorySummaries(database, familyId)
     .where('stories.deletedAt', 'is', null)
     .orderBy('stories.yearStart')
@@ -38,16 +35,6 @@ export async function hasPerson(
   return person !== undefined;
 }
 
-export async function listToldStories(
-  database: Database,
-  { familyId, personId }: PersonKey,
-): Promise<StorySummary[]> {
-  const rows = await selectBookStories(database, familyId)
-    .where('stories.tellerPersonId', '=', personId)
-    .execute();
-  return rows.map(convertToStorySummary);
-}
-
 export function selectMentioningStoryIds(
   database: Database,
   personId: string,
@@ -59,42 +46,80 @@ export function selectMentioningStoryIds(
     .where('isRemoved', '=', false);
 }
 
-export async function listMentioningStories(
-  database: Database,
-  { familyId, personId }: PersonKey,
-): Promise<StorySummary[]> {
-  const rows = await selectBookStories(database, familyId)
-    .where('stories.id', 'in', selectMentioningStoryIds(database, personId))
-    .where('stories.tellerPersonId', '<>', personId)
-    .execute();
-  return rows.map(convertToStorySummary);
+function selectToldStories(database: Database, { familyId, personId }: PersonKey): SummaryQuery {
+  return selectBookStories(database, familyId).where('stories.tellerPersonId', '=', personId);
 }
 
-export async function listStorySummaries(
+function selectMentioningStories(
+  database: Database,
+  { familyId, personId }: PersonKey,
+): SummaryQuery {
+  return selectBookStories(database, familyId)
+    .where('stories.id', 'in', selectMentioningStoryIds(database, personId))
+    .where('stories.tellerPersonId', '<>', personId);
+}
+
+async function listSummaries(query: SummaryQuery): Promise<StorySummary[]> {
+  return (await query.execute()).map((row) => row.summary);
+}
+
+export function listToldStories(database: Database, key: PersonKey): Promise<StorySummary[]> {
+  return listSummaries(selectToldStories(database, key));
+}
+
+export function listMentioningStories(database: Database, key: PersonKey): Promise<StorySummary[]> {
+  return listSummaries(selectMentioningStories(database, key));
+}
+
+export function listStorySummaries(
   database: Database,
   familyId: string,
   storyIds: string[],
 ): Promise<StorySummary[]> {
-  const rows = await selectBookStories(database, familyId)
-    .where(sql<boolean>`stories.id = any(${storyIds}::uuid[])`)
-    .execute();
-  return rows.map(convertToStorySummary);
+  return listSummaries(
+    selectBookStories(database, familyId).where(
+      sql<boolean>`stories.id = any(${storyIds}::uuid[])`,
+    ),
+  );
 }
 
-/** Maps the id of each story that the person told to the other tellers of the same moment. */
-export async function mapSameMomentTellerIds(
-  database: Database,
-  { familyId, personId }: PersonKey,
-): Promise<Map<string, string[]>> {
-  // Two stories of the same moment start at most two years apart. Saying so allows a hash join.
-  const { rows } = await sql<{ storyId: string; tellerIds: string[] }>`
-    select story_a_id as story_id, json_agg(distinct teller_b_id) as teller_ids
-    from story_links
-    join generate_series(-2, 2) as year_offset on year_start_b = year_start_a + year_offset
-    where family_id = ${familyId} and teller_a_id = ${personId} and teller_b_id <> ${personId} and is_same_moment
-    group by story_a_id
-  `.execute(database);
-  return new Map(rows.map((row) => [row.storyId, row.tellerIds]));
+/** Returns the text of a JSON array. */
+async function serializeSummaries(
+  query: SummaryQuery,
+  extraColumns: RawBuilder<unknown>[] = [],
+): Promise<string> {
+  const rows = await query
+    .clearSelect()
+    .select(sql<string>`${buildSummaryJson(extraColumns)}::text`.as('text'))
+    .execute();
+  return `[${rows.map((row) => row.text).join()}]`;
+}
+
+/** Joins on the keys, because `story_links` would compare every pair of the family's stories. */
+function buildSameMomentColumn({ familyId, personId }: PersonKey): RawBuilder<unknown> {
+  const tellerIdsByStoryId = sql`(
+    with story_keys as not materialized (
+      select id, teller_person_id, unnest(moment_keys) as moment_key
+      from stories where family_id = ${familyId} and deleted_at is null
+    )
+    select jsonb_object_agg(id, teller_ids) from (
+      select told.id, array_agg(distinct other.teller_person_id) as teller_ids
+      from story_keys as told join story_keys as other using (moment_key)
+      where told.teller_person_id = ${personId} and other.teller_person_id <> ${personId}
+      group by told.id
+    ) as moments
+  )`;
+  return sql`coalesce(${tellerIdsByStoryId} -> stories.id::text, '[]') as "sameMomentTellerIds"`;
+}
+
+/** Returns the JSON text of `Book['stories']`. */
+export function serializeToldStories(database: Database, key: PersonKey): Promise<string> {
+  return serializeSummaries(selectToldStories(database, key), [buildSameMomentColumn(key)]);
+}
+
+/** Returns the JSON text of `Book['mentioningStories']`. */
+export function serializeMentioningStories(database: Database, key: PersonKey): Promise<string> {
+  return serializeSummaries(selectMentioningStories(database, key));
 }
 
 export function listStoryLinks(

@@ -62,6 +62,52 @@ describe('getBook', () => {
     expect((await getBook(adaId)).stories[0]?.sameMomentTellerIds).toEqual([benId]);
   });
 
+  it('names a teller whose year range overlaps in one year', async () => {
+    await addAdaStory({ yearStart: 1960, yearEnd: 1962, mentionedPersonIds: [benId] });
+    await addBenStory({ yearStart: 1962, yearEnd: 1964 });
+
+    expect((await getBook(adaId)).stories[0]?.sameMomentTellerIds).toEqual([benId]);
+  });
+
+  it('names no teller of the same place in another year', async () => {
+    await addAdaStory({ yearStart: 1962, places: [LISBON] });
+    await addBenStory({ yearStart: 1963, places: [LISBON] });
+
+    expect((await getBook(adaId)).stories[0]?.sameMomentTellerIds).toEqual([]);
+  });
+
+  it.each([
+    {
+      kind: 'a short transcript',
+      text: 'She said "no" \\ 不.',
+      expectedExcerpt: 'She said "no" \\ 不.',
+    },
+    {
+      kind: 'whole words',
+      text: 'ferryman '.repeat(30),
+      expectedExcerpt: `${'ferryman '.repeat(17).trim()}…`,
+    },
+    {
+      kind: '160 characters without a space',
+      text: '海'.repeat(200),
+      expectedExcerpt: `${'海'.repeat(160)}…`,
+    },
+  ])('uses $kind as the excerpt', async ({ text, expectedExcerpt }) => {
+    await addAdaStory({ sentenceTexts: [text] });
+
+    expect((await getBook(adaId)).stories[0]?.excerpt).toBe(expectedExcerpt);
+  });
+
+  it('sends exactly the fields of the response schema', async () => {
+    await addAdaStory({ yearStart: 1962, places: [LISBON], mentionedPersonIds: [benId] });
+    await addBenStory({ yearStart: 1962, places: [LISBON], mentionedPersonIds: [adaId] });
+    const params = { familyId: family.familyId, personId: adaId };
+
+    const body = await (await family.owner.sendRequest(routes.getBook, { params })).json();
+
+    expect(body).toEqual(routes.getBook.response.parse(body));
+  });
+
   it("returns 404 for another family's person", async () => {
     const foreignPersonId = await addPerson(server, await createFamily(server));
 

@@ -1,13 +1,13 @@
-import { ApiError, type Book, type RouteResponse, type Routes } from '@oftentold/contracts';
+import { ApiError, type RouteResponse, type Routes } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
+import { SerializedJson } from '../../infrastructure/http/serialized-json';
 import {
   hasPerson,
-  listMentioningStories,
   listStoryLinks,
   listStorySummaries,
-  listToldStories,
-  mapSameMomentTellerIds,
   type PersonKey,
+  serializeMentioningStories,
+  serializeToldStories,
 } from './book-repository';
 import { requireStory, type StoryKey } from './story-repository';
 
@@ -17,18 +17,13 @@ export async function requirePerson(database: Database, personKey: PersonKey): P
   }
 }
 
-export async function getBook(database: Database, personKey: PersonKey): Promise<Book> {
-  const [sameMomentTellerIds, toldStories, mentioningStories] = await Promise.all([
-    mapSameMomentTellerIds(database, personKey),
-    listToldStories(database, personKey),
-    listMentioningStories(database, personKey),
+export async function getBook(database: Database, personKey: PersonKey): Promise<SerializedJson> {
+  const [stories, mentioningStories] = await Promise.all([
+    serializeToldStories(database, personKey),
+    serializeMentioningStories(database, personKey),
     requirePerson(database, personKey),
   ]);
-  const stories = toldStories.map((story) => ({
-    ...story,
-    sameMomentTellerIds: sameMomentTellerIds.get(story.id) ?? [],
-  }));
-  return { stories, mentioningStories };
+  return new SerializedJson(`{"stories":${stories},"mentioningStories":${mentioningStories}}`);
 }
 
 export async function listLinkedStories(

@@ -1,8 +1,8 @@
-import type { StoryOwnership } from '@oftentold/contracts';
+import type { StoryOwnership, StorySummary } from '@oftentold/contracts';
 import type { Database } from '../../infrastructure/database/database';
-import { selectStorySummaries, type StorySummaryRow } from './story-summaries';
+import { selectStorySummaries } from './story-summaries';
 
-export type DeletedStoryRow = StorySummaryRow & StoryOwnership & { deletedAt: Date };
+export type DeletedStoryRow = StoryOwnership & { summary: StorySummary; deletedAt: Date };
 
 export function listDeletedStoryRows(
   database: Database,

@@ -18,7 +18,6 @@ import {
 import { processStoryJob } from './story-jobs';
 import { findLinkedUserId, lockStory, type StoryState, updateStoryRow } from './story-repository';
 import { requestRefiling } from './story-service';
-import { convertToStorySummary } from './story-summaries';
 
 const RETENTION_HOURS = DELETED_STORY_RETENTION_DAYS * 24;
 
@@ -77,7 +76,7 @@ export async function listDeletedStories(
 ): Promise<DeletedStory[]> {
   const rows = await listDeletedStoryRows(database, actor.familyId);
   return rows.map((row) => ({
-    ...convertToStorySummary(row),
+    ...row.summary,
     purgeAt: dayjs(row.deletedAt).add(RETENTION_HOURS, 'hour').toISOString(),
     canRestore: canDeleteStory(actor, row),
   }));

@@ -1,8 +1,8 @@
-import type { Sentence } from '@oftentold/contracts';
+import type { Sentence, StorySummary } from '@oftentold/contracts';
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
 import { createStoryNotFoundError, type StoryKey } from './story-repository';
-import { selectStorySummaries, type StorySummaryRow } from './story-summaries';
+import { selectStorySummaries } from './story-summaries';
 
 const DETAIL_COLUMNS = [
   'recordingId',
@@ -23,17 +23,17 @@ const DETAIL_COLUMNS = [
 ] as const;
 
 export interface StoryDetailRow
-  extends StorySummaryRow, Pick<Selectable<Tables['stories']>, (typeof DETAIL_COLUMNS)[number]> {
+  extends StorySummary, Pick<Selectable<Tables['stories']>, (typeof DETAIL_COLUMNS)[number]> {
   tellerUserId: string | null;
   sentences: Sentence[] | null;
   isRoughDraft: boolean | null;
 }
 
-export function requireStoryDetail(
+export async function requireStoryDetail(
   database: Database,
   storyKey: StoryKey,
 ): Promise<StoryDetailRow> {
-  return selectStorySummaries(database, storyKey.familyId)
+  const { summary, ...details } = await selectStorySummaries(database, storyKey.familyId)
     .innerJoin('persons', 'persons.id', 'stories.tellerPersonId')
     .leftJoin('transcriptRevisions', 'transcriptRevisions.id', 'stories.revisionId')
     .select(DETAIL_COLUMNS.map((column) => `stories.${column}` as const))
@@ -45,4 +45,5 @@ export function requireStoryDetail(
     .where('stories.id', '=', storyKey.storyId)
     .where('stories.deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => createStoryNotFoundError(storyKey));
+  return { ...summary, ...details };
 }

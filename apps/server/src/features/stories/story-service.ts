@@ -7,7 +7,6 @@ import { requireStoryDetail, type StoryDetailRow } from './story-detail-reposito
 import { processStoryJob, refileStoryJob } from './story-jobs';
 import { getStoryMedia } from './story-media-service';
 import { lockStory, type StoryKey, updateStoryRow } from './story-repository';
-import { convertToStorySummary } from './story-summaries';
 import { listStoryPersons, listStoryPlaces } from './story-tag-repository';
 
 /** A suggestion is settled when it was dismissed, or when one of its candidates is on the story. */
@@ -34,7 +33,6 @@ export async function getStory(
 
   return {
     ...story,
-    ...convertToStorySummary(story),
     places,
     persons,
     media,

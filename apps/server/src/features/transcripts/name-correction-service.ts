@@ -12,7 +12,7 @@ import { lockTree } from '../persons/person-repository';
 import { enqueueAffectedStoryRefiling } from '../persons/story-refiling-service';
 import { lockStory } from '../stories/story-repository';
 import { requestRefiling } from '../stories/story-service';
-import { createExcerpt } from '../stories/story-summaries';
+import { createExcerpt } from './excerpt';
 import {
   listNamedPersons,
   listStoriesContaining,

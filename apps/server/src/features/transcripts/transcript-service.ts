@@ -15,7 +15,7 @@ import {
   type StoryState,
 } from '../stories/story-repository';
 import { requestRefiling } from '../stories/story-service';
-import { createExcerpt } from '../stories/story-summaries';
+import { createExcerpt } from './excerpt';
 import { listNameCorrections } from './name-correction-service';
 import {
   findRevision,

@@ -8,6 +8,7 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../server-dependencies';
 import { type MemberActor, requireMembership, requireUser, type UserActor } from './authorization';
+import type { SerializedJson } from './serialized-json';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -55,7 +56,7 @@ async function authorizeRequest(
 export function registerRoute<Route extends RouteDefinition>(
   app: FastifyInstance,
   route: Route,
-  handleRequest: (context: RouteContext<Route>) => Promise<RouteResponse<Route>>,
+  handleRequest: (context: RouteContext<Route>) => Promise<RouteResponse<Route> | SerializedJson>,
 ): void {
   app.route({
     method: route.method,

@@ -20,7 +20,7 @@ import * as maskedCopies from './018-masked-copies';
 import * as quotedStories from './019-quoted-stories';
 import * as fallbackPlans from './020-fallback-plans';
 import * as partialRecordings from './021-partial-recordings';
-import * as readIndexes from './022-read-indexes';
+import * as readColumns from './022-read-columns';
 
 /** Applied in order of name. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -45,5 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '019-quoted-stories': quotedStories,
   '020-fallback-plans': fallbackPlans,
   '021-partial-recordings': partialRecordings,
-  '022-read-indexes': readIndexes,
+  '022-read-columns': readColumns,
 };

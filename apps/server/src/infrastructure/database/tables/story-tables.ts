@@ -49,7 +49,6 @@ export interface StoryTables {
     titleSource: Generated<ValueSource>;
     revisionId: string | null;
     transcript: Generated<string>;
-    transcriptStart: GeneratedAlways<string>;
     yearStart: number | null;
     yearEnd: number | null;
     isDateApproximate: Generated<boolean>;
