@@ -1,11 +1,17 @@
 import type { LinkedStory, StorySummary } from '@oftentold/contracts';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
-import { buildSummaryJson, selectStorySummaries, type SummaryQuery } from './story-summaries';
+import { selectStorySummaries, SUMMARY_JSON, type SummaryQuery } from './story-summaries';
 
 export interface PersonKey {
   familyId: string;
   personId: string;
+}
+
+interface SerializedSummary {
+  id: string;
+  /** The text of a `StorySummary`. */
+  json: string;
 }
 
 export interface StoryLinkRow extends Omit<LinkedStory, 'story'> {
@@ -83,43 +89,46 @@ export function listStorySummaries(
   );
 }
 
-/** Returns the text of a JSON array. */
-async function serializeSummaries(
-  query: SummaryQuery,
-  extraColumns: RawBuilder<unknown>[] = [],
-): Promise<string> {
-  const rows = await query
+function listSerializedSummaries(query: SummaryQuery): Promise<SerializedSummary[]> {
+  return query
     .clearSelect()
-    .select(sql<string>`${buildSummaryJson(extraColumns)}::text`.as('text'))
+    .select(['stories.id', sql<string>`${SUMMARY_JSON}::text`.as('json')])
     .execute();
-  return `[${rows.map((row) => row.text).join()}]`;
 }
 
-/** Joins on the keys, because `story_links` would compare every pair of the family's stories. */
-function buildSameMomentColumn({ familyId, personId }: PersonKey): RawBuilder<unknown> {
-  const tellerIdsByStoryId = sql`(
+export function listSerializedToldStories(
+  database: Database,
+  key: PersonKey,
+): Promise<SerializedSummary[]> {
+  return listSerializedSummaries(selectToldStories(database, key));
+}
+
+export function listSerializedMentioningStories(
+  database: Database,
+  key: PersonKey,
+): Promise<SerializedSummary[]> {
+  return listSerializedSummaries(selectMentioningStories(database, key));
+}
+
+/**
+ * Maps the id of each story that the person told to a JSON array of the other tellers of the same
+ * moment. It joins on the keys, because `story_links` would compare every pair of stories.
+ */
+export async function mapSameMomentTellerIds(
+  database: Database,
+  { familyId, personId }: PersonKey,
+): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; tellerIdsJson: string }>`
     with story_keys as not materialized (
       select id, teller_person_id, unnest(moment_keys) as moment_key
       from stories where family_id = ${familyId} and deleted_at is null
     )
-    select jsonb_object_agg(id, teller_ids) from (
-      select told.id, array_agg(distinct other.teller_person_id) as teller_ids
-      from story_keys as told join story_keys as other using (moment_key)
-      where told.teller_person_id = ${personId} and other.teller_person_id <> ${personId}
-      group by told.id
-    ) as moments
-  )`;
-  return sql`coalesce(${tellerIdsByStoryId} -> stories.id::text, '[]') as "sameMomentTellerIds"`;
-}
-
-/** Returns the JSON text of `Book['stories']`. */
-export function serializeToldStories(database: Database, key: PersonKey): Promise<string> {
-  return serializeSummaries(selectToldStories(database, key), [buildSameMomentColumn(key)]);
-}
-
-/** Returns the JSON text of `Book['mentioningStories']`. */
-export function serializeMentioningStories(database: Database, key: PersonKey): Promise<string> {
-  return serializeSummaries(selectMentioningStories(database, key));
+    select told.id, to_json(array_agg(distinct other.teller_person_id))::text as teller_ids_json
+    from story_keys as told join story_keys as other using (moment_key)
+    where told.teller_person_id = ${personId} and other.teller_person_id <> ${personId}
+    group by told.id
+  `.execute(database);
+  return new Map(rows.map((row) => [row.id, row.tellerIdsJson]));
 }
 
 export function listStoryLinks(

@@ -3,11 +3,12 @@ import type { Database } from '../../infrastructure/database/database';
 import { SerializedJson } from '../../infrastructure/http/serialized-json';
 import {
   hasPerson,
+  listSerializedMentioningStories,
+  listSerializedToldStories,
   listStoryLinks,
   listStorySummaries,
+  mapSameMomentTellerIds,
   type PersonKey,
-  serializeMentioningStories,
-  serializeToldStories,
 } from './book-repository';
 import { requireStory, type StoryKey } from './story-repository';
 
@@ -17,13 +18,26 @@ export async function requirePerson(database: Database, personKey: PersonKey): P
   }
 }
 
+/** `objectJson` must have at least one key. */
+function appendJsonField(objectJson: string, key: string, valueJson: string): string {
+  return `${objectJson.slice(0, -1)},"${key}":${valueJson}}`;
+}
+
+/** Returns a `Book`. */
 export async function getBook(database: Database, personKey: PersonKey): Promise<SerializedJson> {
-  const [stories, mentioningStories] = await Promise.all([
-    serializeToldStories(database, personKey),
-    serializeMentioningStories(database, personKey),
+  const [mentioningRows, tellerIdsJsonByStoryId, toldRows] = await Promise.all([
+    listSerializedMentioningStories(database, personKey),
+    mapSameMomentTellerIds(database, personKey),
+    listSerializedToldStories(database, personKey),
     requirePerson(database, personKey),
   ]);
-  return new SerializedJson(`{"stories":${stories},"mentioningStories":${mentioningStories}}`);
+  const stories = toldRows.map(({ id, json }) =>
+    appendJsonField(json, 'sameMomentTellerIds', tellerIdsJsonByStoryId.get(id) ?? '[]'),
+  );
+  const mentioningStories = mentioningRows.map(({ json }) => json);
+  return new SerializedJson(
+    `{"stories":[${stories.join()}],"mentioningStories":[${mentioningStories.join()}]}`,
+  );
 }
 
 export async function listLinkedStories(

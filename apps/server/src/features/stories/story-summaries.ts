@@ -1,5 +1,5 @@
 import type { StorySummary } from '@oftentold/contracts';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database';
 
 export type SummaryQuery = SelectQueryBuilder<
@@ -31,12 +31,7 @@ const SUMMARY_COLUMNS = sql`
   to_char(stories.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
 `;
 
-/** Builds the JSON object of one row of a `SummaryQuery`. Each extra column needs an alias. */
-export function buildSummaryJson(
-  extraColumns: RawBuilder<unknown>[] = [],
-): RawBuilder<StorySummary> {
-  return sql`(select to_json(fields) from (select ${sql.join([SUMMARY_COLUMNS, ...extraColumns])}) as fields)`;
-}
+export const SUMMARY_JSON = sql<StorySummary>`(select to_json(fields) from (select ${SUMMARY_COLUMNS}) as fields)`;
 
 /** Includes deleted stories. */
 export function selectStorySummaries(database: Database, familyId: string): SummaryQuery {
@@ -44,5 +39,5 @@ export function selectStorySummaries(database: Database, familyId: string): Summ
     .selectFrom('stories')
     .innerJoin('recordings', 'recordings.id', 'stories.recordingId')
     .where('stories.familyId', '=', familyId)
-    .select(buildSummaryJson().as('summary'));
+    .select(SUMMARY_JSON.as('summary'));
 }
