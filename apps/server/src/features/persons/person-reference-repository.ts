@@ -16,8 +16,8 @@ export async function replaceStoryReferences(
     .select(['id', 'nameSpans', 'personSuggestions'])
     .where('familyId', '=', familyId)
     .where(
-      sql<boolean>`name_spans @> ${JSON.stringify([{ personId }])}
-        or person_suggestions @> ${JSON.stringify([{ candidatePersonIds: [personId] }])}`,
+      sql<boolean>`(name_spans @> ${JSON.stringify([{ personId }])}
+        or person_suggestions @> ${JSON.stringify([{ candidatePersonIds: [personId] }])})`,
     )
     .orderBy('id')
     .forNoKeyUpdate()
