@@ -2,7 +2,7 @@ import { addMember, addPerson, createFamily } from '../apps/server/test/account-
 import { readFixture } from '../apps/server/test/media-fixtures';
 import { uploadRecording } from '../apps/server/test/upload-fixtures';
 import { expect, test } from './support/fixtures';
-import { createLife } from './support/life-fixtures';
+import { createTellerFixture } from './support/teller-fixtures';
 import { recordStory } from './support/recording';
 
 test('acceptance 02: a person born in 1940 has every decade as a gap', async ({
@@ -41,7 +41,7 @@ test('acceptance 08: a mentioned person without a story gets a prompt', async ({
   backend,
   fakeTranscriber,
 }) => {
-  const { family, adaId } = await createLife(backend);
+  const { family, adaId } = await createTellerFixture(backend);
   await addPerson(backend, family, { displayName: 'Ben' });
   fakeTranscriber.text = 'We came to Lisbon in 1962. Ben carried the trunk up the hill.';
   await uploadRecording(backend, family, {
@@ -62,10 +62,10 @@ test('an answer to a gap prompt is filed in its decade and closes the prompt', a
   backend,
   fakeTranscriber,
 }) => {
-  const life = await createLife(backend);
-  await life.runGapDetection();
+  const fixture = await createTellerFixture(backend);
+  await fixture.runGapDetection();
   fakeTranscriber.text = 'That was a girl with red boots. We shared a desk.';
-  await phone.signIn(life.family.owner, '/prompts');
+  await phone.signIn(fixture.family.owner, '/prompts');
   await expect(page.getByText('Ada · the 1950s')).toBeVisible();
 
   await page.getByRole('button', { name: 'Answer', exact: true }).click();
@@ -84,14 +84,14 @@ test("a free reader passes a prompt to the family's recorders", async ({
   backend,
   openSecondPhone,
 }) => {
-  const life = await createLife(backend);
-  const reader = await addMember(backend, life.family, { displayName: 'Ada' });
+  const fixture = await createTellerFixture(backend);
+  const reader = await addMember(backend, fixture.family, { displayName: 'Ada' });
   await backend.database
     .updateTable('persons')
     .set({ linkedUserId: reader.userId })
-    .where('id', '=', life.adaId)
+    .where('id', '=', fixture.adaId)
     .execute();
-  await life.runGapDetection();
+  await fixture.runGapDetection();
   await phone.signIn(reader, '/prompts');
   await expect(page.getByText('Ada · the 1950s')).toBeVisible();
 
@@ -99,6 +99,6 @@ test("a free reader passes a prompt to the family's recorders", async ({
   await page.getByRole('button', { name: 'Ask someone to record me' }).click();
 
   const recorderPhone = await openSecondPhone();
-  await recorderPhone.signIn(life.family.owner, '/prompts');
+  await recorderPhone.signIn(fixture.family.owner, '/prompts');
   await expect(recorderPhone.page.getByText('Record Ada')).toBeVisible();
 });

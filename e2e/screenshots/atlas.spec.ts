@@ -1,6 +1,6 @@
 import { LISBON } from '../../apps/server/test/story-fixtures';
 import { expect, test } from '../support/fixtures';
-import { createLife, createTown, FARM, getMapPin } from '../support/life-fixtures';
+import { createTellerFixture, createTown, FARM, getMapPin } from '../support/teller-fixtures';
 
 test('Atlas while loading, failed, empty and with one place', async ({
   page,
@@ -8,9 +8,9 @@ test('Atlas while loading, failed, empty and with one place', async ({
   backend,
   capture,
 }) => {
-  const life = await createLife(backend);
+  const fixture = await createTellerFixture(backend);
   await page.route('**/persons/*/atlas', () => {});
-  await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
+  await phone.signIn(fixture.family.owner, `/book/${fixture.adaId}?tab=atlas`);
   await expect(page.getByRole('tab', { name: 'Atlas' })).toBeVisible();
   await capture('atlas/loading');
 
@@ -24,16 +24,16 @@ test('Atlas while loading, failed, empty and with one place', async ({
   await expect(page.getByText('No places yet')).toBeVisible();
   await capture('atlas/no-places');
 
-  await life.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
+  await fixture.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
   await page.reload();
   await expect(getMapPin(page, 'Lisbon')).toBeVisible();
   await capture('atlas/one-place');
 });
 
 test('Atlas with several places', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  await life.addTravelStories();
-  await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
+  const fixture = await createTellerFixture(backend);
+  await fixture.addTravelStories();
+  await phone.signIn(fixture.family.owner, `/book/${fixture.adaId}?tab=atlas`);
   await expect(getMapPin(page, 'Lisbon, Sintra')).toBeVisible();
   await capture('atlas/clustered', { isMainScreen: true });
 
@@ -64,21 +64,21 @@ test('Atlas with several places', async ({ page, phone, backend, capture }) => {
 });
 
 test('Atlas across continents', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  await life.addTravelStories();
-  await life.addStoryAt('The first winter', 1995, [createTown('Newark', 40.74, -74.17)]);
-  await life.addStoryAt('My brother’s shop', 1968, [createTown('Maputo', -25.97, 32.58)]);
-  await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
+  const fixture = await createTellerFixture(backend);
+  await fixture.addTravelStories();
+  await fixture.addStoryAt('The first winter', 1995, [createTown('Newark', 40.74, -74.17)]);
+  await fixture.addStoryAt('My brother’s shop', 1968, [createTown('Maputo', -25.97, 32.58)]);
+  await phone.signIn(fixture.family.owner, `/book/${fixture.adaId}?tab=atlas`);
 
   await expect(getMapPin(page, 'Maputo')).toBeVisible();
   await capture('atlas/continents');
 });
 
 test('Atlas with a place without a pin', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  await life.addStoryAt('The olive harvest', 1949, [FARM]);
-  await life.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
-  await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=atlas`);
+  const fixture = await createTellerFixture(backend);
+  await fixture.addStoryAt('The olive harvest', 1949, [FARM]);
+  await fixture.addStoryAt('One trunk and a sewing machine', 1962, [LISBON]);
+  await phone.signIn(fixture.family.owner, `/book/${fixture.adaId}?tab=atlas`);
   await expect(getMapPin(page, 'Lisbon')).toBeVisible();
   await page.getByRole('button', { name: /^Lisbon/ }).scrollIntoViewIfNeeded();
   await capture('atlas/place-without-pin');

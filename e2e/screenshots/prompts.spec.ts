@@ -1,17 +1,21 @@
 import { routes } from '@oftentold/contracts';
 import { addMember, addPerson } from '../../apps/server/test/account-fixtures';
 import { expect, test } from '../support/fixtures';
-import { createLife } from '../support/life-fixtures';
+import { createTellerFixture } from '../support/teller-fixtures';
 
 const BEN_SENTENCE = 'Ben carried the trunk all the way up the hill, and I would not let go.';
 
 test('Prompts with gap prompts', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  const { familyId, owner } = life.family;
-  await life.mentionPerson(BEN_SENTENCE, { displayName: 'Ben', gender: 'male', isDeceased: true });
-  await addPerson(backend, life.family, { displayName: 'Rosa', birthYear: 1964 });
-  const linkedUserId = (await addMember(backend, life.family)).userId;
-  const targetPersonId = await addPerson(backend, life.family, {
+  const fixture = await createTellerFixture(backend);
+  const { familyId, owner } = fixture.family;
+  await fixture.mentionPerson(BEN_SENTENCE, {
+    displayName: 'Ben',
+    gender: 'male',
+    isDeceased: true,
+  });
+  await addPerson(backend, fixture.family, { displayName: 'Rosa', birthYear: 1964 });
+  const linkedUserId = (await addMember(backend, fixture.family)).userId;
+  const targetPersonId = await addPerson(backend, fixture.family, {
     displayName: 'Tomás',
     linkedUserId,
   });
@@ -19,7 +23,7 @@ test('Prompts with gap prompts', async ({ page, phone, backend, capture }) => {
     params: { familyId },
     body: { targetPersonId, text: 'What happened to the blue bicycle?' },
   });
-  await life.runGapDetection();
+  await fixture.runGapDetection();
   await phone.signIn(owner, '/prompts');
 
   await expect(page.getByText('3 waiting for you')).toBeVisible();
@@ -41,10 +45,10 @@ test('Prompts with gap prompts', async ({ page, phone, backend, capture }) => {
 });
 
 test('Prompts with a mention prompt first', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  await life.mentionPerson(BEN_SENTENCE, { displayName: 'Ben' });
-  await life.runGapDetection();
-  await phone.signIn(life.family.owner, '/prompts');
+  const fixture = await createTellerFixture(backend);
+  await fixture.mentionPerson(BEN_SENTENCE, { displayName: 'Ben' });
+  await fixture.runGapDetection();
+  await phone.signIn(fixture.family.owner, '/prompts');
 
   await expect(page.getByText('For Ben')).toBeVisible();
   await capture('prompts/mention');
@@ -55,7 +59,7 @@ test('Prompts with a mention prompt first', async ({ page, phone, backend, captu
 });
 
 test('Prompts while loading, failed and empty', async ({ page, phone, backend, capture }) => {
-  const { family } = await createLife(backend, {});
+  const { family } = await createTellerFixture(backend, {});
   const inboxPattern = `${backend.baseUrl}/families/*/prompts`;
   await page.route(inboxPattern, () => {});
   await phone.signIn(family.owner, '/prompts');
@@ -74,7 +78,7 @@ test('Prompts while loading, failed and empty', async ({ page, phone, backend, c
 });
 
 test('Ask a question', async ({ page, phone, backend, capture }) => {
-  const { family } = await createLife(backend);
+  const { family } = await createTellerFixture(backend);
   await phone.signIn(family.owner, '/prompts-ask');
 
   await page.getByRole('button', { name: 'Send question' }).click();
@@ -89,13 +93,13 @@ test('Ask a question', async ({ page, phone, backend, capture }) => {
 });
 
 test('Gaps', async ({ page, phone, backend, capture }) => {
-  const life = await createLife(backend);
-  await phone.signIn(life.family.owner, `/book/${life.adaId}?tab=gaps`);
+  const fixture = await createTellerFixture(backend);
+  await phone.signIn(fixture.family.owner, `/book/${fixture.adaId}?tab=gaps`);
   await expect(page.getByText(/^0 of \d+ decades told/)).toBeVisible();
   await capture('gaps/all-open');
 
-  await life.addTravelStories();
-  await life.mentionPerson(BEN_SENTENCE, { displayName: 'Ben' });
+  await fixture.addTravelStories();
+  await fixture.mentionPerson(BEN_SENTENCE, { displayName: 'Ben' });
   await page.reload();
   await expect(page.getByText(/^3 of \d+ decades told/)).toBeVisible();
   await capture('gaps/some', { isMainScreen: true });
@@ -107,7 +111,7 @@ test('Gaps', async ({ page, phone, backend, capture }) => {
   await capture('gaps/mentions');
 
   for (const year of [1948, 1962, 1985, 2003, 2015, 2024, new Date().getFullYear()])
-    await life.addStoryAt('A summer', year);
+    await fixture.addStoryAt('A summer', year);
   await page.reload();
   await expect(page.getByText('Every decade has a story.')).toBeVisible();
   await capture('gaps/none-left');
@@ -119,7 +123,7 @@ test('Gaps while loading, failed and without a birth year', async ({
   backend,
   capture,
 }) => {
-  const { family } = await createLife(backend);
+  const { family } = await createTellerFixture(backend);
   const personId = await addPerson(backend, family, { displayName: 'Rosa' });
   await page.route('**/persons/*/gaps', () => {});
   await phone.signIn(family.owner, `/book/${personId}?tab=gaps`);

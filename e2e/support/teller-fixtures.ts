@@ -15,14 +15,14 @@ export const PARIS = createTown('Paris', 48.85, 2.35);
 export const FARM = createTown('Quinta da Oliveira', null, null);
 
 /** A family with one person, Ada, born in 1940. */
-export async function createLife(
+export async function createTellerFixture(
   backend: Backend,
   { plan }: { plan?: PlanId } = { plan: 'keepsake' },
 ) {
   const family = await createFamily(backend, { plan, name: 'The Costas' });
   const adaId = await addPerson(backend, family, { displayName: 'Ada', birthYear: 1940 });
 
-  const life = {
+  const fixture = {
     family,
     adaId,
     runGapDetection: () => detectGaps(backend.dependencies, family.familyId),
@@ -68,16 +68,16 @@ export async function createLife(
     },
 
     async addTravelStories() {
-      await life.addStoryAt('The bakery on the corner', 1955, [PORTO]);
-      await life.addStoryAt('One trunk and a sewing machine', 1972, [LISBON]);
-      await life.addStoryAt('The night of the carnations', 1974, [LISBON]);
-      await life.addStoryAt('A picnic in the rain', 1976, [SINTRA]);
-      await life.addStoryAt('Rosa’s graduation', 1991, [PARIS]);
-      await life.addResidence('Porto', 1940, 1957);
-      await life.addResidence('Lisbon', 1972, 1989);
+      await fixture.addStoryAt('The bakery on the corner', 1955, [PORTO]);
+      await fixture.addStoryAt('One trunk and a sewing machine', 1972, [LISBON]);
+      await fixture.addStoryAt('The night of the carnations', 1974, [LISBON]);
+      await fixture.addStoryAt('A picnic in the rain', 1976, [SINTRA]);
+      await fixture.addStoryAt('Rosa’s graduation', 1991, [PARIS]);
+      await fixture.addResidence('Porto', 1940, 1957);
+      await fixture.addResidence('Lisbon', 1972, 1989);
     },
   };
-  return life;
+  return fixture;
 }
 
 export function getMapPin(page: Page, name: string): Locator {
