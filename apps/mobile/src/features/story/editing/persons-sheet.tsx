@@ -94,20 +94,22 @@ function StoryPersonRow(props: StoryPersonRowProps): ReactElement {
           {name}
         </Text>
       </Touchable>
-      <Chip
-        size="small"
-        style={styles.role}
-        icon="swap"
-        tone={isPresent ? 'tonal' : 'muted'}
-        label={t(`persons.${role}`)}
-        accessibilityLabel={t(`persons.${role}Label`, { name })}
-        onPress={() => props.onChangeRole(isPresent ? 'mentioned' : 'present')}
-      />
-      <IconButton
-        icon="close"
-        label={commonText('removeItem', { name })}
-        onPress={props.onRemove}
-      />
+      <View style={styles.controls}>
+        <Chip
+          size="small"
+          style={styles.role}
+          icon="swap"
+          tone={isPresent ? 'tonal' : 'muted'}
+          label={t(`persons.${role}`)}
+          accessibilityLabel={t(`persons.${role}Label`, { name })}
+          onPress={() => props.onChangeRole(isPresent ? 'mentioned' : 'present')}
+        />
+        <IconButton
+          icon="close"
+          label={commonText('removeItem', { name })}
+          onPress={props.onRemove}
+        />
+      </View>
     </View>
   );
 }
@@ -126,6 +128,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.target,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
   },
   role: {
     alignSelf: 'center',
