@@ -61,8 +61,11 @@ export async function prepareDevelopmentData(logger: Logger): Promise<Developmen
 /** An empty table marks a finished seed. Without it, only an interrupted seed can exist. */
 export async function seedDemoFamilyOnce(backend: LocalBackend): Promise<void> {
   const { database } = backend.dependencies;
-  const tables = await database.introspection.getTables();
-  if (tables.some(({ name }) => name === 'demo_family_seeded')) return;
+  // Kysely's introspection omits a table that has no columns.
+  const { rows } = await sql`select from pg_tables where tablename = 'demo_family_seeded'`.execute(
+    database,
+  );
+  if (rows.length > 0) return;
 
   console.log('Adding the demo family…');
   await database.deleteFrom('families').execute();

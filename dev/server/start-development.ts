@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { setTimeout as delay } from 'node:timers/promises';
 import { runEntryPoint } from '../../apps/server/src/application/process-lifecycle';
 import { createLogger } from '../../apps/server/src/infrastructure/logger';
 import { startTemporaryDirectoryCleanup } from '../../apps/server/src/infrastructure/temporary-directory';
@@ -14,6 +15,7 @@ import type { ReceivedMail } from './mail-inbox';
 
 const PREFERRED_PORTS = { api: 3000, phone: 8081, browser: 8082 };
 const SHUTDOWN_TIMEOUT_MS = 5_000;
+const BUNDLER_POLL_INTERVAL_MS = 250;
 
 type Ports = typeof PREFERRED_PORTS;
 
@@ -41,6 +43,14 @@ function startBundlers(ports: Ports): ChildProcess[] {
       env: { ...env, EXPO_PUBLIC_API_URL: `http://localhost:${ports.api}` },
     }),
   ];
+}
+
+/** It needs no timeout, because a bundler that exits also ends this process. */
+async function waitForBundler(port: number): Promise<void> {
+  const response = await fetch(`http://localhost:${port}/status`).catch(() => null);
+  if (response?.ok) return;
+  await delay(BUNDLER_POLL_INTERVAL_MS);
+  return waitForBundler(port);
 }
 
 async function stopBundler(bundler: ChildProcess): Promise<void> {
@@ -93,6 +103,7 @@ runEntryPoint(async () => {
   await backend.startWorker();
   startTemporaryDirectoryCleanup(logger);
   registerShutdown(backend, startBundlers(ports));
+  await Promise.all([ports.phone, ports.browser].map(waitForBundler));
 
   console.log(`
 Oftentold is running. Ctrl-C stops it.
